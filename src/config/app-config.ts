@@ -1,0 +1,71 @@
+import { z } from 'zod/v3';
+
+export interface AppConfig {
+  relayListUrl: string;
+  ipLookupUrl: string;
+  standardDnsServers: string[];
+  filteringDnsServers: string[];
+  operatorApiUrl: string;
+  checkoutUrl: string;
+  plan: { price: number; currency: string; period: 'month' | 'year' };
+  speedTestDownloadUrl: string;
+  speedTestUploadUrl: string;
+  helpUrl: string;
+}
+
+const textSchema = z.string({ required_error: 'is not set' });
+const httpsUrlSchema = textSchema.regex(/^https:\/\/[^\s/?#]+\S*$/i, 'must be an https:// URL');
+const ipv4ListSchema = textSchema
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+  .pipe(z.array(z.string().ip({ version: 'v4', message: 'must list IPv4 addresses' })).nonempty());
+
+const variablesSchema = z.object({
+  TERN_RELAY_LIST_URL: httpsUrlSchema.default('https://www.vpngate.net/api/iphone/'),
+  TERN_IP_LOOKUP_URL: httpsUrlSchema.default('https://api.ipify.org'),
+  TERN_STANDARD_DNS: ipv4ListSchema.default('1.1.1.1,8.8.8.8'),
+  TERN_FILTERING_DNS: ipv4ListSchema.default('94.140.14.14,94.140.15.15'),
+  TERN_OPERATOR_API_URL: httpsUrlSchema,
+  TERN_CHECKOUT_URL: httpsUrlSchema,
+  TERN_PLAN_PRICE: textSchema
+    .regex(/^\d+(\.\d+)?$/, 'must be a number such as 3.99')
+    .transform(Number),
+  TERN_PLAN_CURRENCY: textSchema.toUpperCase().regex(/^[A-Z]{3}$/, 'must be an ISO 4217 code'),
+  TERN_PLAN_PERIOD: textSchema
+    .toLowerCase()
+    .pipe(z.enum(['month', 'year'], { message: 'must be month or year' }))
+    .default('month'),
+  TERN_SPEED_TEST_DOWNLOAD_URL: httpsUrlSchema,
+  TERN_SPEED_TEST_UPLOAD_URL: httpsUrlSchema,
+  TERN_HELP_URL: httpsUrlSchema,
+});
+
+/** Validates the `TERN_*` build variables. The error names each one that is missing or invalid. */
+export function parseAppConfig(environment: Record<string, string | undefined>): AppConfig {
+  const trimmedEntries = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const result = variablesSchema.safeParse(Object.fromEntries(trimmedEntries));
+  if (!result.success) {
+    const problems = result.error.issues.map((issue) => `${issue.path[0]} ${issue.message}`);
+    throw new Error(`Invalid app configuration: ${problems.join('; ')}. See .env.example.`);
+  }
+
+  const variables = result.data;
+  return {
+    relayListUrl: variables.TERN_RELAY_LIST_URL,
+    ipLookupUrl: variables.TERN_IP_LOOKUP_URL,
+    standardDnsServers: variables.TERN_STANDARD_DNS,
+    filteringDnsServers: variables.TERN_FILTERING_DNS,
+    operatorApiUrl: variables.TERN_OPERATOR_API_URL,
+    checkoutUrl: variables.TERN_CHECKOUT_URL,
+    plan: {
+      price: variables.TERN_PLAN_PRICE,
+      currency: variables.TERN_PLAN_CURRENCY,
+      period: variables.TERN_PLAN_PERIOD,
+    },
+    speedTestDownloadUrl: variables.TERN_SPEED_TEST_DOWNLOAD_URL,
+    speedTestUploadUrl: variables.TERN_SPEED_TEST_UPLOAD_URL,
+    helpUrl: variables.TERN_HELP_URL,
+  };
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod/v3';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The read side of a zustand store, which is all that `useStore` needs. */
+export type ReadonlyStore<T> = Pick<StoreApi<T>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+export interface RecordDefinition<T> {
+  key: string;
+  version: number;
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>;
+  defaultValue: T;
+}
+
+/** A store backed by one storage record of the form `{ version, data }`. */
+export interface PersistentStore<T> extends ReadonlyStore<T> {
+  /** Never rejects: a missing or corrupt record leaves the default value. */
+  load(): Promise<void>;
+  /** Applies `changes` at once. Rejects if the write fails; the next write then includes them. */
+  update(changes: Partial<T>): Promise<void>;
+}
+
+export function createPersistentStore<T extends object>(
+  storage: KeyValueStorage,
+  { key, version, schema, defaultValue }: RecordDefinition<T>,
+): PersistentStore<T> {
+  const { getState, getInitialState, setState, subscribe } = createStore<T>(() => defaultValue);
+  const envelopeSchema = z.object({ version: z.literal(version), data: z.unknown() });
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+
+    async load() {
+      try {
+        const json = await storage.getItem(key);
+        if (json !== null) {
+          setState(schema.parse(envelopeSchema.parse(JSON.parse(json)).data), true);
+        }
+      } catch (error) {
+        console.warn(`Stored record ${key} is unreadable; using its default value`, error);
+      }
+    },
+
+    async update(changes) {
+      setState(changes);
+      await storage.setItem(key, JSON.stringify({ version, data: getState() }));
+    },
+  };
+}

@@ -1,0 +1,20 @@
+/** Time source. The production timer is native, because JS timers stop in the background. */
+export interface Clock {
+  /** Epoch milliseconds. */
+  now(): number;
+  /** Returns a function that cancels the timer. */
+  setTimer(callback: () => void, delayMs: number): () => void;
+}
+
+/** A `Clock` on the JavaScript runtime's own timers. */
+export const runtimeClock: Clock = {
+  now: () => Date.now(),
+  setTimer(callback, delayMs) {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+};
+
+export function getIsoTime(clock: Clock): string {
+  return new Date(clock.now()).toISOString();
+}
