@@ -1,0 +1,72 @@
+import type { FastifyError } from 'fastify';
+import { ZodError } from 'zod/v3';
+
+import { DatabaseUnavailableError } from '../database/connection';
+import { DeviceReplacedError, PublicKeyInUseError } from '../repositories/devices';
+import { AddressPoolExhaustedError } from '../repositories/tunnel-addresses';
+
+const STATUS_CODES = {
+  invalidRequest: 400,
+  invalidEntitlementToken: 401,
+  deviceReplaced: 401,
+  purchaseTokenRefused: 403,
+  subscriptionInactive: 403,
+  deviceMismatch: 403,
+  routeNotFound: 404,
+  serverNotFound: 404,
+  publicKeyInUse: 409,
+  bodyTooLarge: 413,
+  unsupportedMediaType: 415,
+  tooManyRequests: 429,
+  internalError: 500,
+  addressPoolExhausted: 503,
+  databaseUnavailable: 503,
+  gatewayUnavailable: 503,
+};
+
+export class ApiError extends Error {
+  readonly statusCode: number;
+
+  constructor(
+    readonly code: keyof typeof STATUS_CODES,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+    this.statusCode = STATUS_CODES[code];
+  }
+}
+
+/** Maps any failure to a response that reveals nothing about the deployment. */
+export function toApiError(error: Error): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error instanceof ZodError) {
+    const problems = error.issues.map((issue) => `${issue.path[0] ?? 'body'}: ${issue.message}`);
+    return new ApiError('invalidRequest', problems.join('; '));
+  }
+  if (error instanceof DeviceReplacedError) {
+    return new ApiError('deviceReplaced', error.message);
+  }
+  if (error instanceof PublicKeyInUseError) {
+    return new ApiError('publicKeyInUse', error.message);
+  }
+  if (error instanceof AddressPoolExhaustedError) {
+    return new ApiError('addressPoolExhausted', error.message);
+  }
+  if (error instanceof DatabaseUnavailableError) {
+    return new ApiError('databaseUnavailable', 'The database is unavailable');
+  }
+
+  switch ((error as FastifyError).statusCode) {
+    case 400:
+      return new ApiError('invalidRequest', error.message);
+    case 413:
+      return new ApiError('bodyTooLarge', error.message);
+    case 415:
+      return new ApiError('unsupportedMediaType', 'Content-Type must be application/json');
+    default:
+      return new ApiError('internalError', 'Internal server error');
+  }
+}

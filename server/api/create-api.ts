@@ -1,0 +1,87 @@
+import { fastify, type FastifyInstance, type FastifyReply, LogController } from 'fastify';
+
+import type { ErrorResponse } from '@/api/operator-schemas';
+
+import { createDatabase } from '../database/connection';
+import { ApiError, toApiError } from './api-error';
+import type { ApiConfig } from './config';
+import { createEntitlementTokens } from './entitlement-tokens';
+import { createGatewayClient } from './gateway-client';
+import { registerRateLimits } from './rate-limits';
+import { registerRoutes } from './routes';
+
+const MAX_BODY_BYTES = 4_096;
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+function sendError(reply: FastifyReply, error: ApiError): FastifyReply {
+  if (error.statusCode === 401) {
+    // RFC 6750, section 3.
+    reply.header('www-authenticate', 'Bearer');
+  }
+  const body: ErrorResponse = { code: error.code, message: error.message };
+  return reply.code(error.statusCode).headers(error.headers).send(body);
+}
+
+/** Builds the API on a migrated database. Closing it closes its database connections. */
+export async function createApi(config: ApiConfig, logStream: LogStream): Promise<FastifyInstance> {
+  const api = fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustedProxies,
+    frameworkErrors: (error, _request, reply) => sendError(reply, toApiError(error)),
+    logController: new LogController({ disableRequestLogging: true }),
+    logger: {
+      stream: logStream,
+      // The default serializers print the client address, the URL and the row of a failed query.
+      serializers: {
+        req: ({ method }) => ({ method }),
+        err: ({ name, message, stack = '' }) => ({ type: name, message, stack }),
+      },
+    },
+  });
+  api.removeContentTypeParser('text/plain');
+  const rateLimits = await registerRateLimits(api);
+
+  api.addHook('onResponse', async (request, reply) => {
+    request.log.info({
+      route: request.routeOptions.url,
+      statusCode: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    });
+  });
+  api.setNotFoundHandler(async () => {
+    throw new ApiError('routeNotFound', 'No route matches the method and path');
+  });
+  api.setErrorHandler(async (error: Error, request, reply) => {
+    const apiError = toApiError(error);
+    if (apiError.statusCode >= 500) {
+      request.log.error({ err: error }, apiError.code);
+      return sendError(reply, apiError);
+    }
+    return sendError(reply, (await rateLimits.countRejection(request)) ?? apiError);
+  });
+
+  const connectionOptions = {
+    databaseUrl: config.databaseUrl,
+    timeoutMs: config.databaseTimeoutMs,
+    logger: api.log,
+  };
+  const database = createDatabase(connectionOptions);
+  const gatewayClient = createGatewayClient(database, connectionOptions, config.gatewayTimeoutMs);
+  api.addHook('onClose', async () => {
+    await Promise.all([gatewayClient.close(), database.destroy()]);
+  });
+
+  registerRoutes(api, {
+    database,
+    entitlementTokens: await createEntitlementTokens(config.entitlementSecret),
+    gatewayClient,
+    rateLimits,
+    dnsServers: config.dnsServers,
+  });
+  return api;
+}

@@ -1,0 +1,111 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
+
+import {
+  peerRequestSchema,
+  type PeerResponse,
+  type ServerListResponse,
+  verifyRequestSchema,
+  type VerifyResponse,
+} from '@/api/operator-schemas';
+
+import type { Database } from '../database/tables';
+import {
+  type DeviceIdentity,
+  DeviceReplacedError,
+  provisionPeer,
+  recordDeviceUse,
+  registerDevice,
+} from '../repositories/devices';
+import { listServers } from '../repositories/servers';
+import { findSubscription } from '../repositories/subscriptions';
+import { ApiError } from './api-error';
+import type { EntitlementTokens } from './entitlement-tokens';
+import type { GatewayClient } from './gateway-client';
+import type { RateLimits } from './rate-limits';
+import { selectServer } from './select-server';
+
+interface RouteDependencies {
+  database: Database;
+  entitlementTokens: EntitlementTokens;
+  gatewayClient: GatewayClient;
+  rateLimits: RateLimits;
+  dnsServers: string[];
+}
+
+export function registerRoutes(api: FastifyInstance, dependencies: RouteDependencies): void {
+  const { database, entitlementTokens, gatewayClient, rateLimits, dnsServers } = dependencies;
+
+  /** Checks the database too, so that a revocation does not wait for the token to expire. */
+  async function authorizeDevice(request: FastifyRequest): Promise<DeviceIdentity> {
+    const bearerToken = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
+    const device = await entitlementTokens.verifyToken(bearerToken);
+    await rateLimits.enforceCredentialLimit(request, `${device.subscriptionId}/${device.deviceId}`);
+
+    const subscription = await findSubscription(database, { id: device.subscriptionId });
+    if (subscription?.status !== 'active') {
+      throw new ApiError('subscriptionInactive', 'The subscription is no longer active');
+    }
+    if (!(await recordDeviceUse(database, device))) {
+      throw new DeviceReplacedError();
+    }
+    return device;
+  }
+
+  api.get('/health', async () => {
+    await sql`select 1`.execute(database);
+    return { status: 'ok' };
+  });
+
+  api.post('/v1/subscription/verify', async (request): Promise<VerifyResponse> => {
+    const { deviceId, purchaseToken } = verifyRequestSchema.parse(request.body);
+    await rateLimits.enforceCredentialLimit(request, purchaseToken);
+
+    const subscription = await findSubscription(database, { purchaseToken });
+    if (!subscription || subscription.status === 'revoked') {
+      throw new ApiError('purchaseTokenRefused', 'purchaseToken is unknown or revoked');
+    }
+    const { status } = subscription;
+    const expiresAt = subscription.expiresAt?.toISOString() ?? null;
+    if (status !== 'active') {
+      return { status, expiresAt, entitlementToken: null };
+    }
+
+    const device = { subscriptionId: subscription.id, deviceId };
+    await registerDevice(database, device);
+    return { status, expiresAt, entitlementToken: await entitlementTokens.signToken(device) };
+  });
+
+  api.get('/v1/servers', async (request): Promise<ServerListResponse> => {
+    await authorizeDevice(request);
+    const onlineServers = (await listServers(database)).filter(({ isOnline }) => isOnline);
+    return {
+      servers: onlineServers.map(({ id, countryCode, city }) => ({ id, countryCode, city })),
+    };
+  });
+
+  api.post('/v1/wireguard/peer', async (request): Promise<PeerResponse> => {
+    const device = await authorizeDevice(request);
+    const peerRequest = peerRequestSchema.parse(request.body);
+    if (peerRequest.deviceId !== device.deviceId) {
+      throw new ApiError('deviceMismatch', 'The bearer token was issued to another deviceId');
+    }
+
+    const servers = await listServers(database);
+    // WireGuard silently ignores a peer that has the interface's own key.
+    if (servers.some(({ publicKey }) => publicKey === peerRequest.publicKey)) {
+      throw new ApiError('publicKeyInUse', 'publicKey belongs to a server');
+    }
+
+    const server = selectServer(servers, peerRequest);
+    const tunnelAddress = await provisionPeer(database, device, peerRequest.publicKey);
+    await gatewayClient.waitForPeer(server.id, peerRequest.publicKey);
+    return {
+      address: `${tunnelAddress}/32`,
+      peerPublicKey: server.publicKey,
+      endpoint: server.endpoint,
+      allowedIps: '0.0.0.0/0',
+      dns: dnsServers.join(','),
+    };
+  });
+}
