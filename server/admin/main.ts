@@ -1,0 +1,20 @@
+import { Command } from 'commander';
+
+import { withDatabase } from '../database/connection';
+import { migrateDatabase } from '../database/migrate';
+import { databaseUrlSchema, parseEnvironment } from '../process/environment';
+import { runMain } from '../process/lifecycle';
+import { addAdminCommands, type TaskRunner } from './commands';
+
+const runTask: TaskRunner = async (task) => {
+  const { DATABASE_URL } = parseEnvironment({ DATABASE_URL: databaseUrlSchema }, process.env);
+  await migrateDatabase(DATABASE_URL);
+  console.log(JSON.stringify(await withDatabase(DATABASE_URL, task)));
+};
+
+runMain(async () => {
+  const program = new Command('admin').description(
+    'Manages the Tern database at DATABASE_URL. Each command prints one line of JSON.',
+  );
+  await addAdminCommands(program, runTask).parseAsync();
+});
