@@ -19,7 +19,7 @@ export interface RecordDefinition<T> {
 
 /** A store backed by one storage record of the form `{ version, data }`. */
 export interface PersistentStore<T> extends ReadonlyStore<T> {
-  /** Never rejects: a missing or corrupt record leaves the default value. */
+  /** Never rejects: a missing or corrupt record gives the default value. */
   load(): Promise<void>;
   /** Applies `changes` at once. Rejects if the write fails; the next write then includes them. */
   update(changes: Partial<T>): Promise<void>;
@@ -32,20 +32,25 @@ export function createPersistentStore<T extends object>(
   const { getState, getInitialState, setState, subscribe } = createStore<T>(() => defaultValue);
   const envelopeSchema = z.object({ version: z.literal(version), data: z.unknown() });
 
+  async function readRecord(): Promise<T> {
+    try {
+      const json = await storage.getItem(key);
+      return json === null
+        ? defaultValue
+        : schema.parse(envelopeSchema.parse(JSON.parse(json)).data);
+    } catch (error) {
+      console.warn(`Stored record ${key} is unreadable; using its default value`, error);
+      return defaultValue;
+    }
+  }
+
   return {
     getState,
     getInitialState,
     subscribe,
 
     async load() {
-      try {
-        const json = await storage.getItem(key);
-        if (json !== null) {
-          setState(schema.parse(envelopeSchema.parse(JSON.parse(json)).data), true);
-        }
-      } catch (error) {
-        console.warn(`Stored record ${key} is unreadable; using its default value`, error);
-      }
+      setState(await readRecord(), true);
     },
 
     async update(changes) {
