@@ -16,7 +16,7 @@ export type ConnectionErrorCode =
   | 'permissionDenied'
   | 'otherVpnAlwaysOn'
   | 'revoked'
-  // With status `reconnecting` (resumes by itself) or `error` (a first connect failed).
+  // With status `reconnecting`, after a first tap too. The controller resumes by itself.
   | 'offline'
   | 'captivePortal'
   // With status `error`, or with `connected` when a location change failed and was reverted.
@@ -74,9 +74,15 @@ export const IDLE_STATE: Omit<ConnectionState, 'network'> = {
   requestedCountry: null,
 };
 
-/** True when the power button, the tile and the widget disconnect rather than connect. */
 export function isSessionActive({ status, isTrafficBlocked }: ConnectionState): boolean {
   return isTrafficBlocked || (status !== 'idle' && status !== 'error');
+}
+
+export type TapCommand = 'connect' | 'disconnect';
+
+/** What a tap on the power button, the tile or the widget does. */
+export function getTapCommand(state: ConnectionState): TapCommand {
+  return isSessionActive(state) ? 'disconnect' : 'connect';
 }
 
 export function isWaitingForNetwork({ status, errorCode }: ConnectionState): boolean {

@@ -1,0 +1,2 @@
+/** Tern's Android package name. */
+export const APPLICATION_ID = 'app.tern.vpn';

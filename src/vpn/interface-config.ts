@@ -1,0 +1,48 @@
+import type { AppConfig } from '@/config/app-config';
+import { APPLICATION_ID } from '@/config/application-id';
+import type { ExcludedApp } from '@/settings/excluded-apps-store';
+import type { Settings } from '@/settings/settings-store';
+
+import { getIpv4Routes, getIpv6Routes } from './routes';
+import type { InterfaceConfig } from './vpn-engine';
+
+/** Fixed, so that the interface outlives the relay. The core translates it to the relay's. */
+const SSTP_IPV4_ADDRESS = '10.254.83.2';
+/** On Android, IPv6 routes leak unless the interface has an IPv6 address. */
+const BLOCKING_IPV6_ADDRESS = 'fd74:6572:6e00::2';
+const SSTP_MTU = 1400;
+/** Leaves room for WireGuard's headers on mobile networks, and is the minimum for IPv6. */
+const WIREGUARD_MTU = 1280;
+
+export type DnsConfig = Pick<AppConfig, 'standardDnsServers' | 'filteringDnsServers'>;
+
+interface InterfaceInputs {
+  settings: Pick<Settings, 'blockAds' | 'blockIPv6' | 'allowLocalNetwork'>;
+  excludedApps: Pick<ExcludedApp, 'packageName'>[];
+  config: DnsConfig;
+  /** The device's address from the operator, with or without its prefix. Null for SSTP. */
+  wireGuardAddress: string | null;
+}
+
+/** The one definition of routes, DNS and exclusions. Engines apply the result as it is. */
+export function buildInterfaceConfig({
+  settings,
+  excludedApps,
+  config,
+  wireGuardAddress,
+}: InterfaceInputs): InterfaceConfig {
+  const dnsServers = settings.blockAds ? config.filteringDnsServers : config.standardDnsServers;
+  const ipv6Routes = settings.blockIPv6 ? getIpv6Routes(settings.allowLocalNetwork) : [];
+
+  return {
+    ipv4Address: wireGuardAddress?.split('/')[0] ?? SSTP_IPV4_ADDRESS,
+    ipv6Address: settings.blockIPv6 ? BLOCKING_IPV6_ADDRESS : null,
+    routes: [...getIpv4Routes(settings.allowLocalNetwork, dnsServers), ...ipv6Routes],
+    dnsServers,
+    excludedPackages: excludedApps
+      .map((app) => app.packageName)
+      .filter((packageName) => packageName !== APPLICATION_ID)
+      .sort(),
+    mtu: wireGuardAddress === null ? SSTP_MTU : WIREGUARD_MTU,
+  };
+}
