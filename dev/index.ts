@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { getLinkingURL, parse } from 'expo-linking';
+
+import { getDeviceLanguageTags } from '@/native/device-languages';
+import { registerApp } from '@/runtime/register-app';
+
+import { createFakeServices } from './fakes/fake-services';
+import { createScenarioControl } from './scenario-control';
+import { runScenario } from './scenarios/run-scenario';
+
+/** The real operator API runs on the dev server's host, when dev/start.ts has started it. */
+function getOperatorApiUrl(): string | undefined {
+  const port = process.env.EXPO_PUBLIC_DEV_OPERATOR_PORT;
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return port ? `http://${host}:${port}` : undefined;
+}
+
+const launchUrl = getLinkingURL();
+const scenarioName = launchUrl ? parse(launchUrl).queryParams?.scenario : undefined;
+
+const fakes = createFakeServices({
+  storage: AsyncStorage,
+  getDeviceLanguageTags,
+  operatorApiUrl: getOperatorApiUrl(),
+});
+const runtime = registerApp(fakes, createScenarioControl(fakes));
+
+if (typeof scenarioName === 'string') {
+  void runScenario(scenarioName, { fakes, runtime });
+}

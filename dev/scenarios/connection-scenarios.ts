@@ -1,0 +1,86 @@
+import { FASTEST_FREE } from '@/settings/location-selection';
+import { waitForState } from '@/storage/wait-for-state';
+import { isStable } from '@/vpn/connection-state';
+
+import { failCountry } from '../fakes/server-behaviors';
+import { connectAndWait, SLOW_DELAY_MS, type ScenarioGroup } from './scenario';
+
+export const connectionScenarios: ScenarioGroup = {
+  title: 'Connecting',
+
+  async reset({ fakes, runtime }) {
+    runtime.connection.disconnect();
+    fakes.engine.resetBehavior();
+    fakes.ipLookup.isAvailable = true;
+    await waitForState(runtime.connection.store, isStable);
+    await runtime.connection.selectLocation(FASTEST_FREE);
+  },
+
+  scenarios: {
+    idle: ({ runtime }) => runtime.settings.update({ volunteerNoticeDismissed: true }),
+
+    'first-run': ({ runtime }) => runtime.settings.update({ volunteerNoticeDismissed: false }),
+
+    connected: connectAndWait,
+
+    'slow-probes': (context) => {
+      context.fakes.engine.behavior.getServerBehavior = () => ({ latencyMs: SLOW_DELAY_MS });
+      return connectAndWait(context);
+    },
+
+    'awaiting-permission': (context) => {
+      context.fakes.engine.behavior.permissionDelayMs = SLOW_DELAY_MS;
+      return connectAndWait(context);
+    },
+
+    'slow-login': (context) => {
+      context.fakes.engine.behavior.tunnelStartDelayMs = SLOW_DELAY_MS;
+      return connectAndWait(context);
+    },
+
+    'slow-disconnect': async (context) => {
+      await connectAndWait(context);
+      context.fakes.engine.behavior.endSessionDelayMs = SLOW_DELAY_MS;
+      context.runtime.connection.disconnect();
+    },
+
+    'permission-denied': (context) => {
+      context.fakes.engine.behavior.permissionAnswer = 'notGranted';
+      return connectAndWait(context);
+    },
+
+    'other-vpn-always-on': (context) => {
+      context.fakes.engine.permission = 'otherVpnAlwaysOn';
+      return connectAndWait(context);
+    },
+
+    'ip-unavailable': (context) => {
+      context.fakes.ipLookup.isAvailable = false;
+      return connectAndWait(context);
+    },
+
+    'no-servers': (context) => {
+      context.fakes.engine.behavior.getServerBehavior = () => ({ probeFailure: 'unreachable' });
+      return connectAndWait(context);
+    },
+
+    'no-servers-in-country': async (context) => {
+      const { fakes, runtime } = context;
+      fakes.engine.behavior.getServerBehavior = failCountry('TH');
+      await runtime.connection.selectLocation({ selectedCountry: 'TH', selectedSource: 'free' });
+      await connectAndWait(context);
+    },
+
+    'invalid-certificates': (context) => {
+      context.fakes.engine.behavior.getServerBehavior = () => ({
+        probeFailure: 'certificateInvalid',
+      });
+      return connectAndWait(context);
+    },
+
+    'engine-failure': (context) => {
+      context.fakes.engine.behavior.canOpenInterface = false;
+      return connectAndWait(context);
+    },
+  },
+};

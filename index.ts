@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+
+import { createHttpClient } from '@/api/http-client';
+import { createIpLookup } from '@/api/ip-lookup';
+import { createRelayListClient } from '@/api/relay-list-client';
+import { parseAppConfig } from '@/config/app-config';
+import { getDeviceLanguageTags } from '@/native/device-languages';
+import { createDevicePremiumServices } from '@/premium/device-premium-services';
+import { registerApp } from '@/runtime/register-app';
+import { createDeviceSpeedTestServices } from '@/speed-test/device-speed-test-services';
+
+import { nativeClock, nativeSystemIntegration, nativeVpnEngine } from './modules/vpn-engine';
+
+const config = parseAppConfig(Constants.expoConfig?.extra?.variables ?? {});
+const httpClient = createHttpClient(nativeVpnEngine);
+
+registerApp({
+  config,
+  engine: nativeVpnEngine,
+  system: nativeSystemIntegration,
+  clock: nativeClock,
+  storage: AsyncStorage,
+  relayListClient: createRelayListClient(httpClient, config.relayListUrl),
+  ipLookup: createIpLookup(config.ipLookupUrl),
+  getDeviceLanguageTags,
+  ...createDevicePremiumServices(config, httpClient),
+  ...createDeviceSpeedTestServices(config),
+});
