@@ -1,0 +1,84 @@
+// Runs the steps of an Android build that need no Android SDK. All output goes to a temporary directory.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import moduleConfig from '../modules/vpn-engine/expo-module.config.json';
+
+const PROJECT_DIRECTORY = resolve(__dirname, '..');
+const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'modules/vpn-engine/plugin'];
+
+function runCli(workingDirectory: string, args: string[]): string {
+  return execFileSync('npx', ['--no', '--', ...args], {
+    cwd: workingDirectory,
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
+/** Prebuild rewrites package.json and android/, so it runs on a copy. */
+function checkPrebuild(copyDirectory: string): void {
+  for (const inputPath of PREBUILD_INPUTS) {
+    cpSync(join(PROJECT_DIRECTORY, inputPath), join(copyDirectory, inputPath), { recursive: true });
+  }
+  symlinkSync(join(PROJECT_DIRECTORY, 'node_modules'), join(copyDirectory, 'node_modules'));
+  runCli(copyDirectory, ['expo', 'prebuild', '-p', 'android', '--no-install']);
+
+  const buildScript = readFileSync(join(copyDirectory, 'android/app/build.gradle'), 'utf8');
+  assert(buildScript.includes('release.gradle'), 'Prebuild did not apply the config plugin');
+  console.log('Prebuild applies the config plugin.');
+}
+
+function checkAutolinking(): void {
+  const output = runCli(PROJECT_DIRECTORY, [
+    'expo-modules-autolinking',
+    'resolve',
+    '-p',
+    'android',
+    '--json',
+  ]);
+  const expectedClasses = [...moduleConfig.android.modules, 'app.tern.vpn.engine.VpnEnginePackage'];
+  for (const className of expectedClasses) {
+    assert(output.includes(`"${className}"`), `Autolinking did not find ${className}`);
+  }
+  console.log('Autolinking finds the native module.');
+}
+
+function checkExport(outputDirectory: string): void {
+  runCli(PROJECT_DIRECTORY, [
+    'expo',
+    'export',
+    '-p',
+    'android',
+    '--source-maps',
+    '--output-dir',
+    outputDirectory,
+  ]);
+
+  const metadata = JSON.parse(readFileSync(join(outputDirectory, 'metadata.json'), 'utf8'));
+  const sourceMapPath = join(outputDirectory, `${metadata.fileMetadata.android.bundle}.map`);
+  const sources: string[] = JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
+  // This also proves the path format that the next assertion relies on.
+  assert(sources.includes('/modules/vpn-engine/index.ts'), 'The export lacks the native binding');
+  const developmentSources = sources.filter((source) => /^\/(dev|tests|bench)\//.test(source));
+  assert.deepEqual(developmentSources, [], `The export holds ${developmentSources.join(', ')}`);
+  console.log(`The export holds ${sources.length} sources, none from dev/, tests/ or bench/.`);
+}
+
+const temporaryDirectory = mkdtempSync(join(tmpdir(), 'tern-android-'));
+try {
+  checkPrebuild(join(temporaryDirectory, 'project'));
+  checkAutolinking();
+  checkExport(join(temporaryDirectory, 'export'));
+} finally {
+  rmSync(temporaryDirectory, { recursive: true });
+}
