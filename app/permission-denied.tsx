@@ -1,0 +1,1 @@
+export { PermissionDeniedScreen as default } from '@/screens/permission-denied-screen';

@@ -1,0 +1,41 @@
+import type { Language } from './languages';
+
+/** The names in common use, where i18n-iso-countries lists a formal one first. */
+export const COMMON_COUNTRY_NAMES: Record<Language, Record<string, string>> = {
+  en: {
+    BN: 'Brunei',
+    CN: 'China',
+    CZ: 'Czechia',
+    FM: 'Micronesia',
+    GM: 'Gambia',
+    IR: 'Iran',
+    LA: 'Laos',
+    MD: 'Moldova',
+    MK: 'North Macedonia',
+    PS: 'Palestine',
+    RU: 'Russia',
+    SY: 'Syria',
+    TW: 'Taiwan',
+    TZ: 'Tanzania',
+    US: 'United States',
+    VA: 'Vatican City',
+  },
+  es: { KP: 'Corea del Norte', KR: 'Corea del Sur', LA: 'Laos', SY: 'Siria' },
+  pt: { IR: 'Irã', PL: 'Polônia', RO: 'Romênia', VN: 'Vietnã' },
+  fr: { AE: 'Émirats arabes unis', CZ: 'Tchéquie', US: 'États-Unis' },
+  de: { CZ: 'Tschechien', RU: 'Russland', SY: 'Syrien', TZ: 'Tansania', US: 'Vereinigte Staaten' },
+  ru: { CN: 'Китай', KP: 'Северная Корея', KR: 'Южная Корея', RU: 'Россия' },
+  ja: {
+    CN: '中国',
+    IR: 'イラン',
+    KP: '北朝鮮',
+    KR: '韓国',
+    LA: 'ラオス',
+    MD: 'モルドバ',
+    RU: 'ロシア',
+    SY: 'シリア',
+    US: 'アメリカ',
+  },
+  ko: { AE: '아랍에미리트', CZ: '체코', RU: '러시아', TR: '튀르키예', TW: '대만' },
+  zh: { TW: '台湾' },
+};

@@ -1,0 +1,44 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n as I18n, type LanguageDetectorModule } from 'i18next';
+
+import { SYSTEM_LANGUAGE, type SettingsStore } from '@/settings/settings-store';
+
+import { FALLBACK_LANGUAGE, resolveLanguage } from './languages';
+import { resources } from './resources';
+
+interface Dependencies {
+  settings: SettingsStore;
+  getDeviceLanguageTags(): string[];
+}
+
+/**
+ * Returns an initialized instance that follows `settings.language`. Calling `changeLanguage()`
+ * with no argument reads the device's languages again.
+ */
+export function createI18n({ settings, getDeviceLanguageTags }: Dependencies): I18n {
+  const languageDetector: LanguageDetectorModule = {
+    type: 'languageDetector',
+    detect() {
+      const { language } = settings.getState();
+      return resolveLanguage(language === SYSTEM_LANGUAGE ? getDeviceLanguageTags() : [language]);
+    },
+  };
+
+  const i18n = createInstance().use(languageDetector);
+  void i18n.init({
+    resources,
+    fallbackLng: FALLBACK_LANGUAGE,
+    initAsync: false,
+    // Translations are never parsed as HTML.
+    interpolation: { escapeValue: false },
+  });
+
+  settings.subscribe((current, previous) => {
+    if (current.language !== previous.language) {
+      void i18n.changeLanguage();
+    }
+  });
+  return i18n;
+}

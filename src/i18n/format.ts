@@ -1,0 +1,55 @@
+import 'dayjs/locale/de';
+import 'dayjs/locale/es';
+import 'dayjs/locale/fr';
+import 'dayjs/locale/ja';
+import 'dayjs/locale/ko';
+import 'dayjs/locale/pt';
+import 'dayjs/locale/ru';
+import 'dayjs/locale/zh';
+
+import dayjs, { extend } from 'dayjs';
+import durationPlugin from 'dayjs/plugin/duration';
+import relativeTimePlugin from 'dayjs/plugin/relativeTime';
+
+import type { Language } from './languages';
+
+extend(durationPlugin);
+extend(relativeTimePlugin);
+
+export function formatNumber(
+  value: number,
+  language: Language,
+  options?: Intl.NumberFormatOptions,
+): string {
+  return new Intl.NumberFormat(language, options).format(value);
+}
+
+export function formatDate(
+  isoTime: string,
+  language: Language,
+  options: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'long', day: 'numeric' },
+): string {
+  return new Intl.DateTimeFormat(language, options).format(new Date(isoTime));
+}
+
+export function formatTime(isoTime: string, language: Language): string {
+  return formatDate(isoTime, language, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** Formats a past time, such as "4 minutes ago". An `isoTime` after `nowMs` counts as `nowMs`. */
+export function formatRelativeTime(isoTime: string, nowMs: number, language: Language): string {
+  const pastTimeMs = Math.min(Date.parse(isoTime), nowMs);
+  return dayjs(pastTimeMs).locale(language).from(nowMs);
+}
+
+/** Formats as HH:mm:ss. Hours continue past 24, and a negative `durationMs` counts as zero. */
+export function formatDuration(durationMs: number): string {
+  const duration = dayjs.duration(Math.max(0, durationMs));
+  const hours = String(Math.floor(duration.asHours())).padStart(2, '0');
+  return `${hours}:${duration.format('mm:ss')}`;
+}
+
+/** Joins the details that are present into one line. */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,55 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '@/runtime/runtime-context';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { goBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { useToast } from '@/ui/toast';
+
+export function PermissionDeniedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { connection, services } = useRuntime();
+  const showToast = useToast();
+  const isOtherVpnAlwaysOn = useLocalSearchParams().reason === 'otherVpnAlwaysOn';
+  const reason = isOtherVpnAlwaysOn ? 'otherVpnAlwaysOn' : 'permissionDenied';
+
+  function retryConnection(): void {
+    router.dismissTo('/');
+    connection.connect();
+  }
+
+  function openVpnSettings(): void {
+    services.system
+      .openVpnSettings()
+      .catch(() => showToast(t('common.openSettingsFailed'), 'error'));
+  }
+
+  const footer = isOtherVpnAlwaysOn ? (
+    <>
+      <Button label={t('permission.openVpnSettings')} onPress={openVpnSettings} />
+      <Button variant="text" label={t('permission.tryAgain')} onPress={retryConnection} />
+    </>
+  ) : (
+    <>
+      <Button label={t('permission.tryAgain')} onPress={retryConnection} />
+      <Button variant="text" label={t('permission.notNow')} onPress={goBack} />
+    </>
+  );
+
+  return (
+    <Screen variant="stack" footer={footer}>
+      <EmptyState
+        isLarge
+        icon={isOtherVpnAlwaysOn ? ShieldAlert : KeyRound}
+        color={isOtherVpnAlwaysOn ? 'warning' : 'accent'}
+        title={t(`permission.${reason}.title`)}
+        message={t(`permission.${reason}.message`)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { opacity, radius, sizes, spacing, useColors, withOpacity, type ColorName } from './theme';
+import { Touchable } from './touchable';
+
+export interface Action {
+  label: string;
+  color?: ColorName;
+  onPress: () => void;
+}
+
+interface ButtonProps extends Action {
+  variant?: keyof typeof BACKGROUND_OPACITIES;
+  icon?: LucideIcon;
+  disabled?: boolean;
+  isLoading?: boolean;
+}
+
+const BACKGROUND_OPACITIES = {
+  primary: { released: 1, pressed: opacity.pressed },
+  secondary: { released: opacity.tint, pressed: 2 * opacity.tint },
+  text: { released: 0, pressed: opacity.tint },
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  color = 'accent',
+  icon,
+  disabled = false,
+  isLoading = false,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const contentColor = variant === 'primary' ? 'onAccent' : color;
+  const alphas = BACKGROUND_OPACITIES[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: withOpacity(colors[color], pressed ? alphas.pressed : alphas.released) },
+        disabled && styles.disabled,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
+      {icon && !isLoading && <Icon icon={icon} color={contentColor} size={20} />}
+      <Text variant="rowTitle" color={contentColor} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Compact text buttons at the trailing edge. They wrap when the labels are long. */
+export function ActionBar({ actions }: { actions: Action[] }): ReactElement {
+  return (
+    <View style={styles.actionBar}>
+      {actions.map(({ label, color, onPress }, index) => {
+        const defaultColor = index === actions.length - 1 ? 'accent' : 'textSecondary';
+        return (
+          <Touchable key={label} style={styles.action} onPress={onPress}>
+            <Text variant="action" color={color ?? defaultColor} style={styles.actionLabel}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+    borderRadius: sizes.button / 2,
+  },
+  disabled: { opacity: opacity.disabled },
+  label: { flexShrink: 1 },
+  actionBar: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  action: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.field,
+  },
+  actionLabel: { textAlign: 'right' },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { ActionBar } from './button';
+import { Card } from './card';
+import { Text } from './text';
+import { radius, spacing, useColors } from './theme';
+import { useReducedMotion } from './use-reduced-motion';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  /** Also called for Android back and for a tap outside the dialog. */
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  const confirmColor = isDestructive ? 'error' : 'accent';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isVisible}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onCancel}
+    >
+      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onCancel} />
+        <Card style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.texts}>
+            <Text role="heading" variant="cardTitle">
+              {title}
+            </Text>
+            <Text color="textSecondary">{message}</Text>
+          </ScrollView>
+          <View>
+            <ActionBar
+              actions={[
+                { label: t('common.cancel'), onPress: onCancel },
+                { label: confirmLabel, color: confirmColor, onPress: onConfirm },
+              ]}
+            />
+          </View>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    padding: spacing.sm,
+    borderRadius: radius.dialog,
+  },
+  texts: { gap: spacing.sm, padding: spacing.sm },
+});

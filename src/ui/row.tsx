@@ -1,0 +1,140 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { playSelectionHaptic } from '@/native/haptics';
+
+import { Icon } from './icon';
+import { Switch } from './switch';
+import { Text } from './text';
+import { radius, sizes, spacing, useColors } from './theme';
+import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
+
+export interface RowProps extends AccessibilityProps {
+  icon?: LucideIcon;
+  /** Replaces `icon`, for a badge or an image. */
+  leading?: ReactNode;
+  title: string;
+  description?: string;
+  /** A warning below the description. */
+  note?: string;
+  accessory?: ReactNode;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({
+  icon,
+  leading,
+  title,
+  description,
+  note,
+  accessory,
+  disabled,
+  onPress,
+  ...accessibilityProps
+}: RowProps): ReactElement {
+  const isLargeText = useLargeText();
+  const content = (
+    <>
+      {leading}
+      {icon && !isLargeText && <Icon icon={icon} color="accent" />}
+      <View style={styles.texts}>
+        <Text variant="rowTitle">{title}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textTertiary">
+            {description}
+          </Text>
+        )}
+        {note !== undefined && (
+          <Text variant="caption" color="warning" style={styles.note}>
+            {note}
+          </Text>
+        )}
+      </View>
+      {accessory}
+    </>
+  );
+  const style = [styles.row, icon && styles.rowWithIcon];
+
+  return onPress ? (
+    <Touchable {...accessibilityProps} disabled={disabled} style={style} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible {...accessibilityProps} style={style}>
+      {content}
+    </View>
+  );
+}
+
+interface LinkRowProps extends Omit<RowProps, 'accessory'> {
+  /** The row leaves the app. */
+  isExternal?: boolean;
+}
+
+export function LinkRow({ isExternal = false, ...rowProps }: LinkRowProps): ReactElement {
+  const icon = isExternal ? ExternalLink : ChevronRight;
+  return <Row {...rowProps} accessory={<Icon icon={icon} size={20} />} />;
+}
+
+interface SwitchRowProps extends Omit<RowProps, 'accessory' | 'onPress'> {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
+  function toggleValue(): void {
+    playSelectionHaptic();
+    onValueChange(!value);
+  }
+
+  return (
+    <Row
+      {...rowProps}
+      role="switch"
+      aria-checked={value}
+      accessory={<Switch value={value} />}
+      onPress={toggleValue}
+    />
+  );
+}
+
+export function Divider(): ReactElement {
+  const colors = useColors();
+  return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
+}
+
+/** One surface with a divider between its rows. */
+export function RowGroup({ children }: PropsWithChildren): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.group, { backgroundColor: colors.surface }]}>
+      {Children.map(Children.toArray(children), (row, index) => (
+        <>
+          {index > 0 && <Divider />}
+          {row}
+        </>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  rowWithIcon: { gap: spacing.md },
+  texts: { flex: 1 },
+  note: { marginTop: spacing.xxs },
+  divider: { height: 1 },
+  group: { borderRadius: radius.card, overflow: 'hidden' },
+});

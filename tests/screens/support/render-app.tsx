@@ -1,0 +1,61 @@
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { createAppRuntime } from '@/runtime/app-runtime';
+import { RuntimeContext } from '@/runtime/runtime-context';
+import { createSettingsStore, type Settings } from '@/settings/settings-store';
+import type { KeyValueStorage } from '@/storage/persistent-store';
+
+import { createFakeServices, type FakeServices } from '../../../dev/fakes/fake-services';
+import { runScenario } from '../../../dev/scenarios/run-scenario';
+
+const SCENARIO_SETUP_MS = 5_000;
+
+interface RenderAppOptions {
+  route?: string;
+  /** Saved before the app starts. */
+  settings?: Partial<Settings>;
+  languageTags?: string[];
+  /** Pass an earlier app's storage to simulate a restart. */
+  storage?: KeyValueStorage;
+  /** Runs before the app starts. */
+  prepare?: (fakes: FakeServices) => unknown;
+}
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts the real routes and runtime on fake services and fake timers. */
+export async function renderApp({
+  route = '/',
+  settings,
+  languageTags = ['en-US'],
+  storage,
+  prepare,
+}: RenderAppOptions = {}) {
+  const fakes = createFakeServices({ storage, getDeviceLanguageTags: () => languageTags });
+  if (settings) {
+    await createSettingsStore(fakes.storage).update(settings);
+  }
+  await prepare?.(fakes);
+
+  const runtime = createAppRuntime(fakes);
+  const { getPathname } = renderRouter('./app', {
+    initialUrl: route,
+    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
+  });
+  await advanceTime(0);
+
+  /** Starts a scenario of the dev entry point, and lets `durationMs` pass. */
+  async function startScenario(name: string, durationMs = SCENARIO_SETUP_MS) {
+    await act(async () => {
+      const timeAdvance = jest.advanceTimersByTimeAsync(durationMs);
+      // A scenario that holds a transient state does not settle within durationMs.
+      await Promise.race([runScenario(name, { fakes, runtime }), timeAdvance]);
+      await timeAdvance;
+    });
+  }
+
+  return { fakes, runtime, getPathname, startScenario };
+}
