@@ -32,7 +32,11 @@ export function parseRelayList(csvText: string): Server[] {
   }
 
   // fastMode turns quote handling off: fields are never quoted, and free text holds bare quotes.
-  const rows = parse<string[]>(csvText, { delimiter: ',', newline: '\n', fastMode: true }).data;
+  const rows = parse<string[]>(csvText.replaceAll('\r', '\n'), {
+    delimiter: ',',
+    newline: '\n',
+    fastMode: true,
+  }).data;
   const header = findHeader(rows);
 
   const serversById = new Map<string, Server>();

@@ -47,7 +47,7 @@ export class ConnectionController {
   constructor(private readonly dependencies: Dependencies) {
     this.driver = new TunnelDriver(dependencies);
     this.session = new VpnSession(dependencies, this.writableStore, this.driver);
-    this.flows = new ConnectionFlows(dependencies, this.session);
+    this.flows = new ConnectionFlows(dependencies, this.session, this.driver);
   }
 
   private get state(): ConnectionState {
@@ -209,7 +209,7 @@ export class ConnectionController {
       return;
     }
     if (status === 'connected') {
-      this.startFlow((operation) => this.applySettingsWhileConnected(operation));
+      this.startFlow((operation) => this.flows.applySettingsWhileConnected(operation));
     } else if (status === 'error' && errorCode) {
       this.startFlow(async (operation) => {
         await this.session.applyKillSwitch(operation);
@@ -217,21 +217,6 @@ export class ConnectionController {
       });
     } else {
       this.restartAttempt();
-    }
-  }
-
-  private async applySettingsWhileConnected(operation: Operation): Promise<void> {
-    const currentLocation = this.session.lastConnection?.location;
-    if (
-      currentLocation &&
-      !isSameLocation(currentLocation, this.dependencies.settings.getState())
-    ) {
-      await this.flows.switchLocation(operation, currentLocation);
-    } else {
-      operation.setState({ errorCode: null, requestedCountry: null });
-    }
-    if (operation.state.status === 'connected' && this.driver.isInterfaceOutdated()) {
-      await this.flows.reconnectAtOnce(operation);
     }
   }
 

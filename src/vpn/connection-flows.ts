@@ -17,6 +17,7 @@ import type { Operation } from './operation';
 import { createRelaySearch } from './relay-search';
 import { getMaxListAgeMs, RETRY_DELAYS_MS } from './retry-policy';
 import type { ServerSearch, TunnelTarget } from './server-search';
+import type { TunnelDriver } from './tunnel-driver';
 import type { VpnEngine } from './vpn-engine';
 import { VpnPermission } from './vpn-permission';
 import type { VpnSession } from './vpn-session';
@@ -44,6 +45,7 @@ export class ConnectionFlows {
   constructor(
     dependencies: ConnectionFlowDependencies,
     private readonly session: VpnSession,
+    private readonly driver: TunnelDriver,
   ) {
     this.settings = dependencies.settings;
     this.permission = new VpnPermission(dependencies.engine, dependencies.settings);
@@ -116,8 +118,22 @@ export class ConnectionFlows {
     }
   }
 
+  async applySettingsWhileConnected(operation: Operation): Promise<void> {
+    const currentLocation = this.session.lastConnection?.location;
+    if (currentLocation && !isSameLocation(currentLocation, this.settings.getState())) {
+      await this.switchLocation(operation, currentLocation);
+    } else if (this.driver.isInterfaceOutdated()) {
+      await this.reconnectAtOnce(operation);
+    } else {
+      operation.setState({ errorCode: null, requestedCountry: null });
+    }
+  }
+
   /** Keeps the current tunnel until a server in the selected location has answered. */
-  async switchLocation(operation: Operation, currentLocation: LocationSelection): Promise<void> {
+  private async switchLocation(
+    operation: Operation,
+    currentLocation: LocationSelection,
+  ): Promise<void> {
     const errorCode = await this.connectToSelectedLocation(operation, {
       prepareTunnelStart: () => this.session.enterReconnecting(operation),
     });
@@ -127,8 +143,8 @@ export class ConnectionFlows {
 
     const requestedCountry = this.settings.getState().selectedCountry;
     saveInBackground(this.settings, currentLocation);
-    if (operation.state.status !== 'connected') {
-      // A server answered the probe and then failed, after the previous tunnel was stopped.
+    // The previous tunnel is gone if a server answered the probe and then failed the login.
+    if (operation.state.status !== 'connected' || this.driver.isInterfaceOutdated()) {
       await this.reconnectAtOnce(operation);
     }
     if (operation.state.status === 'connected') {

@@ -1,0 +1,58 @@
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
+
+import type { Clock } from '@/time/clock';
+
+interface Timer {
+  dueTimeMs: number;
+  callback: () => void;
+}
+
+/** A `Clock` whose time moves only in `advanceBy`. */
+export class ManualClock implements Clock {
+  private nowMs = Date.parse('2027-01-01T00:00:00Z');
+  private timers: Timer[] = [];
+
+  get pendingTimerCount() {
+    return this.timers.length;
+  }
+
+  now() {
+    return this.nowMs;
+  }
+
+  setTimer(callback: () => void, delayMs: number) {
+    const timer = { dueTimeMs: this.nowMs + delayMs, callback };
+    this.timers = [...this.timers, timer].sort(
+      (first, second) => first.dueTimeMs - second.dueTimeMs,
+    );
+    return () => {
+      this.timers = this.timers.filter((other) => other !== timer);
+    };
+  }
+
+  async advanceBy(durationMs: number) {
+    const endTimeMs = this.nowMs + durationMs;
+    await flushMicrotasks();
+    while (this.timers[0] && this.timers[0].dueTimeMs <= endTimeMs) {
+      await this.runNextTimer();
+    }
+    this.nowMs = endTimeMs;
+  }
+
+  async advanceUntil(predicate: () => boolean) {
+    await flushMicrotasks();
+    while (!predicate()) {
+      await this.runNextTimer();
+    }
+  }
+
+  private async runNextTimer() {
+    const timer = this.timers.shift();
+    if (!timer) {
+      throw new Error('No timer is pending, so the predicate can never hold');
+    }
+    this.nowMs = timer.dueTimeMs;
+    timer.callback();
+    await flushMicrotasks();
+  }
+}

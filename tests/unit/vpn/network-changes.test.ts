@@ -1,0 +1,172 @@
+import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { SAMPLE_IPS } from '../support/relay-fixtures';
+import { MINUTE_MS, startConnectedRuntime, startRuntime } from '../support/test-runtime';
+
+describe.each([
+  { errorCode: 'offline', network: NETWORKS.none },
+  { errorCode: 'captivePortal', network: NETWORKS.captiveWifi },
+])('on a network with status $errorCode', ({ errorCode, network }) => {
+  async function waitTenMinutes() {
+    const app = await startConnectedRuntime();
+    app.engine.setNetwork(network);
+    await app.clock.advanceBy(10 * MINUTE_MS);
+    return app;
+  }
+
+  test('waits, blocked, without consuming a retry', async () => {
+    const app = await waitTenMinutes();
+
+    expect(app.getState()).toMatchObject({
+      status: 'reconnecting',
+      errorCode,
+      retryCount: 0,
+      isTrafficBlocked: true,
+    });
+  });
+
+  test('marks no relay failed', async () => {
+    const app = await waitTenMinutes();
+
+    expect(app.getFailedIps()).toEqual([]);
+  });
+
+  test('clears the failures from just before Android reported it', async () => {
+    const app = await startConnectedRuntime();
+    app.failAllServers();
+    app.engine.dropTunnel();
+    await app.clock.advanceBy(5_000);
+
+    app.engine.setNetwork(network);
+    await app.advanceUntilStable();
+
+    expect(app.getFailedIps()).toEqual([]);
+  });
+
+  test('resumes by itself when the network works', async () => {
+    const app = await waitTenMinutes();
+
+    app.engine.setNetwork(NETWORKS.signedInWifi);
+    await app.advanceUntilStable();
+
+    expect(app.getState().status).toBe('connected');
+  });
+
+  test('a first tap waits without blocking traffic', async () => {
+    const app = await startRuntime();
+    app.engine.setNetwork(network);
+
+    await app.connect();
+
+    expect(app.getState()).toMatchObject({ errorCode, isTrafficBlocked: false });
+  });
+
+  test('a first tap connects by itself when the network works', async () => {
+    const app = await startRuntime();
+    app.engine.setNetwork(network);
+    await app.connect();
+
+    app.engine.setNetwork(NETWORKS.signedInWifi);
+    await app.advanceUntilStable();
+
+    expect(app.getState().status).toBe('connected');
+  });
+});
+
+describe('a handover', () => {
+  test('reconnects to the same relay with no backoff', async () => {
+    const app = await startConnectedRuntime();
+
+    app.engine.setNetwork(NETWORKS.mobile);
+    await app.clock.advanceBy(0);
+
+    expect(app.engine.startedIps).toEqual([SAMPLE_IPS[0], SAMPLE_IPS[0]]);
+  });
+
+  test('that is reported after the drop it caused still returns to the same relay', async () => {
+    const app = await startConnectedRuntime();
+    app.engine.dropTunnel();
+    await app.clock.advanceBy(100);
+
+    app.engine.setNetwork(NETWORKS.mobile);
+    await app.advanceUntilStable();
+
+    expect(app.engine.startedIps).toEqual([SAMPLE_IPS[0], SAMPLE_IPS[0]]);
+  });
+
+  test('moves to another relay when the new network cannot reach the first', async () => {
+    const app = await startConnectedRuntime();
+    app.engine.behavior.getServerBehavior = (ip) =>
+      ip === SAMPLE_IPS[0] ? { probeFailure: 'timeout' } : {};
+
+    app.engine.setNetwork(NETWORKS.mobile);
+    await app.advanceUntilStable();
+
+    expect(app.engine.tunnel?.ip).toBe(SAMPLE_IPS[1]);
+  });
+});
+
+test('a change of the metered flag alone restarts nothing', async () => {
+  const app = await startConnectedRuntime();
+
+  app.engine.setNetwork({ ...NETWORKS.wifi, isMetered: true });
+  await app.clock.advanceBy(MINUTE_MS);
+
+  expect(app.engine.startedIps).toHaveLength(1);
+});
+
+describe('Wi-Fi sign-in', () => {
+  async function allowSignIn() {
+    const app = await startConnectedRuntime();
+    app.engine.setNetwork(NETWORKS.captiveWifi);
+    await app.advanceUntilStable();
+    app.connection.allowWifiSignIn();
+    await app.clock.advanceBy(MINUTE_MS);
+    return app;
+  }
+
+  test('lifts the block and keeps waiting', async () => {
+    const app = await allowSignIn();
+
+    expect(app.getState()).toMatchObject({ errorCode: 'captivePortal', isTrafficBlocked: false });
+    expect(app.engine.interfaceConfig).toBeNull();
+  });
+
+  test('connects once the network is validated', async () => {
+    const app = await allowSignIn();
+
+    app.engine.setNetwork(NETWORKS.signedInWifi);
+    await app.advanceUntilStable();
+
+    expect(app.getState().status).toBe('connected');
+  });
+
+  test('blocks again when the phone leaves that Wi-Fi', async () => {
+    const app = await allowSignIn();
+
+    app.engine.setNetwork(NETWORKS.none);
+    await app.advanceUntilStable();
+
+    expect(app.engine.isTrafficBlocked).toBe(true);
+  });
+});
+
+describe('a new network during a blocked error', () => {
+  test.each([
+    { autoReconnect: true, expectedStatus: 'connected' },
+    { autoReconnect: false, expectedStatus: 'error' },
+  ])(
+    'with autoReconnect $autoReconnect ends in $expectedStatus',
+    async ({ autoReconnect, expectedStatus }) => {
+      const app = await startConnectedRuntime({ autoReconnect });
+      app.failAllServers();
+      app.engine.dropTunnel();
+      await app.advanceUntilStable();
+      app.restoreAllServers();
+
+      app.engine.setNetwork(NETWORKS.mobile);
+      await app.advanceUntilStable();
+
+      expect(app.getState().status).toBe(expectedStatus);
+    },
+  );
+});
