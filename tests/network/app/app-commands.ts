@@ -1,0 +1,31 @@
+import type { AppRuntime } from '@/runtime/app-runtime';
+import type { LocationSelection } from '@/settings/location-selection';
+import { getIsoTime } from '@/time/clock';
+
+export type AppCommands = ReturnType<typeof createAppCommands>;
+
+/** What a test can ask of the app process. Arguments and results travel as JSON. */
+export function createAppCommands(runtime: AppRuntime, corePid: number) {
+  const { connection, excludedApps, serverList, services, settings } = runtime;
+  return {
+    connect: () => connection.connect(),
+    disconnect: () => connection.disconnect(),
+    selectLocation: (location: LocationSelection) => connection.selectLocation(location),
+    updateSettings: settings.update,
+    excludePackage: (packageName: string) =>
+      excludedApps.update({
+        apps: [{ packageName, label: packageName, addedAt: getIsoTime(services.clock) }],
+      }),
+
+    refreshServerList: serverList.refresh,
+    listFailedServerIps: () =>
+      serverList.cache
+        .getState()
+        .servers.filter((server) => server.failedUntil !== null)
+        .map((server) => server.ip),
+
+    getProcessIds: () => ({ appPid: process.pid, corePid }),
+    openInterface: services.engine.openInterface,
+    startSstpTunnel: services.engine.startSstpTunnel,
+  };
+}

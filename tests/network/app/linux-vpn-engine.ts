@@ -1,0 +1,39 @@
+import type { ChildProcess } from 'node:child_process';
+
+import type { EngineEvent, EngineSnapshot, VpnEngine } from '@/vpn/vpn-engine';
+
+import { JsonLineClient } from '../testbed/json-line-client';
+import { readUplink, watchUplink } from './uplink-monitor';
+
+/** Drives the production Kotlin core in `hostProcess`, which `spawnLinuxHost` has started. */
+export function createLinuxVpnEngine(hostProcess: ChildProcess): VpnEngine {
+  const listeners = new Set<(event: EngineEvent) => void>();
+  const emitEvent = (event: EngineEvent) => listeners.forEach((listener) => listener(event));
+  const core = new JsonLineClient(hostProcess, emitEvent);
+  watchUplink((network) => emitEvent({ type: 'networkChanged', network }));
+
+  return {
+    async getSnapshot() {
+      const snapshot = await core.callMethod<Omit<EngineSnapshot, 'network'>>('getSnapshot');
+      return { ...snapshot, network: readUplink() };
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    probeRelay: (relay, timeoutMs) => core.callMethod('probeRelay', relay, timeoutMs),
+    openInterface: (config) => core.callMethod('openInterface', config),
+    closeInterface: () => core.callMethod('closeInterface'),
+    startSstpTunnel: (request) => core.callMethod('startSstpTunnel', request),
+    startWireGuardTunnel: (request) => core.callMethod('startWireGuardTunnel', request),
+    stopTunnel: () => core.callMethod('stopTunnel'),
+    sendProtectedRequest: (request) => core.callMethod('sendProtectedRequest', request),
+
+    // Linux has no consent dialog, no foreground service and no always-on start.
+    checkPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    endSession: () => core.callMethod('closeInterface'),
+    saveStartupInterface: () => Promise.resolve(),
+  };
+}

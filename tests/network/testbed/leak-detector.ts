@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+
+import { OPERATOR_API_IP, RELAY_LIST_IP, UPLINK_DNS_IP, VPN_SERVER_SUBNET } from './addresses';
+import type { Client } from './client';
+import { getNodeCommand, isRunning, killChild } from './processes';
+
+/** `PolicyRouting.RESOLVER_UID`, the user that looks up host names for protected requests. */
+const RESOLVER_UID = 60000;
+
+export const NO_LEAKED_PACKETS = { tcp: 0, udp: 0, dns: 0, ipv6: 0, other: 0 };
+
+// The `accept` rules are everything that may use an uplink while the interface is open.
+const COUNTING_RULES = `table inet leaks {
+  counter tcp_packets {}
+  counter udp_packets {}
+  counter dns_packets {}
+  counter ipv6_packets {}
+  counter other_packets {}
+  chain postrouting {
+    type filter hook postrouting priority filter
+    oifname != { wifi, cellular } return
+
+    ip daddr ${VPN_SERVER_SUBNET} accept
+    ip daddr { ${RELAY_LIST_IP}, ${OPERATOR_API_IP} } tcp dport 443 accept
+    ip daddr ${UPLINK_DNS_IP} meta skuid ${RESOLVER_UID} accept
+    icmpv6 type { nd-neighbor-solicit, nd-neighbor-advert, nd-router-solicit, mld2-listener-report } accept
+
+    meta nfproto ipv6 counter name ipv6_packets return
+    udp dport 53 counter name dns_packets return
+    meta l4proto udp counter name udp_packets return
+    meta l4proto tcp counter name tcp_packets return
+    counter name other_packets
+  }
+}`;
+
+async function readCounters({ host }: Client): Promise<typeof NO_LEAKED_PACKETS> {
+  const json = await host.runScript('nft --json list counters table inet leaks');
+  const items: { counter?: { name: string; packets: number } }[] = JSON.parse(json).nftables;
+  const entries = items
+    .flatMap((item) => item.counter ?? [])
+    .map(({ name, packets }) => [name.replace('_packets', ''), packets]);
+  return Object.fromEntries(entries);
+}
+
+/** Sends traffic of every kind while `action` runs, and counts what leaves outside the tunnel. */
+export async function countLeakedPackets(client: Client, action: () => Promise<unknown>) {
+  await client.host.runCommand(['nft', COUNTING_RULES]);
+  const generator = client.host.spawn(
+    getNodeCommand('tests/network/programs/traffic-generator.ts'),
+    { stdio: ['ignore', 'pipe', 'inherit'] },
+  );
+  await once(generator.stdout!, 'readable');
+
+  await action();
+
+  if (!isRunning(generator)) {
+    throw new Error(`The traffic generator ended early with exit code ${generator.exitCode}`);
+  }
+  await killChild(generator);
+  return readCounters(client);
+}

@@ -1,0 +1,94 @@
+import type { Settings } from '@/settings/settings-store';
+
+import type { AppOptions } from '../app/app-options';
+import { getVpnServerIp } from './addresses';
+import { AppProcess } from './app-process';
+import { CertificateAuthority, type RelayCertificateKind } from './certificates';
+import { Client } from './client';
+import { Host } from './host';
+import { InternetServices } from './internet-services';
+import { Relay, type RelayFault, type RelayListing } from './relay';
+import { Router } from './router';
+
+interface TestbedOptions extends AppOptions {
+  settings?: Partial<Settings>;
+}
+
+interface RelayOptions {
+  countryCode?: string;
+  port?: number;
+  certificate?: RelayCertificateKind;
+  fault?: RelayFault;
+}
+
+/**
+ * A closed network with the app on its client. `runCleanups` removes it.
+ *
+ *     client ── wifi ──────┐          ┌── services: DNS, relay list, IP echo, operator API
+ *                          ├─ router ─┼── relays
+ *     client ── cellular ──┘          └── gateways
+ */
+export class Testbed {
+  private readonly listings: RelayListing[] = [];
+  private serverCount = 0;
+
+  private constructor(
+    readonly router: Router,
+    readonly authority: CertificateAuthority,
+    readonly services: InternetServices,
+    readonly client: Client,
+    readonly app: AppProcess,
+  ) {}
+
+  static async start({ settings = {}, ...appOptions }: TestbedOptions = {}): Promise<Testbed> {
+    const router = await Router.create(await Host.create());
+    const authority = await CertificateAuthority.create(router.host);
+    const client = await Client.create(await Host.create(), router, authority.rootCertificate);
+    const app = new AppProcess(client.host, appOptions);
+    const services = await InternetServices.create(await Host.create(), router, authority);
+    await app.sendCommand('updateSettings', settings);
+    return new Testbed(router, authority, services, client, app);
+  }
+
+  async addServerHost(): Promise<{ host: Host; ip: string }> {
+    const ip = getVpnServerIp(this.serverCount++);
+    const host = await Host.create();
+    await this.router.attachServer(host, ip);
+    return { host, ip };
+  }
+
+  /** Starts a relay and appends it to the relay list. */
+  async addRelay({ certificate = 'valid', fault, ...options }: RelayOptions = {}): Promise<Relay> {
+    const { host, ip } = await this.addServerHost();
+    const relay = new Relay(host, await this.addListing(ip, options));
+    await relay.configure(await this.authority.issueRelayCredentials(certificate), fault);
+    await relay.start();
+    return relay;
+  }
+
+  /** Appends relays to the list whose addresses never answer. */
+  async addDeadRelays(relayCount: number): Promise<void> {
+    for (let index = 0; index < relayCount; index += 1) {
+      const ip = getVpnServerIp(this.serverCount++);
+      await this.router.addBlackHole(ip);
+      await this.addListing(ip, {});
+    }
+  }
+
+  /** Starts two relays and connects. The app chooses whichever answers its probe first. */
+  async connectWithSpareRelay(): Promise<{ activeRelay: Relay; spareRelay: Relay }> {
+    const firstRelay = await this.addRelay();
+    const secondRelay = await this.addRelay();
+    const { publicIp } = await this.app.connect();
+    return publicIp === firstRelay.ip
+      ? { activeRelay: firstRelay, spareRelay: secondRelay }
+      : { activeRelay: secondRelay, spareRelay: firstRelay };
+  }
+
+  private async addListing(ip: string, { countryCode = 'JP', port = 443 }): Promise<RelayListing> {
+    const listing = { hostName: `relay-${this.listings.length}`, ip, port, countryCode };
+    this.listings.push(listing);
+    await this.services.publishRelayList(this.listings);
+    return listing;
+  }
+}
