@@ -7,6 +7,7 @@ const esModulePackages = [
   'd3-',
   'internmap',
   'jose',
+  'cookie',
 ];
 
 const sharedConfig = {
