@@ -8,16 +8,40 @@ import type {
   SystemStatus,
 } from '@/vpn/system-integration';
 
+import { SAMPLE_APPS } from './sample-apps';
 import { sleep } from './sleep';
 
+export interface SystemBehavior {
+  overrides: SystemOverrides;
+  installedApps: InstalledApp[];
+  appListDelayMs: number;
+  canListApps: boolean;
+  canOpenVpnSettings: boolean;
+  tileResult: AddShortcutResult;
+  widgetResult: AddShortcutResult;
+}
+
+const DEFAULT_BEHAVIOR: SystemBehavior = {
+  overrides: { isPrivateDnsStrict: false, isLockdownEnabled: false },
+  installedApps: SAMPLE_APPS,
+  appListDelayMs: 300,
+  canListApps: true,
+  canOpenVpnSettings: true,
+  tileResult: 'added',
+  widgetResult: 'requested',
+};
+
 export class FakeSystemIntegration implements SystemIntegration {
-  overrides: SystemOverrides = { isPrivateDnsStrict: false, isLockdownEnabled: false };
-  installedApps: InstalledApp[] = [];
+  behavior: SystemBehavior = { ...DEFAULT_BEHAVIOR };
   publishedStatus: SystemStatus | null = null;
   publishedLabels: SystemLabels | null = null;
   readonly openedScreens: ('vpnSettings' | 'wifiSignIn')[] = [];
 
   constructor(private readonly clock: Clock) {}
+
+  resetBehavior(changes: Partial<SystemBehavior> = {}): void {
+    this.behavior = { ...DEFAULT_BEHAVIOR, ...changes };
+  }
 
   async publishStatus(status: SystemStatus, labels: SystemLabels): Promise<void> {
     this.publishedStatus = status;
@@ -25,15 +49,21 @@ export class FakeSystemIntegration implements SystemIntegration {
   }
 
   async getOverrides(): Promise<SystemOverrides> {
-    return this.overrides;
+    return this.behavior.overrides;
   }
 
   async listInstalledApps(): Promise<InstalledApp[]> {
-    await sleep(this.clock, 300);
-    return this.installedApps;
+    await sleep(this.clock, this.behavior.appListDelayMs);
+    if (!this.behavior.canListApps) {
+      throw new Error('The simulated package manager is unavailable');
+    }
+    return this.behavior.installedApps;
   }
 
   async openVpnSettings(): Promise<void> {
+    if (!this.behavior.canOpenVpnSettings) {
+      throw new Error('No activity handles the VPN settings intent');
+    }
     this.openedScreens.push('vpnSettings');
   }
 
@@ -42,10 +72,10 @@ export class FakeSystemIntegration implements SystemIntegration {
   }
 
   async requestAddTile(): Promise<AddShortcutResult> {
-    return 'added';
+    return this.behavior.tileResult;
   }
 
   async requestAddWidget(): Promise<AddShortcutResult> {
-    return 'requested';
+    return this.behavior.widgetResult;
   }
 }

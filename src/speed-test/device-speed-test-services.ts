@@ -1,0 +1,9 @@
+import { fetch } from 'expo/fetch';
+
+import { createSpeedTestClient, type SpeedTestConfig } from './speed-test-client';
+import type { SpeedTestServices } from './speed-test-service';
+
+/** Uses `expo/fetch`, because axios buffers whole bodies. */
+export function createDeviceSpeedTestServices(config: SpeedTestConfig): SpeedTestServices {
+  return { speedTestClient: createSpeedTestClient(fetch, config) };
+}

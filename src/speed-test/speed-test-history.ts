@@ -1,0 +1,50 @@
+import { z } from 'zod/v3';
+
+import {
+  createPersistentStore,
+  type KeyValueStorage,
+  type PersistentStore,
+} from '@/storage/persistent-store';
+
+const MAX_RESULT_COUNT = 50;
+
+const measuredValueSchema = z.number().finite().nonnegative();
+
+const resultSchema = z.object({
+  id: z.string().min(1),
+  at: z.string().datetime(),
+  downMbps: measuredValueSchema,
+  upMbps: measuredValueSchema,
+  latencyMs: measuredValueSchema,
+  /** Null, as is `countryCode`, for a test without the VPN. */
+  serverId: z.string().nullable(),
+  /** Stored, because a relay leaves the server list within hours. */
+  countryCode: z.string().nullable(),
+});
+
+export type SpeedTestResult = z.infer<typeof resultSchema>;
+
+/** Results, newest first. A change applies at once, and rejects if it could not be saved. */
+export interface SpeedTestHistory extends PersistentStore<{ results: SpeedTestResult[] }> {
+  addResult(result: SpeedTestResult): Promise<void>;
+  deleteResult(id: string): Promise<void>;
+  clearResults(): Promise<void>;
+}
+
+export function createSpeedTestHistory(storage: KeyValueStorage): SpeedTestHistory {
+  const store = createPersistentStore(storage, {
+    key: 'tern.speedTestHistory',
+    version: 1,
+    schema: z.object({ results: z.array(resultSchema) }),
+    defaultValue: { results: [] },
+  });
+
+  return {
+    ...store,
+    addResult: (result) =>
+      store.update({ results: [result, ...store.getState().results].slice(0, MAX_RESULT_COUNT) }),
+    deleteResult: (id) =>
+      store.update({ results: store.getState().results.filter((result) => result.id !== id) }),
+    clearResults: () => store.update({ results: [] }),
+  };
+}

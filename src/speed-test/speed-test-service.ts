@@ -1,0 +1,147 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { KeyValueStorage, ReadonlyStore } from '@/storage/persistent-store';
+import { getIsoTime, type Clock } from '@/time/clock';
+import { isStable, type ConnectionState } from '@/vpn/connection-state';
+
+import { measureSpeed, type SpeedMeasurement, type SpeedTestPhase } from './measure-speed';
+import type { SpeedTestClient } from './speed-test-client';
+import { createSpeedTestHistory, type SpeedTestHistory } from './speed-test-history';
+
+export interface SpeedTestServices {
+  speedTestClient: SpeedTestClient;
+}
+
+/** `interrupted`: the tunnel or the network changed, so the readings describe no single path. */
+type StopReason = 'cancelled' | 'interrupted' | 'failed';
+
+export type SpeedTestStatus = 'idle' | SpeedTestPhase | 'finished' | StopReason;
+
+export interface SpeedTestState {
+  status: SpeedTestStatus;
+  readings: Partial<SpeedMeasurement>;
+}
+
+export type UnavailableReason = 'offline' | 'captivePortal' | 'trafficBlocked' | 'tunnelChanging';
+
+export interface SpeedTestService {
+  store: ReadonlyStore<SpeedTestState>;
+  history: SpeedTestHistory;
+  load(): Promise<void>;
+  /**
+   * Does nothing during a run, or while there is an `UnavailableReason`. Rejects only when the
+   * result could not be saved; every other outcome is a status.
+   */
+  runTest(): Promise<void>;
+  cancelTest(): void;
+  /** Cancels any run and returns to `idle`. */
+  resetTest(): void;
+}
+
+interface Dependencies extends SpeedTestServices {
+  clock: Clock;
+  storage: KeyValueStorage;
+  connectionStore: ReadonlyStore<ConnectionState>;
+}
+
+export function isRunning(status: SpeedTestStatus): status is SpeedTestPhase {
+  return status === 'latency' || status === 'download' || status === 'upload';
+}
+
+export function getUnavailableReason(connection: ConnectionState): UnavailableReason | null {
+  if (connection.network.status !== 'online') {
+    return connection.network.status;
+  }
+  if (connection.isTrafficBlocked) {
+    return 'trafficBlocked';
+  }
+  return isStable(connection) ? null : 'tunnelChanging';
+}
+
+/** Identifies the path that traffic takes. */
+function getRouteKey(connection: ConnectionState): string {
+  const { serverId } = getConnectedServer(connection);
+  return JSON.stringify([serverId, connection.network.networkId, getUnavailableReason(connection)]);
+}
+
+function getConnectedServer({
+  status,
+  serverId,
+  countryCode,
+}: ConnectionState): Pick<ConnectionState, 'serverId' | 'countryCode'> {
+  return status === 'connected' ? { serverId, countryCode } : { serverId: null, countryCode: null };
+}
+
+export function createSpeedTestService({
+  speedTestClient,
+  clock,
+  storage,
+  connectionStore,
+}: Dependencies): SpeedTestService {
+  const store = createStore<SpeedTestState>(() => ({ status: 'idle', readings: {} }));
+  const history = createSpeedTestHistory(storage);
+  let abortController: AbortController | null = null;
+
+  function stopRun(reason: StopReason): void {
+    if (isRunning(store.getState().status)) {
+      abortController?.abort();
+      store.setState({ status: reason, readings: {} });
+    }
+  }
+
+  /** Resolves to null when the run was stopped. A stopped run no longer changes the store. */
+  async function runMeasurement(signal: AbortSignal): Promise<SpeedMeasurement | null> {
+    try {
+      return await measureSpeed({
+        client: speedTestClient,
+        clock,
+        signal,
+        onProgress(status, readings) {
+          if (!signal.aborted) {
+            store.setState({ status, readings });
+          }
+        },
+      });
+    } catch (error) {
+      if (!signal.aborted) {
+        console.warn(`The speed test failed in phase ${store.getState().status}`, error);
+        stopRun('failed');
+      }
+      return null;
+    }
+  }
+
+  connectionStore.subscribe((connection, previousConnection) => {
+    if (getRouteKey(connection) !== getRouteKey(previousConnection)) {
+      stopRun('interrupted');
+    }
+  });
+
+  return {
+    store,
+    history,
+    load: history.load,
+
+    async runTest() {
+      const connection = connectionStore.getState();
+      if (isRunning(store.getState().status) || getUnavailableReason(connection)) {
+        return;
+      }
+
+      abortController = new AbortController();
+      const measurement = await runMeasurement(abortController.signal);
+      if (measurement) {
+        store.setState({ status: 'finished', readings: measurement });
+        const at = getIsoTime(clock);
+        await history.addResult({ id: at, at, ...measurement, ...getConnectedServer(connection) });
+      }
+    },
+
+    cancelTest: () => stopRun('cancelled'),
+
+    resetTest() {
+      stopRun('cancelled');
+      store.setState(store.getInitialState());
+    },
+  };
+}
