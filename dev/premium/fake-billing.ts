@@ -1,0 +1,79 @@
+import type { AppConfig } from '@/config/app-config';
+import type { Billing, Plan } from '@/premium/billing';
+import { createCheckoutBilling, PURCHASE_TOKEN_KEY } from '@/premium/checkout-billing';
+import type { KeyValueStorage } from '@/storage/persistent-store';
+import type { Clock } from '@/time/clock';
+
+import { sleep } from '../fakes/sleep';
+import { TEST_PURCHASE_TOKENS } from '../operator/test-purchase-tokens';
+import { fakeRandomSource } from './fake-random-source';
+
+/** The test token that the checkout returns, or `cancelled` for a buyer who leaves it. */
+export type CheckoutOutcome = keyof typeof TEST_PURCHASE_TOKENS | 'cancelled';
+
+interface BillingBehavior {
+  outcome: CheckoutOutcome;
+  planDelayMs: number;
+  checkoutDelayMs: number;
+}
+
+const DEFAULT_BEHAVIOR: BillingBehavior = {
+  outcome: 'active',
+  planDelayMs: 200,
+  checkoutDelayMs: 900,
+};
+
+/** The production billing behind a simulated checkout page that sells the test purchase tokens. */
+export class FakeBilling implements Billing {
+  behavior: BillingBehavior = { ...DEFAULT_BEHAVIOR };
+  private readonly billing: Billing;
+
+  constructor(
+    config: AppConfig,
+    private readonly clock: Clock,
+    private readonly tokenStorage: KeyValueStorage,
+  ) {
+    this.billing = createCheckoutBilling({
+      config,
+      secureStorage: tokenStorage,
+      random: fakeRandomSource,
+      browser: {
+        openCheckout: (url, returnUrl) => this.simulateCheckout(url, returnUrl),
+        getLatestLink: () => null,
+      },
+    });
+  }
+
+  /** Also removes the purchase. */
+  async reset(): Promise<void> {
+    this.behavior = { ...DEFAULT_BEHAVIOR };
+    await this.tokenStorage.removeItem(PURCHASE_TOKEN_KEY);
+  }
+
+  async getPlan(): Promise<Plan> {
+    await sleep(this.clock, this.behavior.planDelayMs);
+    return this.billing.getPlan();
+  }
+
+  purchase(): Promise<string | null> {
+    return this.billing.purchase();
+  }
+
+  restore(activationCode?: string): Promise<string | null> {
+    return this.billing.restore(activationCode);
+  }
+
+  currentPurchaseToken(): Promise<string | null> {
+    return this.billing.currentPurchaseToken();
+  }
+
+  private async simulateCheckout(url: string, returnUrl: string): Promise<string | null> {
+    const { outcome, checkoutDelayMs } = this.behavior;
+    await sleep(this.clock, checkoutDelayMs);
+    if (outcome === 'cancelled') {
+      return null;
+    }
+    const state = new URL(url).searchParams.get('state');
+    return `${returnUrl}?purchaseToken=${TEST_PURCHASE_TOKENS[outcome]}&state=${state}`;
+  }
+}

@@ -1,0 +1,53 @@
+import { create } from 'axios';
+
+import { createHttpClient } from '@/api/http-client';
+import { createOperatorApi } from '@/api/operator-api';
+import type { AppConfig } from '@/config/app-config';
+import type { PremiumServices } from '@/premium/premium-service';
+import type { KeyValueStorage } from '@/storage/persistent-store';
+import type { Clock } from '@/time/clock';
+
+import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
+import { MemoryStorage } from '../fakes/memory-storage';
+import { FakeBilling } from './fake-billing';
+import { fakeRandomSource } from './fake-random-source';
+import { StubOperator } from './stub-operator';
+
+export interface FakePremiumServices extends PremiumServices {
+  billing: FakeBilling;
+  secureStorage: MemoryStorage;
+  /** Receives no request when `operatorApiUrl` is set. */
+  operator: StubOperator;
+}
+
+interface Dependencies {
+  config: AppConfig;
+  engine: FakeVpnEngine;
+  clock: Clock;
+  storage: KeyValueStorage;
+  operatorApiUrl?: string;
+}
+
+export function createFakePremiumServices({
+  config,
+  engine,
+  clock,
+  storage,
+  operatorApiUrl,
+}: Dependencies): FakePremiumServices {
+  const operator = new StubOperator(clock, engine);
+  const httpClient = operatorApiUrl
+    ? createHttpClient(engine)
+    : create({ adapter: (request) => operator.handleRequest(request) });
+
+  return {
+    operator,
+    operatorApi: createOperatorApi(httpClient, operatorApiUrl ?? config.operatorApiUrl),
+    // Test tokens are no secret. In `storage`, a simulated purchase survives a reload.
+    billing: new FakeBilling(config, clock, storage),
+    secureStorage: new MemoryStorage(),
+    random: fakeRandomSource,
+    // The simulated checkout never leaves the app, so a resume has nothing to pick up.
+    subscribeToAppResume: () => {},
+  };
+}

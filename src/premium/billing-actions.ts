@@ -1,0 +1,62 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ReadonlyStore } from '@/storage/persistent-store';
+
+import { CheckoutUnavailableError } from './billing';
+import type { VerificationResult } from './subscription-verifier';
+
+export type BillingAction = 'purchase' | 'restore';
+
+export type BillingActionResult =
+  VerificationResult | 'cancelled' | 'checkoutUnavailable' | 'malformedCode' | 'storageFailure';
+
+export interface BillingActionState {
+  runningActions: BillingAction[];
+  /** Cleared when an action starts. */
+  lastOutcome: { action: BillingAction; result: BillingActionResult } | null;
+}
+
+export class BillingActionRunner {
+  private readonly writableStore: StoreApi<BillingActionState> = createStore<BillingActionState>(
+    () => ({ runningActions: [], lastOutcome: null }),
+  );
+  readonly store: ReadonlyStore<BillingActionState> = this.writableStore;
+
+  private readonly runsByAction = new Map<BillingAction, Promise<BillingActionResult>>();
+
+  /** Joins the run in progress, so that a double tap opens one checkout. Never rejects. */
+  runAction(
+    action: BillingAction,
+    performAction: () => Promise<BillingActionResult>,
+  ): Promise<BillingActionResult> {
+    const run = this.runsByAction.get(action) ?? this.finishRun(action, performAction());
+    this.runsByAction.set(action, run);
+    this.writableStore.setState({
+      runningActions: [...this.runsByAction.keys()],
+      lastOutcome: null,
+    });
+    return run;
+  }
+
+  clearOutcome(): void {
+    this.writableStore.setState({ lastOutcome: null });
+  }
+
+  private async finishRun(
+    action: BillingAction,
+    run: Promise<BillingActionResult>,
+  ): Promise<BillingActionResult> {
+    const result = await run.catch(reportBillingError);
+    this.runsByAction.delete(action);
+    this.writableStore.setState({
+      runningActions: [...this.runsByAction.keys()],
+      lastOutcome: { action, result },
+    });
+    return result;
+  }
+}
+
+export function reportBillingError(error: unknown): BillingActionResult {
+  console.warn('A Billing call failed', error);
+  return error instanceof CheckoutUnavailableError ? 'checkoutUnavailable' : 'storageFailure';
+}

@@ -1,0 +1,21 @@
+import type { AppConfig } from '@/config/app-config';
+
+export type Plan = AppConfig['plan'];
+
+/** Sells the subscription and keeps its purchase token. The operator API says what it is worth. */
+export interface Billing {
+  getPlan(): Promise<Plan>;
+  /** Resolves to the new token once it is saved, or to null when the user left the checkout. */
+  purchase(): Promise<string | null>;
+  /** Resolves to the stored token. On a new phone, `activationCode` becomes that token. */
+  restore(activationCode?: string): Promise<string | null>;
+  /** Null means that there is no token. A token that cannot be read rejects. */
+  currentPurchaseToken(): Promise<string | null>;
+}
+
+/** No browser could show the checkout. Any other `Billing` rejection is a storage failure. */
+export class CheckoutUnavailableError extends Error {
+  constructor(options?: ErrorOptions) {
+    super('The checkout page could not be opened', options);
+  }
+}

@@ -1,0 +1,47 @@
+import type { AxiosInstance } from 'axios';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import { getLinkingURL } from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { AppState } from 'react-native';
+
+import { createOperatorApi } from '@/api/operator-api';
+import type { AppConfig } from '@/config/app-config';
+import { secureStorage } from '@/native/secure-storage';
+
+import { createCheckoutBilling, type CheckoutBrowser } from './checkout-billing';
+import type { PremiumServices } from './premium-service';
+import type { RandomSource } from './random-source';
+
+const random: RandomSource = { getRandomValues, randomUUID };
+
+const browser: CheckoutBrowser = {
+  async openCheckout(url, returnUrl) {
+    // On Android this races the link against the app's resume, so `dismiss` can hide a link.
+    const result = await openAuthSessionAsync(url, returnUrl);
+    return result.type === 'success' ? result.url : null;
+  },
+  // React Native, and so expo-router, drops a link that reaches a recreated activity before
+  // JavaScript is up. expo-linking records the link of every intent natively.
+  getLatestLink: getLinkingURL,
+};
+
+function subscribeToAppResume(listener: () => void): void {
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      listener();
+    }
+  });
+}
+
+export function createDevicePremiumServices(
+  config: AppConfig,
+  httpClient: AxiosInstance,
+): PremiumServices {
+  return {
+    billing: createCheckoutBilling({ config, browser, secureStorage, random }),
+    operatorApi: createOperatorApi(httpClient, config.operatorApiUrl),
+    secureStorage,
+    random,
+    subscribeToAppResume,
+  };
+}
