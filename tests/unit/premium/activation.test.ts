@@ -1,0 +1,116 @@
+import { PURCHASE_TOKEN_KEY } from '@/premium/checkout-billing';
+
+import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
+import { startPhone, startPhoneWithPurchase } from './test-phone';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('restoring with no stored token sends no request', async () => {
+  const phone = await startPhone();
+
+  expect(await phone.premium.restore()).toBe('none');
+  expect(phone.requestPaths).toEqual([]);
+});
+
+test('restoring picks up a subscription that the operator has reinstated', async () => {
+  const phone = await startPhone();
+  phone.operator.behavior.isRevoked = true;
+  await phone.purchaseToken(TEST_PURCHASE_TOKENS.active);
+  phone.operator.behavior.isRevoked = false;
+
+  expect(await phone.waitFor(phone.premium.restore())).toBe('active');
+});
+
+test.each([
+  'TERN-TEST-ACTIVE',
+  'tern test active',
+  ' TernTestActive\r\n',
+  'TERN–TEST—ACTIVE',
+  'ＴＥＲＮ－ＴＥＳＴ－ＡＣＴＩＶＥ',
+])('accepts the activation code typed as %j', async (activationCode) => {
+  const phone = await startPhone();
+
+  await phone.waitFor(phone.premium.activate(activationCode));
+
+  expect(phone.subscription).toMatchObject({ status: 'active', purchaseToken: 'TERNTESTACTIVE' });
+});
+
+test.each([
+  ['empty', ' '],
+  ['too short', 'AB-12'],
+  ['not alphanumeric', 'TERN_TEST_ACTIVE'],
+  ['oversized', 'A'.repeat(100_000)],
+])('rejects a code that is %s without a request', async (_description, activationCode) => {
+  const phone = await startPhone();
+
+  expect(await phone.premium.activate(activationCode)).toBe('malformedCode');
+  expect(phone.requestPaths).toEqual([]);
+});
+
+test('an activation survives a restart', async () => {
+  const phone = await startPhone();
+  await phone.waitFor(phone.premium.activate(TEST_PURCHASE_TOKENS.active));
+
+  await phone.launchApp();
+
+  expect(phone.subscription.status).toBe('active');
+});
+
+test('a mistyped code leaves a free user with no token', async () => {
+  const phone = await startPhone();
+
+  expect(await phone.waitFor(phone.premium.activate('TERN-TEST-ACTIVF'))).toBe('refused');
+
+  expect(phone.subscription.status).toBe('none');
+  expect(await phone.billing.currentPurchaseToken()).toBeNull();
+});
+
+test.each([
+  { stored: 'active', typed: 'refused' },
+  { stored: 'active', typed: 'expired' },
+  { stored: 'active', typed: 'pending' },
+  { stored: 'pending', typed: 'refused' },
+  { stored: 'pending', typed: 'expired' },
+] as const)(
+  'a code that is $typed does not replace one that is $stored',
+  async ({ stored, typed }) => {
+    const phone = await startPhoneWithPurchase(TEST_PURCHASE_TOKENS[stored]);
+    const expectedSubscription = phone.subscription;
+
+    await phone.waitFor(phone.premium.activate(TEST_PURCHASE_TOKENS[typed]));
+
+    expect(phone.subscription).toEqual(expectedSubscription);
+    expect(await phone.billing.currentPurchaseToken()).toBe(expectedSubscription.purchaseToken);
+  },
+);
+
+test('a code that could not be verified does not replace the token', async () => {
+  const phone = await startPhoneWithPurchase();
+  phone.operator.behavior.isReachable = false;
+
+  await phone.waitFor(phone.premium.activate('TERN-TEST-ACTIVF'));
+
+  expect(await phone.billing.currentPurchaseToken()).toBe('TERNTESTACTIVE');
+});
+
+test('an expired code does not replace a token that cannot be read', async () => {
+  const phone = await startPhone();
+  await phone.secureStorage.setItem(PURCHASE_TOKEN_KEY, 'TERNTESTACTIVE');
+  phone.failSecureStorage('getItem');
+
+  await phone.waitFor(phone.premium.activate(TEST_PURCHASE_TOKENS.expired));
+
+  expect(phone.secureStorage.values.get(PURCHASE_TOKEN_KEY)).toBe('TERNTESTACTIVE');
+});
+
+test('a late refusal of the previous token does not undo an activation', async () => {
+  const phone = await startPhoneWithPurchase(TEST_PURCHASE_TOKENS.refused);
+  jest.spyOn(phone.operatorApi, 'verifySubscription').mockImplementationOnce(async () => {
+    await phone.waitFor(phone.premium.activate(TEST_PURCHASE_TOKENS.active));
+    return { ok: false, reason: 'forbidden' };
+  });
+
+  await phone.premium.restore();
+
+  expect(phone.subscription.status).toBe('active');
+});

@@ -1,0 +1,215 @@
+import { PRIVATE_KEY_STORAGE_KEY } from '@/premium/wireguard-keys';
+import { runHeadlessTask } from '@/runtime/headless-task';
+import { FASTEST_FREE } from '@/settings/location-selection';
+
+import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { HOUR_MS, MINUTE_MS, restartRuntime } from '../support/test-runtime';
+import {
+  startPaidConnection,
+  startSubscribedRuntime,
+  SUBSCRIPTION_DURATION_MS,
+} from './premium-runtime';
+
+const FRANKFURT_IP = '192.0.2.12';
+const BERLIN_IP = '192.0.2.13';
+const BLOCKED_BY_EXPIRY = {
+  status: 'error',
+  errorCode: 'subscriptionExpired',
+  isTrafficBlocked: true,
+};
+
+describe('connecting', () => {
+  test("starts WireGuard with the device's private key and the provisioned peer", async () => {
+    const app = await startSubscribedRuntime();
+    const startWireGuardTunnel = jest.spyOn(app.engine, 'startWireGuardTunnel');
+
+    await app.connect();
+
+    expect(startWireGuardTunnel).toHaveBeenCalledWith(
+      expect.objectContaining({
+        privateKey: app.fakes.secureStorage.values.get(PRIVATE_KEY_STORAGE_KEY),
+        endpoint: `${FRANKFURT_IP}:51820`,
+        allowedIps: '0.0.0.0/0',
+      }),
+    );
+  });
+
+  test('reports the paid server', async () => {
+    const app = await startPaidConnection();
+
+    expect(app.getState()).toMatchObject({
+      status: 'connected',
+      serverSource: 'premium',
+      countryCode: 'DE',
+    });
+  });
+
+  test('gives the interface the provisioned address', async () => {
+    const app = await startPaidConnection();
+
+    expect(app.engine.interfaceConfig?.ipv4Address).toBe('100.80.0.2');
+  });
+
+  test('uses the filtering DNS when ad blocking is on', async () => {
+    const app = await startPaidConnection({ blockAds: true });
+
+    expect(app.engine.interfaceConfig?.dnsServers).toEqual(app.fakes.config.filteringDnsServers);
+  });
+
+  test('works from an always-on start with an outdated entitlement token', async () => {
+    const firstApp = await startSubscribedRuntime();
+    firstApp.engine.permission = 'granted';
+    await firstApp.clock.advanceBy(HOUR_MS);
+    const app = await restartRuntime(firstApp);
+
+    void runHeadlessTask(app, { command: 'restore' });
+    await app.clock.advanceBy(MINUTE_MS);
+
+    expect(app.engine.tunnel?.ip).toBe(FRANKFURT_IP);
+  });
+});
+
+describe('failover', () => {
+  test('skips a gateway that accepts no peer', async () => {
+    const app = await startSubscribedRuntime();
+    app.operator.behavior.unavailableServerIds = ['de-fra-1'];
+
+    await app.connect();
+
+    expect(app.engine.tunnel?.ip).toBe(BERLIN_IP);
+  });
+
+  test('skips a gateway whose handshake times out', async () => {
+    const app = await startSubscribedRuntime();
+    app.engine.behavior.getServerBehavior = (ip) =>
+      ip === FRANKFURT_IP ? { tunnelFailure: 'timeout' } : {};
+
+    await app.connect();
+
+    expect(app.engine.tunnel?.ip).toBe(BERLIN_IP);
+  });
+
+  test("moves to the country's other gateway after a drop, on the same interface", async () => {
+    const app = await startPaidConnection();
+
+    app.engine.dropTunnel();
+    await app.advanceUntilStable();
+
+    expect(app.engine.tunnel?.ip).toBe(BERLIN_IP);
+    expect(app.engine.interfaceCreationCount).toBe(1);
+  });
+
+  test('tries no other country and no free relay', async () => {
+    const app = await startPaidConnection();
+    app.failAllServers();
+
+    app.engine.dropTunnel();
+    await app.advanceUntilStable();
+
+    expect(app.getState().errorCode).toBe('noServersInCountry');
+    expect(new Set(app.engine.startedIps)).toEqual(new Set([FRANKFURT_IP, BERLIN_IP]));
+  });
+});
+
+describe('with the operator unreachable', () => {
+  test('a paid connection is not started', async () => {
+    const app = await startSubscribedRuntime();
+    app.operator.behavior.isReachable = false;
+
+    await app.connect();
+
+    expect(app.getState()).toMatchObject({ status: 'error', errorCode: 'operatorUnreachable' });
+    expect(app.engine.interfaceCreationCount).toBe(0);
+  });
+
+  test('Retry connects once it answers again', async () => {
+    const app = await startSubscribedRuntime();
+    app.operator.behavior.isReachable = false;
+    await app.connect();
+
+    app.operator.behavior.isReachable = true;
+    await app.connect();
+
+    expect(app.getState().status).toBe('connected');
+  });
+
+  test('a handover returns to the same gateway', async () => {
+    const app = await startPaidConnection();
+    app.operator.behavior.isReachable = false;
+
+    app.engine.setNetwork(NETWORKS.mobile);
+    await app.advanceUntilStable();
+
+    expect(app.engine.tunnel?.ip).toBe(FRANKFURT_IP);
+  });
+});
+
+describe('when the subscription ends while connected', () => {
+  test('traffic is blocked', async () => {
+    const app = await startPaidConnection();
+
+    await app.clock.advanceBy(SUBSCRIPTION_DURATION_MS);
+
+    expect(app.getState()).toMatchObject(BLOCKED_BY_EXPIRY);
+    expect(app.engine.isTrafficBlocked).toBe(true);
+  });
+
+  test('no free relay is contacted unasked, even on a new network', async () => {
+    const app = await startPaidConnection();
+    await app.clock.advanceBy(SUBSCRIPTION_DURATION_MS);
+
+    app.engine.setNetwork(NETWORKS.mobile);
+    await app.clock.advanceBy(HOUR_MS);
+
+    expect(app.engine.probedIps).toEqual([]);
+  });
+
+  test('confirming Fastest free connects without lifting the block', async () => {
+    const app = await startPaidConnection();
+    await app.clock.advanceBy(SUBSCRIPTION_DURATION_MS);
+    const closeInterface = jest.spyOn(app.engine, 'closeInterface');
+
+    await app.connection.selectLocation(FASTEST_FREE);
+    await app.advanceUntilStable();
+
+    expect(app.getState()).toMatchObject({ status: 'connected', serverSource: 'free' });
+    expect(closeInterface).not.toHaveBeenCalled();
+  });
+
+  test('traffic flows directly if the kill switch is off', async () => {
+    const app = await startPaidConnection({ killSwitch: false });
+
+    await app.clock.advanceBy(SUBSCRIPTION_DURATION_MS);
+
+    expect(app.getState()).toMatchObject({ ...BLOCKED_BY_EXPIRY, isTrafficBlocked: false });
+  });
+
+  test('a revocation is found by the first retry after the gateway drops the peer', async () => {
+    const app = await startPaidConnection();
+    app.operator.behavior.isRevoked = true;
+
+    app.engine.dropTunnel();
+    await app.clock.advanceBy(3_000);
+
+    expect(app.getState()).toMatchObject(BLOCKED_BY_EXPIRY);
+  });
+
+  test('a free connection continues', async () => {
+    const app = await startSubscribedRuntime(FASTEST_FREE);
+    await app.connect();
+
+    await app.clock.advanceBy(SUBSCRIPTION_DURATION_MS);
+
+    expect(app.getState().status).toBe('connected');
+  });
+});
+
+test('a renewed subscription keeps its tunnel past the earlier expiresAt', async () => {
+  const app = await startPaidConnection();
+  const expectedTunnel = app.engine.tunnel;
+  app.operator.behavior.expiresAtMs += SUBSCRIPTION_DURATION_MS;
+
+  await app.clock.advanceBy(SUBSCRIPTION_DURATION_MS + HOUR_MS);
+
+  expect(app.engine.tunnel).toBe(expectedTunnel);
+});
