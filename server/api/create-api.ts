@@ -60,9 +60,8 @@ export async function createApi(config: ApiConfig, logStream: LogStream): Promis
     const apiError = toApiError(error);
     if (apiError.statusCode >= 500) {
       request.log.error({ err: error }, apiError.code);
-      return sendError(reply, apiError);
     }
-    return sendError(reply, (await rateLimits.countRejection(request)) ?? apiError);
+    return sendError(reply, await rateLimits.applyAddressLimit(request, apiError));
   });
 
   const connectionOptions = {

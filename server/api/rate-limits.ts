@@ -6,6 +6,15 @@ import { ApiError } from './api-error';
 export const MAX_REQUESTS_PER_MINUTE = 60;
 const MAX_TRACKED_KEYS = 50_000;
 
+// Excludes the errors of entitled routes: a 401 is routine, and tells the app to verify again.
+const ADDRESS_LIMITED_CODES: ApiError['code'][] = [
+  'invalidRequest',
+  'purchaseTokenRefused',
+  'routeNotFound',
+  'bodyTooLarge',
+  'unsupportedMediaType',
+];
+
 type Limiter = ReturnType<FastifyInstance['createRateLimit']>;
 
 /**
@@ -15,8 +24,8 @@ type Limiter = ReturnType<FastifyInstance['createRateLimit']>;
 export interface RateLimits {
   /** Throws when the purchase token or device that `credentialKey` identifies is over its limit. */
   enforceCredentialLimit(request: FastifyRequest, credentialKey: string): Promise<void>;
-  /** Returns the error to send instead when the client address is over its limit. */
-  countRejection(request: FastifyRequest): Promise<ApiError | null>;
+  /** Returns `error`, or a 429 in its place when the client address is over its limit. */
+  applyAddressLimit(request: FastifyRequest, error: ApiError): Promise<ApiError>;
 }
 
 async function countRequest(limiter: Limiter, request: FastifyRequest): Promise<ApiError | null> {
@@ -50,6 +59,11 @@ export async function registerRateLimits(api: FastifyInstance): Promise<RateLimi
         throw error;
       }
     },
-    countRejection: (request) => countRequest(addressLimiter, request),
+    applyAddressLimit: async (request, error) => {
+      if (!ADDRESS_LIMITED_CODES.includes(error.code)) {
+        return error;
+      }
+      return (await countRequest(addressLimiter, request)) ?? error;
+    },
   };
 }

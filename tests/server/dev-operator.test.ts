@@ -1,0 +1,82 @@
+import { type DevOperator, startDevOperator } from '../../dev/operator/start-dev-operator';
+import { TEST_PURCHASE_TOKENS } from '../../dev/operator/test-purchase-tokens';
+import { generatePublicKey, matchError } from './support/api-client';
+import { type ApiProcess, startApiProcess } from './support/api-process';
+import { createEmptyDatabase, type TemporaryDatabase } from './support/temporary-database';
+
+const deviceId = crypto.randomUUID();
+
+let database: TemporaryDatabase;
+let devOperator: DevOperator;
+let devUrl: string;
+let productionApi: ApiProcess;
+
+beforeAll(async () => {
+  database = await createEmptyDatabase();
+  devOperator = await startDevOperator(database.url);
+  devUrl = `http://127.0.0.1:${devOperator.port}`;
+  productionApi = await startApiProcess(database.url);
+}, 90_000);
+
+afterAll(async () => {
+  await Promise.all([devOperator.close(), productionApi.stop()]);
+  await database.drop();
+});
+
+async function postJson(url: string, body: object, headers = {}) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+  return { statusCode: response.status, body: await response.json() };
+}
+
+function verifyPurchase(apiUrl: string, purchaseToken: string) {
+  return postJson(`${apiUrl}/v1/subscription/verify`, { deviceId, purchaseToken });
+}
+
+test.each(['active', 'expired', 'pending'] as const)('seeds the %s test token', async (status) => {
+  const { body } = await verifyPurchase(devUrl, TEST_PURCHASE_TOKENS[status]);
+
+  expect(body.status).toBe(status);
+});
+
+test('refuses the refused test token', async () => {
+  expect((await verifyPurchase(devUrl, TEST_PURCHASE_TOKENS.refused)).statusCode).toBe(403);
+});
+
+test('provisions a peer on a sample server', async () => {
+  const { body } = await verifyPurchase(devUrl, TEST_PURCHASE_TOKENS.active);
+
+  const response = await postJson(
+    `${devUrl}/v1/wireguard/peer`,
+    { deviceId, publicKey: generatePublicKey(), serverId: 'sg-sin-1' },
+    { authorization: `Bearer ${body.entitlementToken}` },
+  );
+
+  expect(response.body).toMatchObject({ endpoint: '203.0.113.13:51820' });
+});
+
+test.each([
+  ['OPTIONS', 204],
+  ['GET', 401],
+])('lets the browser preview read the response to %s', async (method, expectedStatus) => {
+  const { status, headers } = await fetch(`${devUrl}/v1/servers`, { method });
+
+  expect([status, headers.get('access-control-allow-origin')]).toEqual([expectedStatus, '*']);
+});
+
+describe('the production server on the same database', () => {
+  test.each(Object.values(TEST_PURCHASE_TOKENS))('refuses %s', async (purchaseToken) => {
+    const response = await verifyPurchase(productionApi.url, purchaseToken);
+
+    expect(response).toEqual(matchError(403, 'purchaseTokenRefused'));
+  });
+
+  test('sends no CORS header', async () => {
+    const { headers } = await fetch(`${productionApi.url}/health`);
+
+    expect(headers.get('access-control-allow-origin')).toBeNull();
+  });
+});

@@ -1,0 +1,107 @@
+import { sql } from 'kysely';
+
+import { generatePublicKey, matchError, type TestDevice } from './support/api-client';
+import { SERVER_ID, setUpOperator, type TestApi } from './support/operator-fixture';
+import { runConcurrently } from './support/run-concurrently';
+
+const LAST_HOST_OFFSET = 2 ** 20 - 2;
+
+const operator = setUpOperator();
+let api: TestApi;
+
+beforeEach(async () => {
+  await operator.startGateway();
+  api = await operator.startApi();
+});
+
+function setUnusedAddressCount(count: number) {
+  return sql`select setval('tunnel_address_offsets', ${LAST_HOST_OFFSET - count})`.execute(
+    operator.database,
+  );
+}
+
+function replaceDevice({ purchaseToken }: TestDevice) {
+  return runConcurrently(5, () => api.registerDevice({ purchaseToken }));
+}
+
+test('gives 200 concurrent requests across two instances 200 distinct addresses', async () => {
+  const secondApi = await operator.startApi();
+  const devices = await runConcurrently(200, () => api.createSubscriber());
+
+  const addresses = await Promise.all(
+    devices.map((device, index) => (index % 2 === 0 ? api : secondApi).requestAddress(device)),
+  );
+
+  expect(new Set(addresses).size).toBe(200);
+});
+
+test('gives concurrent requests of one device across two instances the same address', async () => {
+  const secondApi = await operator.startApi();
+  const device = await api.createSubscriber();
+
+  const addresses = await runConcurrently(20, (index) =>
+    (index % 2 === 0 ? api : secondApi).requestAddress(device),
+  );
+
+  expect(new Set(addresses).size).toBe(1);
+});
+
+test('gives a device the same address on every gateway', async () => {
+  await operator.startGateway({ serverId: 'de-fra-2' });
+  const device = await api.createSubscriber();
+  const address = await api.requestAddress(device, SERVER_ID);
+
+  expect(await api.requestAddress(device, 'de-fra-2')).toBe(address);
+});
+
+test('keeps the address when the device changes its key', async () => {
+  const device = await api.createSubscriber();
+  const address = await api.requestAddress(device);
+
+  expect(await api.requestAddress({ ...device, publicKey: generatePublicKey() })).toBe(address);
+});
+
+test('keeps the address when the device moves to another subscription', async () => {
+  const identity = { deviceId: crypto.randomUUID(), publicKey: generatePublicKey() };
+  const address = await api.requestAddress(await api.createSubscriber(identity));
+
+  expect(await api.requestAddress(await api.createSubscriber(identity))).toBe(address);
+});
+
+test('assigns the last unused address before a released one', async () => {
+  const device = await api.createSubscriber();
+  await api.requestAddress(device);
+  await replaceDevice(device);
+  await setUnusedAddressCount(1);
+
+  expect(await api.requestAddress(await api.createSubscriber())).toBe('100.95.255.254/32');
+});
+
+test('reuses the address that was released first', async () => {
+  const laterReplacedDevice = await api.createSubscriber();
+  const firstReplacedDevice = await api.createSubscriber();
+  await api.requestAddress(laterReplacedDevice);
+  const expectedAddress = await api.requestAddress(firstReplacedDevice);
+  await replaceDevice(firstReplacedDevice);
+  await replaceDevice(laterReplacedDevice);
+  await setUnusedAddressCount(0);
+
+  expect(await api.requestAddress(await api.createSubscriber())).toBe(expectedAddress);
+});
+
+test('reclaims the address of an expired subscription when no other is left', async () => {
+  const address = await api.requestAddress(await api.createSubscriber());
+  await operator.expireSubscriptions();
+  await setUnusedAddressCount(0);
+
+  expect(await api.requestAddress(await api.createSubscriber())).toBe(address);
+});
+
+test('answers 503 when entitled devices hold every address', async () => {
+  await api.requestAddress(await api.createSubscriber());
+  await setUnusedAddressCount(0);
+
+  const response = await api.requestPeer(await api.createSubscriber());
+
+  expect(response).toEqual(matchError(503, 'addressPoolExhausted'));
+});
