@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   version,
   platforms: ['android'],
   userInterfaceStyle: 'automatic',
+  primaryColor: '#06717F',
   icon: './assets/icon.png',
   android: {
     package: 'app.tern.vpn',
