@@ -18,7 +18,9 @@ export interface RowProps extends AccessibilityProps {
   /** Replaces `icon`, for a badge or an image. */
   leading?: ReactNode;
   title: string;
+  titleVariant?: 'rowTitle' | 'cardTitle';
   description?: string;
+  maxDescriptionLines?: number;
   /** A warning below the description. */
   note?: string;
   accessory?: ReactNode;
@@ -30,7 +32,9 @@ export function Row({
   icon,
   leading,
   title,
+  titleVariant = 'rowTitle',
   description,
+  maxDescriptionLines,
   note,
   accessory,
   disabled,
@@ -43,9 +47,9 @@ export function Row({
       {leading}
       {icon && !isLargeText && <Icon icon={icon} color="accent" />}
       <View style={styles.texts}>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant={isLargeText ? 'rowTitle' : titleVariant}>{title}</Text>
         {description !== undefined && (
-          <Text variant="caption" color="textTertiary">
+          <Text variant="caption" color="textTertiary" numberOfLines={maxDescriptionLines}>
             {description}
           </Text>
         )}

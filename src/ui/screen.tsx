@@ -11,6 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StackHeader, TabHeader } from './screen-header';
 import { sizes, spacing, useColors } from './theme';
 
+export const CONTENT_PADDING_TOP = spacing.xs;
+
 interface ScreenProps extends PropsWithChildren {
   /** `tab` sits above the tab bar, `stack` has a back button, and `plain` has no header. */
   variant: 'tab' | 'stack' | 'plain';
@@ -21,6 +23,7 @@ interface ScreenProps extends PropsWithChildren {
   /** Drawn behind everything, the system bars included. */
   backdrop?: ReactNode;
   footer?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
   /** False when the child is a list, which then takes `scrollContainerProps`. */
   isScrollable?: boolean;
 }
@@ -32,6 +35,7 @@ export function Screen({
   pinnedContent,
   backdrop,
   footer,
+  refreshControl,
   isScrollable = true,
   children,
 }: ScreenProps): ReactElement {
@@ -60,7 +64,7 @@ export function Screen({
           {pinnedContent && <View style={styles.pinnedContent}>{pinnedContent}</View>}
         </View>
         {isScrollable ? (
-          <ScrollView {...scrollContainerProps}>
+          <ScrollView {...scrollContainerProps} refreshControl={refreshControl}>
             <View style={styles.sections}>{children}</View>
           </ScrollView>
         ) : (
@@ -81,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   pinnedContent: { gap: spacing.sm, paddingVertical: spacing.xxs },
-  scrollContent: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  scrollContent: { flexGrow: 1, paddingTop: CONTENT_PADDING_TOP, paddingBottom: spacing.md },
   sections: { flexGrow: 1, gap: spacing.lg },
   footer: { gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -22,9 +22,18 @@ export function StatStrip({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export function Stat({ label, value }: { label: string; value: string }): ReactElement {
+interface StatProps {
+  label: string;
+  value: string;
+  /** A fixed share of the strip's width, for a value that changes length. */
+  weight?: number;
+}
+
+export function Stat({ label, value, weight }: StatProps): ReactElement {
+  const isLargeText = useLargeText();
+  const weightStyle = weight !== undefined && !isLargeText && { flexGrow: weight, flexBasis: 0 };
   return (
-    <View accessible style={styles.stat}>
+    <View accessible style={[styles.stat, weightStyle]}>
       <Text variant="caption" color="textTertiary">
         {label}
       </Text>

@@ -1,0 +1,115 @@
+// Writes assets/world-map.json from the Natural Earth outlines in the world-atlas package.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { geoArea, geoCentroid, geoDistance, geoOrthographic, geoPath } from 'd3-geo';
+import type { Feature, MultiPolygon, Polygon, Position } from 'geojson';
+import { getAlpha2Code, numericToAlpha2 } from 'i18n-iso-countries';
+import { feature } from 'topojson-client';
+import { presimplify, simplify, sphericalTriangleArea } from 'topojson-simplify';
+import type { GeometryCollection } from 'topojson-specification';
+
+import {
+  COORDINATE_STEP_DEGREES,
+  FOCUS_SIZE,
+  type EncodedLine,
+  type Territory,
+} from '../src/map/world-map';
+
+const OUTPUT_PATH = resolve(__dirname, '../assets/world-map.json');
+
+// Areas are in steradians, angles in radians, and lengths in map units.
+const MIN_TRIANGLE_AREA = 1.6e-6;
+const MIN_ISLAND_AREA = 1e-5;
+/** With the next limit, keeps Hokkaido in Japan's frame and Alaska out of the United States'. */
+const MAX_MAINLAND_DISTANCE = 0.5;
+const MIN_MAINLAND_AREA_RATIO = 0.14;
+const MAX_GLOBE_RADIUS = 1_200;
+const MIN_VISIBLE_SIZE = 14;
+
+type Country = Feature<Polygon | MultiPolygon, { name: string }>;
+
+function readCountries(minTriangleArea: number): Country[] {
+  const json = readFileSync(require.resolve('world-atlas/countries-50m.json'), 'utf8');
+  const topology = simplify(presimplify(JSON.parse(json), sphericalTriangleArea), minTriangleArea);
+  return feature(topology, topology.objects.countries as GeometryCollection).features as Country[];
+}
+
+/** Returns the polygons of `country`, largest first. */
+function listPolygons({ geometry }: Country): Polygon[] {
+  return (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates)
+    .map((coordinates): Polygon => ({ type: 'Polygon', coordinates }))
+    .sort((first, second) => getArea(second) - getArea(first));
+}
+
+/** Simplification can reverse a tiny ring, which d3 then reads as the rest of the sphere. */
+function getArea(polygon: Polygon): number {
+  const area = geoArea(polygon);
+  return Math.min(area, 4 * Math.PI - area);
+}
+
+function selectMainland(country: Country): MultiPolygon {
+  const polygons = listPolygons(country);
+  const largest = polygons[0]!;
+  const mainPolygons = polygons.filter(
+    (polygon) =>
+      getArea(polygon) >= MIN_MAINLAND_AREA_RATIO * getArea(largest) &&
+      geoDistance(geoCentroid(polygon), geoCentroid(largest)) <= MAX_MAINLAND_DISTANCE,
+  );
+  return { type: 'MultiPolygon', coordinates: mainPolygons.map(({ coordinates }) => coordinates) };
+}
+
+function frameMainland(mainland: MultiPolygon): Pick<Territory, 'camera' | 'needsMarker'> {
+  const centroid = geoCentroid(mainland);
+  const projection = geoOrthographic().rotate([-centroid[0], -centroid[1]]).scale(1);
+  const [[left, top], [right, bottom]] = geoPath(projection).bounds(mainland);
+  const [width, height] = [right - left, bottom - top];
+  const [longitude, latitude] = projection.invert!([left + width / 2, top + height / 2])!;
+  const globeRadius = Math.floor(
+    Math.min(FOCUS_SIZE.width / width, FOCUS_SIZE.height / height, MAX_GLOBE_RADIUS),
+  );
+  return {
+    camera: { longitude: roundDegrees(longitude), latitude: roundDegrees(latitude), globeRadius },
+    needsMarker: globeRadius * Math.max(width, height) < MIN_VISIBLE_SIZE,
+  };
+}
+
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(2));
+}
+
+function encodeLine(positions: Position[]): EncodedLine {
+  const steps = positions.flat().map((degrees) => Math.round(degrees / COORDINATE_STEP_DEGREES));
+  return steps.map((step, index) => step - (steps[index - 2] ?? 0));
+}
+
+/** The frame comes from `country`, because simplification collapses the smallest ones. */
+function createTerritory(country: Country, simplifiedCountry: Country): Territory {
+  const { camera, needsMarker } = frameMainland(selectMainland(country));
+  const rings = listPolygons(simplifiedCountry)
+    .filter((polygon) => getArea(polygon) >= MIN_ISLAND_AREA)
+    .flatMap(({ coordinates }) => coordinates);
+  const distances = rings
+    .flat()
+    .map((point) => geoDistance([camera.longitude, camera.latitude], point as [number, number]));
+  // Kosovo has no numeric code.
+  const countryCode = country.id
+    ? numericToAlpha2(country.id)
+    : getAlpha2Code(country.properties.name, 'en');
+  return {
+    countryCode: countryCode ?? null,
+    camera,
+    extentDegrees: Math.ceil((Math.max(0, ...distances) * 180) / Math.PI),
+    needsMarker: needsMarker || rings.length === 0,
+    // GeoJSON repeats a ring's first point at its end.
+    rings: rings.map((ring) => encodeLine(ring.slice(1))),
+  };
+}
+
+const simplifiedCountries = readCountries(MIN_TRIANGLE_AREA);
+const territories = readCountries(0)
+  .map((country, index) => createTerritory(country, simplifiedCountries[index]!))
+  .filter(({ countryCode }) => countryCode !== 'AQ');
+const outputJson = JSON.stringify(territories);
+writeFileSync(OUTPUT_PATH, outputJson);
+console.log(`Wrote ${outputJson.length} bytes to ${OUTPUT_PATH}`);

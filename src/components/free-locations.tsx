@@ -1,0 +1,67 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { joinDetails } from '@/i18n/format';
+import { useRuntime } from '@/runtime/runtime-context';
+import type { CountryGroup } from '@/servers/country-groups';
+import type { LocationSelection } from '@/settings/location-selection';
+import { EmptyState } from '@/ui/empty-state';
+import { Section } from '@/ui/section';
+import { SkeletonRows } from '@/ui/skeleton';
+
+import { CountryCard } from './country-card';
+
+interface FreeLocationsProps {
+  groups: CountryGroup[];
+  onSelect: (location: LocationSelection) => void;
+}
+
+export function FreeLocations({ groups, onSelect }: FreeLocationsProps): ReactElement {
+  const { t } = useTranslation();
+
+  function describeGroup({ serverCount, bestPingMs }: CountryGroup): string {
+    if (serverCount === 0) {
+      return t('notices.noServersReachable.title');
+    }
+    return joinDetails([
+      t('locations.serverCount', { count: serverCount }),
+      bestPingMs !== null && t('common.milliseconds', { value: Math.ceil(bestPingMs) }),
+    ]);
+  }
+
+  return (
+    <Section title={t('locations.freeSection')}>
+      {groups.map((group) => (
+        <CountryCard
+          key={group.countryCode}
+          location={{ selectedCountry: group.countryCode, selectedSource: 'free' }}
+          description={describeGroup(group)}
+          pingMs={group.bestPingMs}
+          onSelect={onSelect}
+        />
+      ))}
+    </Section>
+  );
+}
+
+/** The loading or error state, while there is no usable relay list. */
+export function MissingFreeLocations(): ReactElement {
+  const { t } = useTranslation();
+  const { serverList } = useRuntime();
+  const isRefreshing = useStore(serverList.refreshState, (state) => state.isRefreshing);
+  return isRefreshing ? (
+    <Section title={t('locations.freeSection')}>
+      <SkeletonRows label={t('connection.loadingServers')} rowCount={5} />
+    </Section>
+  ) : (
+    <EmptyState
+      icon={CloudOff}
+      color="error"
+      title={t('notices.serverListUnavailable.title')}
+      message={t('notices.serverListUnavailable.message')}
+      action={{ label: t('common.retry'), onPress: () => serverList.refresh() }}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formatRelativeTime } from '@/i18n/format';
+import { useLanguage } from '@/i18n/use-language';
+import { useRuntime } from '@/runtime/runtime-context';
+import { useNow } from '@/time/use-now';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { radius, sizes, spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+interface ListRefreshButtonProps {
+  fetchedAt: string;
+  onPress: () => void;
+}
+
+/** Shows the list's age, and is the button equivalent of pull to refresh. */
+export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const nowMs = useNow(30_000);
+  const { isRefreshing, hasRefreshFailed } = useStore(useRuntime().serverList.refreshState);
+
+  const time = formatRelativeTime(fetchedAt, nowMs, language);
+  const ageLabel = t(hasRefreshFailed ? 'locations.cached' : 'locations.updated', { time });
+  const label = isRefreshing ? t('locations.updating') : ageLabel;
+  const color = hasRefreshFailed && !isRefreshing ? 'warning' : 'textTertiary';
+  return (
+    <Touchable
+      aria-label={`${t('locations.refresh')}, ${label}`}
+      style={styles.button}
+      onPress={onPress}
+    >
+      <Text variant="caption" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {label}
+      </Text>
+      <Icon icon={RefreshCw} color={color} size={16} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexBasis: 120,
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    marginVertical: -6,
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radius.field,
+  },
+  label: { flexShrink: 1, textAlign: 'right' },
+});

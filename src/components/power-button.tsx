@@ -1,0 +1,184 @@
+import Power from 'lucide-react-native/icons/power';
+import { useState, type ReactElement } from 'react';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { Circle, Svg } from 'react-native-svg';
+
+import { playPressHaptic } from '@/native/haptics';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { opacity, radius, spacing, useColors, withOpacity, type ColorName } from '@/ui/theme';
+import { useLargeText } from '@/ui/use-large-text';
+import { useLoopProgress } from '@/ui/use-loop-progress';
+import { useReducedMotion } from '@/ui/use-reduced-motion';
+
+/** A title above `maxTitleLength` characters takes a smaller type size. */
+const RING_SIZES = {
+  regular: { diameter: 192, iconSize: 52, maxTitleLength: 13 },
+  compact: { diameter: 164, iconSize: 40, maxTitleLength: 12 },
+  iconOnly: { diameter: 120, iconSize: 52, maxTitleLength: 20 },
+};
+const HALO_WIDTH = 8;
+const ARC_WIDTH = 4;
+const ARC_PERIOD_MS = 1_200;
+const PRESSED_SCALE = 0.96;
+
+interface PowerButtonProps {
+  title: string;
+  detail: string;
+  color: ColorName;
+  isFilled: boolean;
+  isBusy: boolean;
+  isCompact: boolean;
+  onPress: () => void;
+}
+
+export function PowerButton({
+  title,
+  detail,
+  color,
+  isFilled,
+  isBusy,
+  isCompact,
+  onPress,
+}: PowerButtonProps): ReactElement {
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  // Large text does not fit in a circle, so it moves below the ring.
+  const isLabelOutside = useLargeText();
+  const [scale] = useState(() => new Animated.Value(1));
+
+  const labelledSize = isCompact ? RING_SIZES.compact : RING_SIZES.regular;
+  const { diameter, iconSize, maxTitleLength } = isLabelOutside
+    ? RING_SIZES.iconOnly
+    : labelledSize;
+  const isLabelOnFill = isFilled && !isLabelOutside;
+  const haloColor = withOpacity(colors[color], opacity.tint);
+
+  function animateScale(toValue: number): void {
+    if (!isMotionReduced) {
+      Animated.timing(scale, { toValue, duration: 110, useNativeDriver: true }).start();
+    }
+  }
+
+  function getRingColor(isPressed: boolean): string {
+    if (isFilled) {
+      return withOpacity(colors[color], isPressed ? opacity.pressed : 1);
+    }
+    return isPressed ? colors.surfacePressed : colors.surface;
+  }
+
+  function handlePress(): void {
+    playPressHaptic();
+    onPress();
+  }
+
+  const label = (
+    <View
+      style={[
+        styles.label,
+        isLabelOutside && [styles.outsideLabel, { backgroundColor: colors.surface }],
+      ]}
+    >
+      <Text
+        variant={title.length > maxTitleLength ? 'action' : 'cardTitle'}
+        color={isLabelOnFill ? 'onAccent' : 'textPrimary'}
+        isCentered
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {title}
+      </Text>
+      <Text
+        variant="caption"
+        color={isLabelOnFill ? 'onAccent' : 'textSecondary'}
+        isCentered
+        style={styles.detail}
+      >
+        {detail}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}, ${detail}`}
+      style={styles.button}
+      onPress={handlePress}
+      onPressIn={() => animateScale(PRESSED_SCALE)}
+      onPressOut={() => animateScale(1)}
+    >
+      {({ pressed }) => (
+        <>
+          <Animated.View
+            style={[
+              styles.halo,
+              {
+                backgroundColor: haloColor,
+                boxShadow: `0 0 48px ${haloColor}`,
+                transform: [{ scale }],
+              },
+            ]}
+          >
+            <View
+              style={[
+                styles.ring,
+                { width: diameter, height: diameter },
+                { borderColor: colors[color], backgroundColor: getRingColor(pressed) },
+              ]}
+            >
+              <Icon icon={Power} color={isFilled ? 'onAccent' : color} size={iconSize} />
+              {!isLabelOutside && label}
+            </View>
+            {isBusy && <ProgressArc size={diameter + 2 * HALO_WIDTH} color={colors[color]} />}
+          </Animated.View>
+          {isLabelOutside && label}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+function ProgressArc({ size, color }: { size: number; color: string }): ReactElement {
+  const rotate = useLoopProgress(ARC_PERIOD_MS).interpolate({
+    inputRange: [0, 1],
+    outputRange: ['-80deg', '280deg'],
+  });
+  const arcRadius = (size - HALO_WIDTH) / 2;
+  const circumference = 2 * Math.PI * arcRadius;
+  return (
+    <Animated.View
+      testID="progress-arc"
+      style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}
+    >
+      <Svg width={size} height={size}>
+        <Circle
+          cx={size / 2}
+          cy={size / 2}
+          r={arcRadius}
+          fill="none"
+          stroke={color}
+          strokeWidth={ARC_WIDTH}
+          strokeLinecap="round"
+          strokeDasharray={[circumference / 4, circumference]}
+        />
+      </Svg>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { maxWidth: '100%', alignSelf: 'center', alignItems: 'center', gap: spacing.xs },
+  halo: { padding: HALO_WIDTH, borderRadius: radius.round },
+  ring: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingBottom: spacing.xs,
+    borderWidth: 1.5,
+    borderRadius: radius.round,
+  },
+  label: { maxWidth: '100%', paddingHorizontal: spacing.sm },
+  outsideLabel: { paddingVertical: spacing.xs, borderRadius: radius.card },
+  detail: { paddingHorizontal: spacing.xs },
+});

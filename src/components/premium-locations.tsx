@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Crown from 'lucide-react-native/icons/crown';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '@/i18n/format';
+import type { PremiumCountryGroup } from '@/servers/country-groups';
+import type { PremiumListStatus } from '@/servers/use-premium-countries';
+import type { LocationSelection } from '@/settings/location-selection';
+import { IconBadge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Notice } from '@/ui/notice';
+import { Row } from '@/ui/row';
+import { SkeletonRows } from '@/ui/skeleton';
+import { useLargeText } from '@/ui/use-large-text';
+
+import { CountryCard } from './country-card';
+
+interface PremiumLocationsProps {
+  status: PremiumListStatus;
+  groups: PremiumCountryGroup[];
+  onRetry: () => void;
+  onSelect: (location: LocationSelection) => void;
+}
+
+export function PremiumLocations({
+  status,
+  groups,
+  onRetry,
+  onSelect,
+}: PremiumLocationsProps): ReactElement {
+  const { t } = useTranslation();
+  switch (status) {
+    case 'locked':
+      return <LockedCard />;
+    case 'loading':
+      return <SkeletonRows label={t('connection.loadingServers')} rowCount={2} />;
+    case 'unreachable':
+    case 'empty': {
+      const textKey = status === 'empty' ? 'locations.premiumEmpty' : 'notices.operatorUnreachable';
+      return (
+        <Notice
+          color="warning"
+          title={t(`${textKey}.title`)}
+          message={t(`${textKey}.message`)}
+          actions={[{ label: t('common.retry'), onPress: onRetry }]}
+        />
+      );
+    }
+    case 'loaded':
+      return (
+        <>
+          {groups.map(({ countryCode, cities }) => (
+            <CountryCard
+              key={countryCode}
+              location={{ selectedCountry: countryCode, selectedSource: 'premium' }}
+              description={joinDetails(cities)}
+              onSelect={onSelect}
+            />
+          ))}
+        </>
+      );
+  }
+}
+
+function LockedCard(): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useLargeText();
+  return (
+    <Card>
+      <Row
+        leading={!isLargeText && <IconBadge icon={Crown} color="premium" />}
+        title={t('locations.premiumLocked.title')}
+        description={t('locations.premiumLocked.description')}
+        accessibilityHint={t('locations.premiumLocked.hint')}
+        accessory={<Icon icon={Lock} size={20} />}
+        onPress={() => router.navigate('/premium')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { ConnectionBanner } from '@/components/connection-banner';
+import { IdleStats, SessionStats } from '@/components/connection-stats';
+import { LocationCard } from '@/components/location-card';
+import { MapBackdrop } from '@/components/map-backdrop';
+import { PowerButton } from '@/components/power-button';
+import { VolunteerNotice } from '@/components/volunteer-notice';
+import { Wordmark } from '@/components/wordmark';
+import { useLanguage } from '@/i18n/use-language';
+import { useIsSubscribed } from '@/premium/use-is-subscribed';
+import { useRuntime } from '@/runtime/runtime-context';
+import { FASTEST } from '@/settings/settings-store';
+import { CONTENT_PADDING_TOP, Screen } from '@/ui/screen';
+import { spacing, type ColorName } from '@/ui/theme';
+import { getConnectionNotice } from '@/vpn/connection-notice';
+import {
+  getConnectionPresentation,
+  getDisplayedCountry,
+  type ConnectionTone,
+} from '@/vpn/connection-presentation';
+import { isStable } from '@/vpn/connection-state';
+import { useConnectionFeedback } from '@/vpn/use-connection-feedback';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+/** The largest share of the window that the map takes above the power button. */
+const MAP_HEIGHT_RATIO = 0.25;
+
+const TONE_COLORS: Record<ConnectionTone, ColorName> = {
+  idle: 'accent',
+  busy: 'accent',
+  connected: 'success',
+  recovering: 'warning',
+  error: 'error',
+};
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const { connection, settings } = useRuntime();
+  const state = useStore(connection.store);
+  const { selectedCountry, selectedSource, volunteerNoticeDismissed } = useStore(settings);
+  const isSubscribed = useIsSubscribed();
+  const [mapArea, setMapArea] = useState<LayoutRectangle | null>(null);
+  useConnectionFeedback();
+
+  const { tone, title, detail } = getConnectionPresentation(state, t);
+  const notice = getConnectionNotice(state, { t, language, selectedSource, isSubscribed });
+  const country = getDisplayedCountry(state, selectedCountry);
+  const isCompact = windowHeight < COMPACT_WINDOW_HEIGHT;
+
+  const backdrop = mapArea && (
+    <MapBackdrop
+      countryCode={country === FASTEST ? null : country}
+      color={TONE_COLORS[tone]}
+      focus={{ top: insets.top + CONTENT_PADDING_TOP + mapArea.y, height: mapArea.height }}
+    />
+  );
+
+  return (
+    <Screen variant="tab" backdrop={backdrop}>
+      <View style={[styles.content, !isCompact && styles.regularContent]}>
+        <Wordmark />
+        <View
+          testID="map-area"
+          style={[styles.mapArea, { maxHeight: MAP_HEIGHT_RATIO * windowHeight }]}
+          onLayout={(event) => setMapArea(event.nativeEvent.layout)}
+        />
+        <PowerButton
+          title={title}
+          detail={detail}
+          color={TONE_COLORS[tone]}
+          isFilled={tone === 'connected'}
+          isBusy={!isStable(state)}
+          isCompact={isCompact}
+          onPress={() => connection.handleTap()}
+        />
+      </View>
+      <View style={styles.cards}>
+        {notice && <ConnectionBanner notice={notice} />}
+        {!notice && !volunteerNoticeDismissed && selectedSource === 'free' && <VolunteerNotice />}
+        {state.status === 'idle' && <IdleStats network={state.network} />}
+        {state.status === 'connected' && <SessionStats state={state} />}
+        <LocationCard country={country} state={state} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: spacing.sm },
+  regularContent: { paddingTop: spacing.xl },
+  mapArea: { flexGrow: 1, minHeight: spacing.xs },
+  cards: { gap: spacing.xs },
+});
