@@ -4,12 +4,14 @@ import { recoveryScenarios } from './recovery-scenarios';
 import type { ScenarioContext, ScenarioGroup } from './scenario';
 import { serverListScenarios } from './server-list-scenarios';
 import { settingsScenarios } from './settings-scenarios';
+import { speedTestScenarios } from './speed-test-scenarios';
 
 export const SCENARIO_GROUPS: ScenarioGroup[] = [
   connectionScenarios,
   recoveryScenarios,
   serverListScenarios,
   settingsScenarios,
+  speedTestScenarios,
   premiumScenarios,
 ];
 

@@ -29,10 +29,10 @@ export interface SpeedTestService {
   history: SpeedTestHistory;
   load(): Promise<void>;
   /**
-   * Does nothing during a run, or while there is an `UnavailableReason`. Rejects only when the
-   * result could not be saved; every other outcome is a status.
+   * Does nothing during a run, or while there is an `UnavailableReason`. Resolves to null unless
+   * the run finished, and rejects only when the result could not be saved.
    */
-  runTest(): Promise<void>;
+  runTest(): Promise<SpeedMeasurement | null>;
   cancelTest(): void;
   /** Cancels any run and returns to `idle`. */
   resetTest(): void;
@@ -125,7 +125,7 @@ export function createSpeedTestService({
     async runTest() {
       const connection = connectionStore.getState();
       if (isRunning(store.getState().status) || getUnavailableReason(connection)) {
-        return;
+        return null;
       }
 
       abortController = new AbortController();
@@ -135,6 +135,7 @@ export function createSpeedTestService({
         const at = getIsoTime(clock);
         await history.addResult({ id: at, at, ...measurement, ...getConnectedServer(connection) });
       }
+      return measurement;
     },
 
     cancelTest: () => stopRun('cancelled'),

@@ -1,0 +1,1 @@
+export { AlwaysOnScreen as default } from '@/screens/always-on-screen';

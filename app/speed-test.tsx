@@ -1,0 +1,1 @@
+export { SpeedTestScreen as default } from '@/screens/speed-test-screen';

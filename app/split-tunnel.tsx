@@ -1,0 +1,1 @@
+export { SplitTunnelScreen as default } from '@/screens/split-tunnel-screen';

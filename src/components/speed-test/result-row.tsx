@@ -1,0 +1,78 @@
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCountryName } from '@/i18n/countries';
+import { joinDetails } from '@/i18n/format';
+import { useLanguage } from '@/i18n/use-language';
+import { playSelectionHaptic } from '@/native/haptics';
+import { useRuntime } from '@/runtime/runtime-context';
+import { formatMbps, formatMeasurement, formatResultTime } from '@/speed-test/format-speed';
+import type { SpeedTestResult } from '@/speed-test/speed-test-history';
+import { FlagBadge, IconBadge } from '@/ui/badge';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { spacing } from '@/ui/theme';
+import { useSaveFailureToast } from '@/ui/toast';
+import { useLargeText } from '@/ui/use-large-text';
+
+import { SwipeToDelete } from './swipe-to-delete';
+
+interface ResultRowProps {
+  result: SpeedTestResult;
+  nowMs: number;
+}
+
+export function ResultRow({ result, nowMs }: ResultRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isLargeText = useLargeText();
+  const { history } = useRuntime().speedTest;
+  const reportSaveFailure = useSaveFailureToast();
+
+  const { countryCode } = result;
+  const time = formatResultTime(result.at, nowMs, language, t);
+  const location = countryCode ? getCountryName(countryCode, language) : t('speedTest.withoutVpn');
+  const badge = countryCode ? (
+    <FlagBadge countryCode={countryCode} />
+  ) : (
+    <IconBadge icon={ShieldOff} color="textTertiary" />
+  );
+
+  function deleteResult(): void {
+    playSelectionHaptic();
+    history.deleteResult(result.id).catch(reportSaveFailure);
+  }
+
+  return (
+    <SwipeToDelete gestureTestId={`swipe-${result.id}`} onDelete={deleteResult}>
+      {/* The button is the row's sibling, so that TalkBack focuses each of them. */}
+      <View style={styles.container}>
+        <View style={styles.summary}>
+          <Row
+            aria-label={joinDetails([time, location, formatMeasurement(result, language, t)])}
+            leading={!isLargeText && badge}
+            title={t('speedTest.history.speeds', {
+              download: formatMbps(result.downMbps, language),
+              upload: formatMbps(result.upMbps, language),
+            })}
+            description={joinDetails([time, t('common.milliseconds', { value: result.latencyMs })])}
+          />
+        </View>
+        <IconButton
+          icon={Trash}
+          size={18}
+          label={t('speedTest.history.delete', { time })}
+          onPress={deleteResult}
+        />
+      </View>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xxs },
+  summary: { flex: 1, marginRight: -spacing.md },
+});

@@ -1,0 +1,126 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+
+import { useLanguage } from '@/i18n/use-language';
+import { formatMbps } from '@/speed-test/format-speed';
+import { READING_INTERVAL_MS } from '@/speed-test/measure-speed';
+import { getGaugeFraction } from '@/speed-test/speed-scales';
+import { Text } from '@/ui/text';
+import { spacing, useColors, type ColorName } from '@/ui/theme';
+import { useReducedMotion } from '@/ui/use-reduced-motion';
+
+const STROKE_WIDTH = 10;
+const RADIUS = 104;
+const CENTER = RADIUS + STROKE_WIDTH / 2;
+const SWEEP_RADIANS = (240 * Math.PI) / 180;
+const ARC_LENGTH = RADIUS * SWEEP_RADIANS;
+const SIZE = { width: 2 * CENTER, height: CENTER + RADIUS / 2 + STROKE_WIDTH };
+const TICK_COUNT = 25;
+/** The text has to fit inside the arc. The figures below the gauge repeat it at full scale. */
+const MAX_FONT_SCALE = 1.15;
+
+/** Returns SVG coordinates. `fraction` runs from 0 at the arc's left end to 1 at its right end. */
+function getPoint(fraction: number, radius: number): string {
+  const angle = (fraction - 0.5) * SWEEP_RADIANS;
+  return `${CENTER + radius * Math.sin(angle)} ${CENTER - radius * Math.cos(angle)}`;
+}
+
+const ARC_PROPS = {
+  d: `M${getPoint(0, RADIUS)} A${RADIUS} ${RADIUS} 0 1 1 ${getPoint(1, RADIUS)}`,
+  fill: 'none',
+  strokeWidth: STROKE_WIDTH,
+  strokeLinecap: 'round',
+} as const;
+
+const TICKS_PATH = Array.from({ length: TICK_COUNT }, (_, index) => {
+  const fraction = index / (TICK_COUNT - 1);
+  return `M${getPoint(fraction, RADIUS - 13)} L${getPoint(fraction, RADIUS - 17)}`;
+}).join(' ');
+
+interface SpeedGaugeProps extends PropsWithChildren {
+  /** Undefined before the first reading. */
+  mbps: number | undefined;
+  caption: string;
+  color: ColorName;
+}
+
+export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps): ReactElement {
+  const language = useLanguage();
+  return (
+    <View accessible style={styles.gauge}>
+      <GaugeArc fraction={getGaugeFraction(mbps ?? 0)} color={color} />
+      <Text
+        variant="display"
+        color={mbps === undefined ? 'textTertiary' : 'textPrimary'}
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatMbps(mbps ?? 0, language)}
+      </Text>
+      <Text
+        aria-live="polite"
+        variant="caption"
+        color="textTertiary"
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {caption}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function GaugeArc({ fraction, color }: { fraction: number; color: ColorName }): ReactElement {
+  const colors = useColors();
+  const filledLength = useEasedValue(fraction) * ARC_LENGTH;
+  return (
+    <Svg {...SIZE} style={StyleSheet.absoluteFill}>
+      <Path d={TICKS_PATH} stroke={colors.border} strokeWidth={1.5} strokeLinecap="round" />
+      <Path {...ARC_PROPS} stroke={colors.divider} />
+      {filledLength > 0 && (
+        <Path
+          {...ARC_PROPS}
+          stroke={colors[color]}
+          strokeDasharray={[filledLength, 2 * ARC_LENGTH]}
+        />
+      )}
+    </Svg>
+  );
+}
+
+/** Follows `targetValue` smoothly, or at once under reduced motion. */
+function useEasedValue(targetValue: number): number {
+  const isMotionReduced = useReducedMotion();
+  const [animatedValue] = useState(() => new Animated.Value(targetValue));
+  const [easedValue, setEasedValue] = useState(targetValue);
+
+  useEffect(() => {
+    const listenerId = animatedValue.addListener(({ value }) => setEasedValue(value));
+    const animation = Animated.timing(animatedValue, {
+      toValue: targetValue,
+      duration: isMotionReduced ? 0 : 2 * READING_INTERVAL_MS,
+      easing: Easing.out(Easing.quad),
+      // The native driver cannot animate an SVG stroke.
+      useNativeDriver: false,
+    });
+    animation.start();
+    return () => {
+      animation.stop();
+      animatedValue.removeListener(listenerId);
+    };
+  }, [animatedValue, isMotionReduced, targetValue]);
+
+  return easedValue;
+}
+
+const styles = StyleSheet.create({
+  gauge: {
+    ...SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    paddingTop: 66,
+    paddingHorizontal: spacing.xxl + spacing.xxs,
+  },
+});

@@ -1,0 +1,84 @@
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { playSelectionHaptic } from '@/native/haptics';
+import { useRuntime } from '@/runtime/runtime-context';
+import { includesPackage, toggleExcludedApp, type ListedApp } from '@/settings/app-list';
+import { getIsoTime } from '@/time/clock';
+import { IconBadge } from '@/ui/badge';
+import { Divider, Row } from '@/ui/row';
+import { radius, sizes, useColors } from '@/ui/theme';
+import { useSaveFailureToast } from '@/ui/toast';
+
+import { AppCheckbox } from './app-checkbox';
+
+interface AppRowProps {
+  app: ListedApp;
+  isInExcludedSection: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Subscribes to its own exclusion, so that a press renders one row and not the list. */
+export function AppRow({ app, isInExcludedSection, isFirst, isLast }: AppRowProps): ReactElement {
+  const { packageName, label, iconUri } = app;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { excludedApps, services } = useRuntime();
+  const isExcluded = useStore(excludedApps, (state) => includesPackage(state.apps, packageName));
+  const reportSaveFailure = useSaveFailureToast();
+
+  function toggleExclusion(): void {
+    playSelectionHaptic();
+    const addedAt = getIsoTime(services.clock);
+    const apps = toggleExcludedApp(excludedApps.getState().apps, { packageName, label, addedAt });
+    excludedApps.update({ apps }).catch(reportSaveFailure);
+  }
+
+  function getDescription(): string {
+    if (isExcluded !== isInExcludedSection) {
+      return t(isExcluded ? 'splitTunnel.nowExcluded' : 'splitTunnel.nowProtected');
+    }
+    return app.isLaunchable ? packageName : t('splitTunnel.notFound');
+  }
+
+  return (
+    <View
+      style={[
+        styles.surface,
+        { backgroundColor: colors.surface },
+        isFirst && styles.firstRow,
+        isLast && styles.lastRow,
+      ]}
+    >
+      {!isFirst && <Divider />}
+      <Row
+        role="checkbox"
+        aria-label={label}
+        aria-checked={isExcluded}
+        leading={
+          iconUri ? (
+            <Image aria-hidden source={{ uri: iconUri }} fadeDuration={0} style={styles.icon} />
+          ) : (
+            <IconBadge icon={Package} color="textTertiary" />
+          )
+        }
+        title={label}
+        description={getDescription()}
+        maxDescriptionLines={1}
+        accessory={<AppCheckbox isChecked={isExcluded} />}
+        onPress={toggleExclusion}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { overflow: 'hidden' },
+  firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  icon: { width: sizes.badge, height: sizes.badge, borderRadius: sizes.badge / 4 },
+});

@@ -1,0 +1,116 @@
+import Package from 'lucide-react-native/icons/package';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useLanguage } from '@/i18n/use-language';
+import { useRuntime } from '@/runtime/runtime-context';
+import { includesPackage, indexApps, searchApps } from '@/settings/app-list';
+import { useOpenVpnSettingsAction, useSystemOverrides } from '@/settings/use-system-settings';
+import { EmptyState } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
+import { scrollContainerProps } from '@/ui/screen';
+import { SectionHeader } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/theme';
+import type { InstalledApp } from '@/vpn/system-integration';
+
+import { AppRow } from './app-row';
+
+interface AppSectionListProps {
+  installedApps: InstalledApp[];
+  query: string;
+}
+
+export function AppSectionList({ installedApps, query }: AppSectionListProps): ReactElement {
+  const language = useLanguage();
+  const { excludedApps } = useRuntime();
+  // The sections keep the exclusions that the screen opened with, so a pressed row never moves.
+  const [initialExcludedApps] = useState(() => excludedApps.getState().apps);
+  const apps = useMemo(
+    () => indexApps(installedApps, initialExcludedApps, language),
+    [installedApps, initialExcludedApps, language],
+  );
+
+  const matchingApps = searchApps(apps, query);
+  const sections = [true, false]
+    .map((isExcluded) => ({
+      key: isExcluded ? 'excluded' : 'protected',
+      isExcluded,
+      data: matchingApps.filter(
+        (app) => includesPackage(initialExcludedApps, app.packageName) === isExcluded,
+      ),
+    }))
+    .filter((section) => section.data.length > 0);
+
+  return (
+    <SectionList
+      {...scrollContainerProps}
+      sections={sections}
+      keyExtractor={(app) => app.packageName}
+      initialNumToRender={16}
+      windowSize={11}
+      ListHeaderComponent={query === '' ? <Introduction /> : null}
+      ListEmptyComponent={<EmptyList hasApps={apps.length > 0} />}
+      renderSectionHeader={({ section }) => <AppSectionHeader isExcluded={section.isExcluded} />}
+      renderItem={({ item, index, section }) => (
+        <AppRow
+          app={item}
+          isInExcludedSection={section.isExcluded}
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
+        />
+      )}
+    />
+  );
+}
+
+function Introduction(): ReactElement {
+  const { t } = useTranslation();
+  const { isLockdownEnabled } = useSystemOverrides();
+  const openVpnSettingsAction = useOpenVpnSettingsAction();
+  return isLockdownEnabled ? (
+    <Notice
+      color="warning"
+      title={t('splitTunnel.lockdown.title')}
+      message={t('splitTunnel.lockdown.message')}
+      actions={[openVpnSettingsAction]}
+    />
+  ) : (
+    <Text color="textSecondary" style={styles.introduction}>
+      {t('splitTunnel.introduction')}
+    </Text>
+  );
+}
+
+function AppSectionHeader({ isExcluded }: { isExcluded: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const appCount = useStore(useRuntime().excludedApps, (state) => state.apps.length);
+  const title = isExcluded
+    ? t('splitTunnel.excludedSection', { appCount })
+    : t('splitTunnel.protectedSection');
+  return (
+    <View style={styles.sectionHeader}>
+      <SectionHeader title={title} />
+    </View>
+  );
+}
+
+function EmptyList({ hasApps }: { hasApps: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const reason = hasApps ? 'noMatch' : 'noApps';
+  return (
+    <EmptyState
+      icon={hasApps ? SearchX : Package}
+      title={t(`splitTunnel.${reason}.title`)}
+      message={t(`splitTunnel.${reason}.message`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: spacing.xxs },
+  sectionHeader: { paddingTop: spacing.md },
+});

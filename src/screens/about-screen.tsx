@@ -1,0 +1,145 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Ban from 'lucide-react-native/icons/ban';
+import Crown from 'lucide-react-native/icons/crown';
+import FileText from 'lucide-react-native/icons/file-text';
+import Gauge from 'lucide-react-native/icons/gauge';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
+import Tv from 'lucide-react-native/icons/tv';
+import UserX from 'lucide-react-native/icons/user-x';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ExplanationRow } from '@/components/settings/explanation-row';
+import { Wordmark } from '@/components/wordmark';
+import { getPrivacyPolicyUrl } from '@/config/help-pages';
+import { getAppVersion } from '@/native/app-version';
+import { useRuntime } from '@/runtime/runtime-context';
+import { LinkRow, Row, RowGroup } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { spacing, useColors } from '@/ui/theme';
+import { useToast } from '@/ui/toast';
+
+const NOTE_SECTIONS = [
+  {
+    name: 'freeServers',
+    notes: [
+      { name: 'volunteers', icon: Users },
+      { name: 'logs', icon: ScrollText },
+      { name: 'identity', icon: BadgeCheck },
+    ],
+  },
+  {
+    name: 'data',
+    notes: [
+      { name: 'freeMode', icon: UserX },
+      { name: 'premium', icon: Crown },
+      { name: 'contacts', icon: ArrowLeftRight },
+      { name: 'dns', icon: Search },
+      { name: 'advertising', icon: MegaphoneOff },
+    ],
+  },
+  {
+    name: 'limits',
+    notes: [
+      { name: 'streaming', icon: Tv },
+      { name: 'hotspot', icon: RadioTower },
+      { name: 'blockedNetworks', icon: Ban },
+      { name: 'speed', icon: Gauge },
+    ],
+  },
+] as const;
+
+const CREDITS = [
+  { name: 'vpnGate', title: 'VPN Gate' },
+  { name: 'wireGuard', title: 'WireGuard' },
+  { name: 'naturalEarth', title: 'Natural Earth' },
+  { name: 'lucide', title: 'Lucide' },
+] as const;
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen variant="stack" title={t('about.title')}>
+      <View style={styles.summary}>
+        <Wordmark />
+        <Text variant="caption" color="textTertiary" isCentered>
+          {t('about.version', { version: getAppVersion() })}
+        </Text>
+        <Text color="textSecondary" isCentered style={styles.introduction}>
+          {t('about.introduction')}
+        </Text>
+      </View>
+      {NOTE_SECTIONS.map((section) => (
+        <Section key={section.name} title={t(`about.sections.${section.name}`)}>
+          <RowGroup>
+            {section.notes.map(({ name, icon }) => (
+              <ExplanationRow
+                key={name}
+                icon={icon}
+                title={t(`about.notes.${name}.title`)}
+                text={t(`about.notes.${name}.text`)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+      <HelpSection />
+      <Section title={t('about.sections.credits')}>
+        <RowGroup>
+          {CREDITS.map(({ name, title }) => (
+            <Row key={name} title={title} description={t(`about.credits.${name}`)} />
+          ))}
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}
+
+function HelpSection(): ReactElement {
+  const { t } = useTranslation();
+  const { helpUrl } = useRuntime().services.config;
+  const colors = useColors();
+  const showToast = useToast();
+
+  function openPage(url: string): void {
+    openBrowserAsync(url, { toolbarColor: colors.background }).catch(() =>
+      showToast(t('about.help.openFailed'), 'error'),
+    );
+  }
+
+  return (
+    <Section title={t('about.sections.help')}>
+      <RowGroup>
+        <LinkRow
+          isExternal
+          role="link"
+          icon={LifeBuoy}
+          title={t('about.help.home')}
+          onPress={() => openPage(helpUrl)}
+        />
+        <LinkRow
+          isExternal
+          role="link"
+          icon={FileText}
+          title={t('about.help.privacy')}
+          onPress={() => openPage(getPrivacyPolicyUrl(helpUrl))}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.sm },
+  introduction: { marginTop: spacing.xs },
+});

@@ -1,0 +1,76 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LANGUAGE_NAMES, LANGUAGES, resolveLanguage, type Language } from '@/i18n/languages';
+import { playSelectionHaptic } from '@/native/haptics';
+import { useRuntime } from '@/runtime/runtime-context';
+import { SYSTEM_LANGUAGE } from '@/settings/settings-store';
+import { Icon } from '@/ui/icon';
+import { Row, RowGroup } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { spacing } from '@/ui/theme';
+import { useSaveFailureToast } from '@/ui/toast';
+
+export function LanguageScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { services } = useRuntime();
+  const deviceLanguage = resolveLanguage(services.getDeviceLanguageTags());
+  return (
+    <Screen variant="stack" title={t('language.title')}>
+      <View role="radiogroup" style={styles.groups}>
+        <RowGroup>
+          <LanguageRow
+            value={SYSTEM_LANGUAGE}
+            title={t('language.system')}
+            description={LANGUAGE_NAMES[deviceLanguage]}
+          />
+        </RowGroup>
+        <RowGroup>
+          {LANGUAGES.map((language) => (
+            <LanguageRow
+              key={language}
+              value={language}
+              title={LANGUAGE_NAMES[language]}
+              description={t(`language.names.${language}`)}
+            />
+          ))}
+        </RowGroup>
+      </View>
+    </Screen>
+  );
+}
+
+interface LanguageRowProps {
+  value: Language | typeof SYSTEM_LANGUAGE;
+  title: string;
+  description: string;
+}
+
+function LanguageRow({ value, title, description }: LanguageRowProps): ReactElement {
+  const { settings } = useRuntime();
+  const isSelected = useStore(settings, (state) => state.language === value);
+  const reportSaveFailure = useSaveFailureToast();
+
+  function selectLanguage(): void {
+    playSelectionHaptic();
+    settings.update({ language: value }).catch(reportSaveFailure);
+  }
+
+  return (
+    <Row
+      role="radio"
+      aria-checked={isSelected}
+      title={title}
+      description={description}
+      accessory={isSelected && <Icon icon={Check} color="accent" />}
+      onPress={selectLanguage}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { gap: spacing.sm },
+});

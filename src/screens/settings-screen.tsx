@@ -1,0 +1,156 @@
+import { router } from 'expo-router';
+import Crown from 'lucide-react-native/icons/crown';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Gauge from 'lucide-react-native/icons/gauge';
+import InfinityIcon from 'lucide-react-native/icons/infinity';
+import Info from 'lucide-react-native/icons/info';
+import Languages from 'lucide-react-native/icons/languages';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Network from 'lucide-react-native/icons/network';
+import PanelTopOpen from 'lucide-react-native/icons/panel-top-open';
+import Printer from 'lucide-react-native/icons/printer';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldBan from 'lucide-react-native/icons/shield-ban';
+import Split from 'lucide-react-native/icons/split';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { RestartNotice, useIsTunnelRestarting } from '@/components/settings/restart-notice';
+import { SettingSwitch } from '@/components/settings/setting-switch';
+import { ShortcutRow } from '@/components/settings/shortcut-row';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { useLanguage } from '@/i18n/use-language';
+import { useRuntime } from '@/runtime/runtime-context';
+import { SYSTEM_LANGUAGE } from '@/settings/settings-store';
+import { useSystemOverrides } from '@/settings/use-system-settings';
+import { formatMbps } from '@/speed-test/format-speed';
+import { LinkRow, RowGroup } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isRestarting = useIsTunnelRestarting();
+  return (
+    <Screen variant="tab" title={t('tabs.settings')} footer={isRestarting && <RestartNotice />}>
+      <ProtectionSection />
+      <ConnectionSection />
+      <ShortcutSection />
+      <AppSection />
+    </Screen>
+  );
+}
+
+function ProtectionSection(): ReactElement {
+  const { t } = useTranslation();
+  const { isPrivateDnsStrict } = useSystemOverrides();
+  const privateDnsNote = isPrivateDnsStrict ? t('settings.privateDnsNote') : undefined;
+  return (
+    <Section title={t('settings.sections.protection')}>
+      <RowGroup>
+        <SettingSwitch name="killSwitch" icon={ShieldBan} />
+        <SettingSwitch name="autoReconnect" icon={RefreshCw} />
+        <SettingSwitch name="blockAds" icon={EyeOff} note={privateDnsNote} />
+        <SettingSwitch name="blockIPv6" icon={Network} />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ConnectionSection(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { excludedApps, speedTest } = useRuntime();
+  const excludedAppCount = useStore(excludedApps, (state) => state.apps.length);
+  const lastResult = useStore(speedTest.history, (state) => state.results[0]);
+  const { isLockdownEnabled } = useSystemOverrides();
+  const lockdownNote = isLockdownEnabled ? t('settings.lockdownNote') : undefined;
+  return (
+    <Section title={t('settings.sections.connection')}>
+      <RowGroup>
+        <LinkRow
+          icon={Split}
+          title={t('splitTunnel.title')}
+          description={
+            excludedAppCount > 0
+              ? t('settings.excludedApps', { count: excludedAppCount })
+              : t('settings.noExcludedApps')
+          }
+          note={lockdownNote}
+          onPress={() => router.navigate('/split-tunnel')}
+        />
+        <SettingSwitch name="allowLocalNetwork" icon={Printer} note={lockdownNote} />
+        <LinkRow
+          icon={Gauge}
+          title={t('speedTest.title')}
+          description={
+            lastResult
+              ? t('settings.lastSpeedResult', { speed: formatMbps(lastResult.downMbps, language) })
+              : t('settings.noSpeedResult')
+          }
+          onPress={() => router.navigate('/speed-test')}
+        />
+        <LinkRow
+          icon={InfinityIcon}
+          title={t('alwaysOn.title')}
+          description={t('settings.alwaysOnDescription')}
+          onPress={() => router.navigate('/always-on')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ShortcutSection(): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useRuntime().services;
+  return (
+    <Section title={t('settings.sections.shortcuts')}>
+      <RowGroup>
+        <ShortcutRow
+          kind="tile"
+          icon={PanelTopOpen}
+          requestShortcut={() => system.requestAddTile()}
+        />
+        <ShortcutRow
+          kind="widget"
+          icon={LayoutGrid}
+          requestShortcut={() => system.requestAddWidget()}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function AppSection(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { settings, premium } = useRuntime();
+  const isSystemLanguage = useStore(settings, (state) => state.language === SYSTEM_LANGUAGE);
+  const subscriptionStatus = useStore(premium.store, (state) => state.status);
+  return (
+    <Section title={t('settings.sections.app')}>
+      <RowGroup>
+        <LinkRow
+          icon={Languages}
+          title={t('language.title')}
+          description={isSystemLanguage ? t('language.system') : LANGUAGE_NAMES[language]}
+          onPress={() => router.navigate('/language')}
+        />
+        <LinkRow
+          icon={Crown}
+          title={t('settings.premium.title')}
+          description={t(`settings.premium.${subscriptionStatus}`)}
+          onPress={() => router.navigate('/premium')}
+        />
+        <LinkRow
+          icon={Info}
+          title={t('about.title')}
+          description={t('settings.aboutDescription')}
+          onPress={() => router.navigate('/about')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

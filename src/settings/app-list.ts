@@ -1,0 +1,58 @@
+import { APPLICATION_ID } from '@/config/application-id';
+import { normalizeSearchText } from '@/i18n/search-text';
+import type { InstalledApp } from '@/vpn/system-integration';
+
+import type { ExcludedApp } from './excluded-apps-store';
+
+export interface ListedApp extends InstalledApp {
+  /** False for an excluded app that was uninstalled, disabled or lost its launcher entry. */
+  isLaunchable: boolean;
+  searchLabel: string;
+}
+
+/**
+ * Returns the apps sorted by label and prepared for `searchApps`. An excluded app is listed even
+ * when it is no longer launchable, so that its exclusion can still be removed.
+ */
+export function indexApps(
+  installedApps: InstalledApp[],
+  excludedApps: ExcludedApp[],
+  language: string,
+): ListedApp[] {
+  const launchablePackages = new Set(installedApps.map((app) => app.packageName));
+  const missingApps = excludedApps
+    .filter((app) => !launchablePackages.has(app.packageName))
+    .map(({ packageName, label }) => ({ packageName, label, iconUri: null }));
+  const collator = new Intl.Collator(language, { numeric: true });
+
+  return [...installedApps, ...missingApps]
+    .filter((app) => app.packageName !== APPLICATION_ID)
+    .map((app) => ({
+      ...app,
+      isLaunchable: launchablePackages.has(app.packageName),
+      searchLabel: normalizeSearchText(app.label),
+    }))
+    .sort((first, second) => collator.compare(first.label, second.label));
+}
+
+export function searchApps(apps: ListedApp[], query: string): ListedApp[] {
+  const searchText = normalizeSearchText(query);
+  // Without the dot, "co" or "and" would match nearly every package name.
+  const isPackageQuery = searchText.includes('.');
+  return apps.filter(
+    (app) =>
+      app.searchLabel.includes(searchText) ||
+      (isPackageQuery && app.packageName.toLowerCase().includes(searchText)),
+  );
+}
+
+export function includesPackage(apps: ExcludedApp[], packageName: string): boolean {
+  return apps.some((app) => app.packageName === packageName);
+}
+
+/** Returns `apps` without `app` if it is among them, and with it otherwise. */
+export function toggleExcludedApp(apps: ExcludedApp[], app: ExcludedApp): ExcludedApp[] {
+  return includesPackage(apps, app.packageName)
+    ? apps.filter(({ packageName }) => packageName !== app.packageName)
+    : [...apps, app];
+}

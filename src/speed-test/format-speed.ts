@@ -1,0 +1,55 @@
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+
+import { formatDate, formatNumber, formatTime } from '@/i18n/format';
+import type { Language } from '@/i18n/languages';
+
+import type { SpeedMeasurement } from './measure-speed';
+
+function getFractionDigitCount(mbps: number): number {
+  if (mbps >= 100) {
+    return 0;
+  }
+  return mbps > 0 && mbps < 1 ? 2 : 1;
+}
+
+/** Returns the number alone, because each translation places the unit. */
+export function formatMbps(mbps: number, language: Language): string {
+  const digitCount = getFractionDigitCount(mbps);
+  return formatNumber(mbps, language, {
+    minimumFractionDigits: digitCount,
+    maximumFractionDigits: digitCount,
+  });
+}
+
+/** Returns the measurement as a sentence for TalkBack. */
+export function formatMeasurement(
+  { downMbps, upMbps, latencyMs }: SpeedMeasurement,
+  language: Language,
+  t: TFunction,
+): string {
+  return t('speedTest.summary', {
+    download: formatMbps(downMbps, language),
+    upload: formatMbps(upMbps, language),
+    latency: latencyMs,
+  });
+}
+
+export function formatResultTime(
+  isoTime: string,
+  nowMs: number,
+  language: Language,
+  t: TFunction,
+): string {
+  const now = dayjs(nowMs);
+  if (now.isSame(isoTime, 'day')) {
+    return t('speedTest.history.today', { time: formatTime(isoTime, language) });
+  }
+  if (now.subtract(1, 'day').isSame(isoTime, 'day')) {
+    return t('speedTest.history.yesterday', { time: formatTime(isoTime, language) });
+  }
+  const details: Intl.DateTimeFormatOptions = now.isSame(isoTime, 'year')
+    ? { hour: 'numeric', minute: '2-digit' }
+    : { year: 'numeric' };
+  return formatDate(isoTime, language, { month: 'short', day: 'numeric', ...details });
+}

@@ -1,0 +1,48 @@
+import { expect, test } from './support/fixtures';
+
+test('a switch keeps its value after a reload', async ({ page }) => {
+  const adBlockingSwitch = page.getByRole('switch', { name: 'Block ads and trackers' });
+  await page.goto('/settings');
+
+  await adBlockingSwitch.click();
+  await page.reload();
+
+  await expect(adBlockingSwitch).toBeChecked();
+});
+
+test('an app found by search is excluded, and Settings counts it', async ({ page }) => {
+  await page.goto('/settings');
+
+  await page.getByRole('button', { name: 'Split tunnel' }).click();
+  await page.getByLabel('Search apps').fill('cafe');
+  await page.getByRole('checkbox', { name: 'Café Rewards' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('1 app bypasses the VPN')).toBeVisible();
+});
+
+test('a chosen language is still selected after a reload', async ({ page }) => {
+  await page.goto('/settings');
+
+  await page.getByRole('button', { name: 'Language' }).click();
+  await page.getByRole('radio', { name: /^Deutsch/ }).click();
+  await page.reload();
+
+  await expect(page.getByRole('radio', { name: /^Deutsch/ })).toBeChecked();
+});
+
+test('the always-on help offers the system settings', async ({ page }) => {
+  await page.goto('/settings');
+
+  await page.getByRole('button', { name: 'Always-on VPN' }).click();
+
+  await expect(page.getByRole('button', { name: 'Open VPN settings' })).toBeInViewport();
+});
+
+test('About states what the free servers log', async ({ page }) => {
+  await page.goto('/settings');
+
+  await page.getByRole('button', { name: 'About and privacy' }).click();
+
+  await expect(page.getByText(/connection logs for three months or more/)).toBeVisible();
+});

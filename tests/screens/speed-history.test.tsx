@@ -1,0 +1,72 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createSpeedTestHistory } from '@/speed-test/speed-test-history';
+
+import { createSampleResults } from '../../dev/speed-test/sample-results';
+import { advanceTime, renderApp } from './support/render-app';
+
+const RESULTS = createSampleResults(3, Date.parse('2027-01-01T12:00:00Z'));
+
+function renderHistory() {
+  return renderApp({
+    route: '/speed-test',
+    prepare: ({ storage }) => createSpeedTestHistory(storage).update({ results: RESULTS }),
+  });
+}
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const getListedDownloadSpeeds = () =>
+  screen.queryAllByText(/^↓/).map((title) => title.props.children.match(/[\d.]+/)[0]);
+
+test('acceptance 10: of three results one is deleted, and two remain after a restart', async () => {
+  const { fakes } = await renderHistory();
+
+  fireEvent.press(screen.getAllByRole('button', { name: /^Delete result/ })[1]!);
+  screen.unmount();
+  await renderApp({ route: '/speed-test', storage: fakes.storage });
+
+  expect(getListedDownloadSpeeds()).toEqual(['48.2', '57.6']);
+});
+
+test('draws a chart whose axis covers the results', async () => {
+  await renderHistory();
+
+  expect(screen.getByLabelText(/^Chart of past/)).toHaveTextContent(/60.*30.*0$/);
+});
+
+test.each([
+  ['a long swipe deletes the result', -200, State.END, ['41.0', '57.6']],
+  ['a short swipe keeps the result', -40, State.END, ['48.2', '41.0', '57.6']],
+  ['a cancelled swipe keeps the result', -200, State.CANCELLED, ['48.2', '41.0', '57.6']],
+])('%s', async (_title, translationX, endState, expectedSpeeds) => {
+  await renderHistory();
+
+  fireGestureHandler(getByGestureTestId(`swipe-${RESULTS[0]!.id}`), [
+    { state: State.BEGAN, translationX: 0 },
+    { state: State.ACTIVE, translationX },
+    { state: endState, translationX },
+  ]);
+  await advanceTime(1_000);
+
+  expect(getListedDownloadSpeeds()).toEqual(expectedSpeeds);
+});
+
+test('Clear all deletes every result once confirmed', async () => {
+  await renderHistory();
+
+  pressButton('Clear all');
+  pressButton('Delete all');
+
+  expect(screen.getByText('No results yet')).toBeVisible();
+});
+
+test('Clear all deletes nothing when cancelled', async () => {
+  await renderHistory();
+
+  pressButton('Clear all');
+  pressButton('Cancel');
+
+  expect(getListedDownloadSpeeds()).toHaveLength(3);
+});

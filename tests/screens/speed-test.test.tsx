@@ -1,0 +1,125 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { advanceTime, renderApp } from './support/render-app';
+
+const FULL_RUN_MS = 22_000;
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+async function startTest() {
+  const app = await renderApp({ route: '/speed-test' });
+  pressButton('Start test');
+  return app;
+}
+
+test('starts with an empty history', async () => {
+  await renderApp({ route: '/speed-test' });
+
+  expect(screen.getByText('No results yet')).toBeVisible();
+});
+
+test.each([
+  [100, 'Measuring latency'],
+  [5_000, 'Mbps download'],
+  [15_000, 'Mbps upload'],
+])('after %d ms the gauge shows "%s"', async (elapsedMs, expectedCaption) => {
+  await startTest();
+
+  await advanceTime(elapsedMs);
+
+  expect(screen.getByText(expectedCaption)).toBeVisible();
+});
+
+test('shows a live reading during the download', async () => {
+  await startTest();
+
+  await advanceTime(7_000);
+
+  expect(screen.getByText(/^4\d\.\d Mbps$/)).toBeVisible();
+});
+
+test('adds a finished run to the history', async () => {
+  await startTest();
+
+  await advanceTime(FULL_RUN_MS);
+
+  expect(screen.getByLabelText(/Without VPN · Download .* latency 38 ms$/)).toBeVisible();
+});
+
+test('announces the result to TalkBack', async () => {
+  await startTest();
+
+  await advanceTime(FULL_RUN_MS);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Download [\d.]+ Mbps, upload [\d.]+ Mbps, latency 38 ms$/),
+  );
+});
+
+test('Cancel stops the run and saves nothing', async () => {
+  await startTest();
+  await advanceTime(3_000);
+
+  pressButton('Cancel');
+  await advanceTime(FULL_RUN_MS);
+
+  expect(screen.getByText('Test cancelled')).toBeVisible();
+  expect(screen.getByText('No results yet')).toBeVisible();
+});
+
+test('leaving the screen stops the transfers', async () => {
+  const { fakes } = await startTest();
+  await advanceTime(3_000);
+
+  pressButton('Back');
+  await advanceTime(1_000);
+
+  expect(fakes.speedTestClient.activeTransferCount).toBe(0);
+});
+
+test('shows a result that could not be saved', async () => {
+  const { fakes } = await startTest();
+  jest.spyOn(fakes.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await advanceTime(FULL_RUN_MS);
+
+  expect(screen.getByText(/Couldn't save/)).toBeVisible();
+});
+
+test('offers another run after a failure', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const { startScenario } = await renderApp({ route: '/speed-test' });
+
+  await startScenario('speed-failed');
+  warn.mockRestore();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't finish the test/);
+  expect(screen.getByRole('button', { name: 'Test again' })).toBeEnabled();
+});
+
+test.each([
+  ['speed-interrupted', 'Your connection changed'],
+  ['speed-metered', 'This uses your data plan'],
+])('the scenario %s shows "%s" and allows a run', async (scenarioName, expectedTitle) => {
+  const { startScenario } = await renderApp({ route: '/speed-test' });
+
+  await startScenario(scenarioName);
+
+  expect(screen.getByText(expectedTitle)).toBeVisible();
+  expect(screen.getByRole('button', { name: /Start test|Test again/ })).toBeEnabled();
+});
+
+test.each([
+  ['speed-offline', "You're offline"],
+  ['wifi-sign-in', 'This Wi-Fi needs a sign-in'],
+  ['drop-without-auto-reconnect', 'Internet is paused'],
+  ['slow-login', 'Waiting for the VPN'],
+])('the scenario %s shows "%s" and refuses a run', async (scenarioName, expectedTitle) => {
+  const { startScenario } = await renderApp({ route: '/speed-test' });
+
+  await startScenario(scenarioName);
+
+  expect(screen.getByText(expectedTitle)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Start test' })).toBeDisabled();
+});
