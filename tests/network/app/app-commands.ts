@@ -6,7 +6,7 @@ export type AppCommands = ReturnType<typeof createAppCommands>;
 
 /** What a test can ask of the app process. Arguments and results travel as JSON. */
 export function createAppCommands(runtime: AppRuntime, corePid: number) {
-  const { connection, excludedApps, serverList, services, settings } = runtime;
+  const { connection, excludedApps, premium, serverList, services, settings } = runtime;
   return {
     connect: () => connection.connect(),
     disconnect: () => connection.disconnect(),
@@ -18,11 +18,15 @@ export function createAppCommands(runtime: AppRuntime, corePid: number) {
       }),
 
     refreshServerList: serverList.refresh,
+    clearRecentFailures: serverList.clearRecentFailures,
     listFailedServerIps: () =>
       serverList.cache
         .getState()
         .servers.filter((server) => server.failedUntil !== null)
         .map((server) => server.ip),
+
+    activatePremium: (activationCode: string) => premium.activate(activationCode),
+    listPremiumServers: () => premium.listServers(),
 
     getProcessIds: () => ({ appPid: process.pid, corePid }),
     openInterface: services.engine.openInterface,

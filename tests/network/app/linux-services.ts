@@ -1,5 +1,8 @@
+import { webcrypto } from 'node:crypto';
+
 import { createHttpClient } from '@/api/http-client';
 import { createIpLookup } from '@/api/ip-lookup';
+import { createOperatorApi } from '@/api/operator-api';
 import { createRelayListClient } from '@/api/relay-list-client';
 import type { AppConfig } from '@/config/app-config';
 import type { Services } from '@/runtime/services';
@@ -37,5 +40,7 @@ export function createLinuxServices(engine: VpnEngine, options: AppOptions): Ser
     engine,
     relayListClient: createRelayListClient(httpClient, config.relayListUrl),
     ipLookup: createIpLookup(config.ipLookupUrl),
+    operatorApi: createOperatorApi(httpClient, config.operatorApiUrl),
+    random: webcrypto,
   };
 }

@@ -7,6 +7,8 @@ export const ECHO_IP = '198.18.0.10';
 export const ECHO_IPV6 = '2001:2::10';
 export const RELAY_LIST_IP = '198.18.0.11';
 export const OPERATOR_API_IP = '198.18.0.12';
+/** The API's own loopback port, behind the TLS proxy. */
+export const OPERATOR_API_PORT = 8080;
 
 /** The resolver that the uplinks provide. */
 export const UPLINK_DNS_IP = '198.18.0.20';

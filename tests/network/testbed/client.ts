@@ -6,6 +6,11 @@ import type { Router } from './router';
 
 const CURL_TIMEOUT_EXIT_CODE = 28;
 
+export const CURL_COMMAND = [
+  ...['curl', '--disable', '--silent', '--show-error', '--fail'],
+  ...['--max-time', '120', '--cacert', ROOT_CERTIFICATE_PATH],
+];
+
 /** The phone: a host with two uplinks. Its methods act as the other apps on it do. */
 export class Client {
   private constructor(readonly host: Host) {}
@@ -26,8 +31,8 @@ export class Client {
       ip link set ${name} up
       ip address replace ${clientIp}/24 dev ${name}
       ip address replace ${ipv6Prefix}2/64 dev ${name}
-      ip route add default via ${ipv6Prefix}1 metric ${metric}
-      ip route add default via ${routerIp} metric ${metric}
+      ip route add default via ${ipv6Prefix}1 dev ${name} metric ${metric}
+      ip route add default via ${routerIp} dev ${name} metric ${metric}
     `);
   }
 
@@ -36,9 +41,8 @@ export class Client {
   }
 
   runCurl(args: string[], uid = 0): Promise<string> {
-    const options = ['--silent', '--show-error', '--fail', '--cacert', ROOT_CERTIFICATE_PATH];
-    const curlCommand = ['curl', '--disable', ...options, '--max-time', '120', ...args];
-    return this.host.runCommand(['setpriv', `--reuid=${uid}`, '--pdeathsig=keep', ...curlCommand]);
+    const switchUserCommand = ['setpriv', `--reuid=${uid}`, '--pdeathsig=keep'];
+    return this.host.runCommand([...switchUserCommand, ...CURL_COMMAND, ...args]);
   }
 
   /** Returns the source address that the echo host sees for a request by user `uid`. */

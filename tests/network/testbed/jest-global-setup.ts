@@ -1,5 +1,5 @@
 import { buildLinuxHost } from '../app/linux-host';
-import { checkTestbedPrerequisites } from './prerequisites';
+import { checkSharedPrerequisites, checkTestbedPrerequisites } from './prerequisites';
 
 interface TestFilters {
   testNamePattern?: string;
@@ -7,7 +7,10 @@ interface TestFilters {
 }
 
 export default async function prepareTestbed({ testNamePattern, testPathPattern }: TestFilters) {
-  // Only the Premium tests use the database, and they name it themselves when it is missing.
-  checkTestbedPrerequisites({ needsDatabase: !testNamePattern && !testPathPattern });
+  checkTestbedPrerequisites();
+  // A filter may leave out the Premium tests, which alone use the database and report its absence.
+  if (!testNamePattern && !testPathPattern) {
+    checkSharedPrerequisites('postgresql');
+  }
   await buildLinuxHost();
 }

@@ -19,11 +19,6 @@ const PACKAGES_BY_COMMAND = {
   'wireguard-go': 'wireguard-go',
 };
 
-interface Requirements {
-  needsDatabase: boolean;
-  extraPackagesByCommand?: Record<string, string>;
-}
-
 function requirePrerequisite(isPresent: boolean, description: string): void {
   if (!isPresent) {
     console.error(`Missing prerequisite: ${description}.`);
@@ -44,11 +39,13 @@ export function checkSharedPrerequisites(...names: string[]): void {
 }
 
 /** Exits with one line that names the first missing prerequisite. */
-export function checkTestbedPrerequisites(requirements: Requirements): void {
+export function checkTestbedPrerequisites(
+  extraPackagesByCommand: Record<string, string> = {},
+): void {
   requirePrerequisite(canRun('unshare --net --mount true'), 'root on Linux, to create namespaces');
   requirePrerequisite(existsSync('/dev/net/tun'), 'the TUN driver (/dev/net/tun)');
 
-  const packagesByCommand = { ...PACKAGES_BY_COMMAND, ...requirements.extraPackagesByCommand };
+  const packagesByCommand = { ...PACKAGES_BY_COMMAND, ...extraPackagesByCommand };
   for (const [command, packageName] of Object.entries(packagesByCommand)) {
     requirePrerequisite(canRun(`command -v ${command}`), `${command} (package ${packageName})`);
   }
@@ -58,5 +55,5 @@ export function checkTestbedPrerequisites(requirements: Requirements): void {
       `SoftEther's ${filePath} (run .ci/build-softether, or set SOFTETHER_SERVER_PATH)`,
     );
   }
-  checkSharedPrerequisites('java', 'maven', ...(requirements.needsDatabase ? ['postgresql'] : []));
+  checkSharedPrerequisites('java', 'maven');
 }
