@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import type {
-  InterfaceStatus,
+  InterfaceConfig,
   PeerChanges,
   WireGuardInterface,
 } from '../../server/gateway/wireguard-interface';
@@ -18,15 +18,15 @@ export class InMemoryWireGuardInterface implements WireGuardInterface {
     this.peers.clear();
   }
 
-  async readStatus(): Promise<InterfaceStatus> {
+  async readIndex(): Promise<number> {
     if (!this.isUp) {
       throw new Error('The in-memory interface is down');
     }
-    return { index: this.index, publicKey: this.publicKey };
+    return this.index;
   }
 
-  async readPeers(): Promise<Map<string, string>> {
-    return new Map(this.peers);
+  async readConfig(): Promise<InterfaceConfig> {
+    return { publicKey: this.publicKey, peers: new Map(this.peers) };
   }
 
   async applyChanges(changes: PeerChanges): Promise<void> {

@@ -11,6 +11,7 @@ import type { Database } from '../../server/database/tables';
 import { startGatewayAgent } from '../../server/gateway/gateway-agent';
 import { addServer, recordHeartbeat } from '../../server/repositories/servers';
 import { issueSubscription } from '../../server/repositories/subscriptions';
+import { SAMPLE_GATEWAYS } from '../premium/sample-gateways';
 import { InMemoryWireGuardInterface } from './in-memory-wireguard-interface';
 import { TEST_PURCHASE_TOKENS } from './test-purchase-tokens';
 
@@ -21,14 +22,6 @@ export interface DevOperator {
 
 const SCHEMA_NAME = 'tern_dev_operator';
 const DAY_MS = 24 * 60 * 60 * 1_000;
-
-// The endpoints are RFC 5737 documentation addresses.
-const SAMPLE_SERVERS = [
-  { id: 'ch-zrh-1', countryCode: 'CH', city: 'Zürich', endpoint: '203.0.113.11:51820' },
-  { id: 'de-fra-1', countryCode: 'DE', city: 'Frankfurt', endpoint: '203.0.113.12:51820' },
-  { id: 'sg-sin-1', countryCode: 'SG', city: 'Singapore', endpoint: '203.0.113.13:51820' },
-  { id: 'us-nyc-1', countryCode: 'US', city: 'New York', endpoint: '203.0.113.14:51820' },
-];
 
 /** Returns a URL that sees only the new schema, which keeps the test tokens from production. */
 async function recreateSchema(databaseUrl: string): Promise<string> {
@@ -61,7 +54,7 @@ function allowCrossOriginRequests(api: FastifyInstance): void {
 /** Starts the real API and gateway agents on fresh sample data, on every network interface. */
 export async function startDevOperator(databaseUrl: string): Promise<DevOperator> {
   const schemaUrl = await recreateSchema(databaseUrl);
-  const gateways = SAMPLE_SERVERS.map((server) => ({
+  const gateways = SAMPLE_GATEWAYS.map((server) => ({
     server,
     wireGuard: new InMemoryWireGuardInterface(),
   }));

@@ -40,7 +40,7 @@ export function startGatewayAgent({
   const changedPublicKeys: string[] = [];
   const pendingRequests: { publicKey: string; requestId: string }[] = [];
   let nextReconcileAt = 0;
-  let interfaceIndex: number | undefined;
+  let reconciledInterface: { index: number; publicKey: string } | undefined;
   let isOnline = false;
 
   async function runCycle(): Promise<void> {
@@ -50,14 +50,15 @@ export function startGatewayAgent({
       ...requests.map(({ publicKey }) => publicKey),
     ];
 
-    const status = await wireGuard.readStatus();
-    if (status.index !== interfaceIndex || performance.now() >= nextReconcileAt) {
-      interfaceIndex = status.index;
+    const index = await wireGuard.readIndex();
+    if (reconciledInterface?.index !== index || performance.now() >= nextReconcileAt) {
       nextReconcileAt = performance.now() + reconcileIntervalMs;
-      await synchronizer.synchronizeAllPeers();
+      const { publicKey, peers } = await wireGuard.readConfig();
+      await synchronizer.synchronizeAllPeers(peers);
+      reconciledInterface = { index, publicKey };
     }
     await synchronizer.synchronizePeers(publicKeys);
-    await recordHeartbeat(database, serverId, status.publicKey);
+    await recordHeartbeat(database, serverId, reconciledInterface.publicKey);
 
     const confirmedRequestIds = requests
       .filter(({ publicKey }) => synchronizer.isEntitled(publicKey))
@@ -76,7 +77,8 @@ export function startGatewayAgent({
     // The failed cycle has consumed notifications that it did not apply.
     nextReconcileAt = 0;
     if (error instanceof DatabaseUnavailableError || error instanceof DatabaseError) {
-      await synchronizer.applyCachedPeers();
+      const { peers } = await wireGuard.readConfig();
+      await synchronizer.applyCachedPeers(peers);
     } else {
       await markServerOffline(database, serverId);
     }

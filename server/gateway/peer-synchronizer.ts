@@ -1,6 +1,6 @@
 import type { Database } from '../database/tables';
 import { type EntitledPeer, listEntitledPeers } from '../repositories/devices';
-import type { PeerChanges, WireGuardInterface } from './wireguard-interface';
+import type { InterfacePeers, PeerChanges, WireGuardInterface } from './wireguard-interface';
 
 /** Copies entitled peers from the database to the interface, through a cache that outlasts outages. */
 export class PeerSynchronizer {
@@ -16,11 +16,11 @@ export class PeerSynchronizer {
     return this.getAllowedIps(publicKey) !== null;
   }
 
-  async synchronizeAllPeers(): Promise<void> {
+  async synchronizeAllPeers(actualPeers: InterfacePeers): Promise<void> {
     const peers = await listEntitledPeers(this.database);
     this.cachedPeers = new Map(peers.map((peer) => [peer.publicKey, peer]));
     this.isCacheLoaded = true;
-    await this.applyCachedPeers();
+    await this.applyCachedPeers(actualPeers);
   }
 
   /** Takes the same time however many other peers the interface has. */
@@ -38,12 +38,11 @@ export class PeerSynchronizer {
   }
 
   /** Makes the interface equal to the unexpired cached peers, without the database. */
-  async applyCachedPeers(): Promise<void> {
+  async applyCachedPeers(actualPeers: InterfacePeers): Promise<void> {
     // An agent that starts during a database outage must not disconnect every subscriber.
     if (!this.isCacheLoaded) {
       return;
     }
-    const actualPeers = await this.wireGuard.readPeers();
     const changes: PeerChanges = new Map();
     for (const publicKey of new Set([...actualPeers.keys(), ...this.cachedPeers.keys()])) {
       const expectedAllowedIps = this.getAllowedIps(publicKey);

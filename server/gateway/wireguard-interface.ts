@@ -3,17 +3,19 @@ import { execFile } from 'node:child_process';
 /** Allowed IPs by public key. Null removes the peer. */
 export type PeerChanges = Map<string, string | null>;
 
-export interface InterfaceStatus {
-  /** The kernel's interface index, which changes when the interface is recreated. */
-  index: number;
+/** Allowed IPs by public key. */
+export type InterfacePeers = Map<string, string>;
+
+export interface InterfaceConfig {
   publicKey: string;
+  peers: InterfacePeers;
 }
 
 export interface WireGuardInterface {
-  /** Fails when the interface is missing or down. */
-  readStatus(): Promise<InterfaceStatus>;
-  /** Returns allowed IPs by public key. */
-  readPeers(): Promise<Map<string, string>>;
+  /** The index changes when the interface is recreated. Fails while it is missing or down. */
+  readIndex(): Promise<number>;
+  /** Takes time in proportion to the peer count, as every `wg show` does. */
+  readConfig(): Promise<InterfaceConfig>;
   applyChanges(changes: PeerChanges): Promise<void>;
 }
 
@@ -35,26 +37,31 @@ function runCommand(command: string, args: string[]): Promise<string> {
   });
 }
 
+/** wg(8), "show dump": a line for the interface, then one for each peer, with tab-separated fields. */
+function parseDump(dump: string): InterfaceConfig {
+  const [interfaceLine = '', ...peerLines] = dump.split('\n');
+  const [, publicKey = ''] = interfaceLine.split('\t');
+  const peers: InterfacePeers = new Map();
+  for (const line of peerLines) {
+    const [peerPublicKey = '', , , allowedIps = ''] = line.split('\t');
+    peers.set(peerPublicKey, allowedIps);
+  }
+  return { publicKey, peers };
+}
+
 /** Drives a kernel or wireguard-go interface through wg(8) and ip(8). */
 export function createWireGuardInterface(name: string): WireGuardInterface {
   return {
-    readStatus: async () => {
+    readIndex: async () => {
       const linkJson = await runCommand('ip', ['-json', 'link', 'show', 'dev', name]);
       const [link] = JSON.parse(linkJson) as [{ ifindex: number; flags: string[] }];
       if (!link.flags.includes('UP')) {
         throw new Error(`Interface ${name} is down`);
       }
-      return {
-        index: link.ifindex,
-        publicKey: await runCommand('wg', ['show', name, 'public-key']),
-      };
+      return link.ifindex;
     },
 
-    readPeers: async () => {
-      const output = await runCommand('wg', ['show', name, 'allowed-ips']);
-      const lines = output.split('\n').filter(Boolean);
-      return new Map(lines.map((line) => line.split('\t') as [string, string]));
-    },
+    readConfig: async () => parseDump(await runCommand('wg', ['show', name, 'dump'])),
 
     applyChanges: async (changes) => {
       const peerArguments = [...changes].map(([publicKey, allowedIps]) =>

@@ -93,8 +93,8 @@ class OperatorFixture {
     return proxy;
   }
 
-  async expireSubscriptions() {
-    await sql`update subscriptions set expires_at = '2020-01-01T00:00:00Z'`.execute(this.database);
+  async expireSubscriptions(expiresAt = new Date('2020-01-01T00:00:00Z')) {
+    await sql`update subscriptions set expires_at = ${expiresAt}`.execute(this.database);
   }
 
   async dumpTables() {
