@@ -45,7 +45,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-localization',
       { supportedLocales: ['en', 'es', 'pt', 'fr', 'de', 'ru', 'ja', 'ko', 'zh'] },

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { AppRegistry } from 'react-native';
 
 import { createHttpClient } from '@/api/http-client';
 import { createIpLookup } from '@/api/ip-lookup';
@@ -7,15 +8,17 @@ import { createRelayListClient } from '@/api/relay-list-client';
 import { parseAppConfig } from '@/config/app-config';
 import { getDeviceLanguageTags } from '@/native/device-languages';
 import { createDevicePremiumServices } from '@/premium/device-premium-services';
+import { runHeadlessTask } from '@/runtime/headless-task';
 import { registerApp } from '@/runtime/register-app';
 import { createDeviceSpeedTestServices } from '@/speed-test/device-speed-test-services';
+import { HEADLESS_TASK_NAME, type HeadlessTaskData } from '@/vpn/system-integration';
 
 import { nativeClock, nativeSystemIntegration, nativeVpnEngine } from './modules/vpn-engine';
 
 const config = parseAppConfig(Constants.expoConfig?.extra?.variables ?? {});
 const httpClient = createHttpClient(nativeVpnEngine);
 
-registerApp({
+const runtime = registerApp({
   config,
   engine: nativeVpnEngine,
   system: nativeSystemIntegration,
@@ -27,3 +30,8 @@ registerApp({
   ...createDevicePremiumServices(config, httpClient),
   ...createDeviceSpeedTestServices(config),
 });
+
+AppRegistry.registerHeadlessTask(
+  HEADLESS_TASK_NAME,
+  () => (data: HeadlessTaskData) => runHeadlessTask(runtime, data),
+);

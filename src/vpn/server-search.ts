@@ -10,6 +10,10 @@ export type TunnelTarget = { serverId: string; countryCode: string; latencyMs: n
   { source: 'free'; relay: RelayEndpoint } | { source: 'premium'; wireGuard: WireGuardConfig }
 );
 
+export function getWireGuardAddress(target: TunnelTarget): string | null {
+  return target.source === 'premium' ? target.wireGuard.address : null;
+}
+
 export interface SearchRequest {
   operation: Operation;
   selectedCountry: string;

@@ -4,11 +4,11 @@ import type { Clock } from '@/time/clock';
 
 import { buildInterfaceConfig, type DnsConfig } from './interface-config';
 import type { Operation } from './operation';
-import type { TunnelTarget } from './server-search';
+import { getWireGuardAddress, type TunnelTarget } from './server-search';
 import type { InterfaceConfig, TunnelResult, VpnEngine } from './vpn-engine';
 
-/** Covers a relay's 5 s DHCP timeout, and WireGuard's 5 s handshake retry. */
-const TUNNEL_START_TIMEOUT_MS = 8_000;
+/** Covers a relay's 5 s DHCP timeout, and two lost WireGuard handshakes, each retried after 5 s. */
+const START_TIMEOUTS_MS = { free: 8_000, premium: 12_000 };
 /** VPN Gate's public login, the same on every relay. */
 const RELAY_LOGIN = { username: 'vpn', password: 'vpn' };
 
@@ -49,8 +49,9 @@ export class TunnelDriver {
   }
 
   /** Takes over a tunnel that an earlier JavaScript runtime started with the saved settings. */
-  adoptTunnel(tunnelId: string): void {
+  adoptTunnel(tunnelId: string, wireGuardAddress: string | null): void {
     this.tunnelId = tunnelId;
+    this.wireGuardAddress = wireGuardAddress;
     this.openedConfig = this.buildConfig();
   }
 
@@ -73,7 +74,7 @@ export class TunnelDriver {
     this.tunnelCount += 1;
     const tunnelId = `${this.dependencies.clock.now()}-${this.tunnelCount}`;
     this.tunnelId = tunnelId;
-    this.wireGuardAddress = target.source === 'premium' ? target.wireGuard.address : null;
+    this.wireGuardAddress = getWireGuardAddress(target);
 
     await this.openInterface(operation);
     const result = await operation.runStep(() => this.sendStartRequest(tunnelId, target));
@@ -92,7 +93,7 @@ export class TunnelDriver {
 
   private sendStartRequest(tunnelId: string, target: TunnelTarget): Promise<TunnelResult> {
     const { engine } = this.dependencies;
-    const request = { tunnelId, timeoutMs: TUNNEL_START_TIMEOUT_MS };
+    const request = { tunnelId, timeoutMs: START_TIMEOUTS_MS[target.source] };
     if (target.source === 'free') {
       return engine.startSstpTunnel({ ...request, ...RELAY_LOGIN, relay: target.relay });
     }

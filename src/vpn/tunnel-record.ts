@@ -8,6 +8,7 @@ import {
 
 const tunnelRecordSchema = z.object({
   tunnelId: z.string().nullable(),
+  wireGuardAddress: z.string().nullable(),
   serverId: z.string().nullable(),
   serverSource: z.enum(['free', 'premium']).nullable(),
   countryCode: z.string().nullable(),
@@ -25,6 +26,7 @@ export function createTunnelRecordStore(storage: KeyValueStorage): TunnelRecordS
     schema: tunnelRecordSchema,
     defaultValue: {
       tunnelId: null,
+      wireGuardAddress: null,
       serverId: null,
       serverSource: null,
       countryCode: null,

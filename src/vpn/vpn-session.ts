@@ -8,7 +8,7 @@ import { getIsoTime } from '@/time/clock';
 
 import { IDLE_STATE, type ConnectionErrorCode, type ConnectionState } from './connection-state';
 import type { Operation } from './operation';
-import type { TunnelTarget } from './server-search';
+import { getWireGuardAddress, type TunnelTarget } from './server-search';
 import type { TunnelDriver, TunnelDriverDependencies } from './tunnel-driver';
 import { createTunnelRecordStore, type TunnelRecordStore } from './tunnel-record';
 import type { TunnelResult } from './vpn-engine';
@@ -54,11 +54,11 @@ export class VpnSession {
 
   /** Reports a running tunnel as connected. Returns false when it is not the recorded one. */
   adoptTunnel(runningTunnelId: string): boolean {
-    const { tunnelId, ...details } = this.tunnelRecord.getState();
+    const { tunnelId, wireGuardAddress, ...details } = this.tunnelRecord.getState();
     if (tunnelId !== runningTunnelId) {
       return false;
     }
-    this.driver.adoptTunnel(runningTunnelId);
+    this.driver.adoptTunnel(runningTunnelId, wireGuardAddress);
     this.store.setState(details);
     const location = getLocationSelection(this.dependencies.settings.getState());
     this.enterConnected({ location, target: null });
@@ -79,7 +79,8 @@ export class VpnSession {
       const since = operation.state.since ?? getIsoTime(this.dependencies.clock);
       operation.setState({ since });
       const tunnelId = this.driver.currentTunnelId;
-      saveInBackground(this.tunnelRecord, { ...details, tunnelId, since });
+      const wireGuardAddress = getWireGuardAddress(target);
+      saveInBackground(this.tunnelRecord, { ...details, tunnelId, wireGuardAddress, since });
       saveInBackground(this.dependencies.settings, { volunteerNoticeDismissed: true });
       this.enterConnected({ location, target });
     }
