@@ -46,20 +46,16 @@ export async function createApi(config: ApiConfig, logStream: LogStream): Promis
   api.removeContentTypeParser('text/plain');
   const rateLimits = await registerRateLimits(api);
 
-  api.addHook('onResponse', async (request, reply) => {
-    request.log.info({
-      route: request.routeOptions.url,
-      statusCode: reply.statusCode,
-      durationMs: Math.round(reply.elapsedTime),
-    });
-  });
   api.setNotFoundHandler(async () => {
     throw new ApiError('routeNotFound', 'No route matches the method and path');
   });
   api.setErrorHandler(async (error: Error, request, reply) => {
     const apiError = toApiError(error);
+    const route = request.routeOptions.url;
     if (apiError.statusCode >= 500) {
-      request.log.error({ err: error }, apiError.code);
+      request.log.error({ route, err: error }, apiError.code);
+    } else {
+      request.log.info({ route }, apiError.code);
     }
     return sendError(reply, await rateLimits.applyAddressLimit(request, apiError));
   });

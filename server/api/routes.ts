@@ -18,7 +18,6 @@ import {
   registerDevice,
 } from '../repositories/devices';
 import { listServers } from '../repositories/servers';
-import { findSubscription } from '../repositories/subscriptions';
 import { ApiError } from './api-error';
 import type { EntitlementTokens } from './entitlement-tokens';
 import type { GatewayClient } from './gateway-client';
@@ -42,11 +41,15 @@ export function registerRoutes(api: FastifyInstance, dependencies: RouteDependen
     const device = await entitlementTokens.verifyToken(bearerToken);
     await rateLimits.enforceCredentialLimit(request, `${device.subscriptionId}/${device.deviceId}`);
 
-    const subscription = await findSubscription(database, { id: device.subscriptionId });
+    const subscription = await recordDeviceUse(
+      database,
+      { id: device.subscriptionId },
+      device.deviceId,
+    );
     if (subscription?.status !== 'active') {
       throw new ApiError('subscriptionInactive', 'The subscription is no longer active');
     }
-    if (!(await recordDeviceUse(database, device))) {
+    if (!subscription.isDeviceRegistered) {
       throw new DeviceReplacedError();
     }
     return device;
@@ -61,7 +64,7 @@ export function registerRoutes(api: FastifyInstance, dependencies: RouteDependen
     const { deviceId, purchaseToken } = verifyRequestSchema.parse(request.body);
     await rateLimits.enforceCredentialLimit(request, purchaseToken);
 
-    const subscription = await findSubscription(database, { purchaseToken });
+    const subscription = await recordDeviceUse(database, { purchaseToken }, deviceId);
     if (!subscription || subscription.status === 'revoked') {
       throw new ApiError('purchaseTokenRefused', 'purchaseToken is unknown or revoked');
     }
@@ -72,7 +75,9 @@ export function registerRoutes(api: FastifyInstance, dependencies: RouteDependen
     }
 
     const device = { subscriptionId: subscription.id, deviceId };
-    await registerDevice(database, device);
+    if (!subscription.isDeviceRegistered) {
+      await registerDevice(database, device);
+    }
     return { status, expiresAt, entitlementToken: await entitlementTokens.signToken(device) };
   });
 

@@ -12,6 +12,8 @@ export interface ConnectionOptions {
 }
 
 const MAINTENANCE_TIMEOUT_MS = 60_000;
+// Long enough that a burst of requests seldom has to wait for new connections.
+const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 
 // PostgreSQL manual, appendix A: connection exception, transaction rollback, insufficient
 // resources, operator intervention, and a write to a server that has become a standby.
@@ -65,7 +67,10 @@ async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
 }
 
 export function createDatabase(options: ConnectionOptions): Database {
-  const pool = new Pool(getClientConfig(options));
+  const pool = new Pool({
+    ...getClientConfig(options),
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+  });
   // An 'error' event without a listener ends the process, and the pool listens only to idle clients.
   const logError = (error: Error): void => {
     options.logger.warn(`Lost a database connection: ${error.message}`);

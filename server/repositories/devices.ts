@@ -2,6 +2,7 @@ import { type NotNull, type RawBuilder, sql } from 'kysely';
 import { DatabaseError } from 'pg';
 
 import type { Database } from '../database/tables';
+import { matchSubscription, type Subscription, type SubscriptionSelector } from './subscriptions';
 import { allocateAddress, releaseAddresses } from './tunnel-addresses';
 
 export const MAX_DEVICES_PER_SUBSCRIPTION = 5;
@@ -9,6 +10,10 @@ export const MAX_DEVICES_PER_SUBSCRIPTION = 5;
 export interface DeviceIdentity {
   subscriptionId: string;
   deviceId: string;
+}
+
+export interface DeviceSubscription extends Subscription {
+  isDeviceRegistered: boolean;
 }
 
 export interface EntitledPeer {
@@ -33,25 +38,28 @@ function matchDevice({ subscriptionId, deviceId }: DeviceIdentity): RawBuilder<b
   return sql`subscription_ref = ${subscriptionId} and device_id = ${deviceId}`;
 }
 
-/** Returns false when the device is not registered. */
+/** Updates `last_used_at` and returns the subscription. Every request runs this one statement. */
 export async function recordDeviceUse(
   database: Database,
-  device: DeviceIdentity,
-): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('devices')
-    .set({ last_used_at: sql`now()` })
-    .where(matchDevice(device))
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+  selector: SubscriptionSelector,
+  deviceId: string,
+): Promise<DeviceSubscription | undefined> {
+  const { rows } = await sql<DeviceSubscription>`
+    with subscription as (
+      select id, status, expires_at from subscription_states where ${matchSubscription(selector)}
+    ), device as (
+      update devices set last_used_at = now()
+      where subscription_ref = (select id from subscription) and device_id = ${deviceId}
+      returning device_id
+    )
+    select id, status, expires_at as "expiresAt", exists (select from device) as "isDeviceRegistered"
+    from subscription
+  `.execute(database);
+  return rows[0];
 }
 
 /** Adds the device if it is new. At the device limit, it replaces the least recently used one. */
 export async function registerDevice(database: Database, device: DeviceIdentity): Promise<void> {
-  if (await recordDeviceUse(database, device)) {
-    return;
-  }
-
   const { subscriptionId, deviceId } = device;
   await database.transaction().execute(async (transaction) => {
     // Serializes the registrations of one subscription, so that a race cannot exceed the limit.

@@ -20,26 +20,21 @@ function buildExpiry(currentExpiry: RawBuilder<unknown>, period: PaidPeriod): Ra
     : sql`greatest(${currentExpiry}, ${period.until}::timestamptz)`;
 }
 
-export function findSubscription(
-  database: Database,
-  selector: SubscriptionSelector,
-): Promise<Subscription | undefined> {
-  return database
-    .selectFrom('subscription_states')
-    .select(['id', 'status', 'expires_at as expiresAt'])
-    .where((builder) =>
-      'id' in selector
-        ? builder('id', '=', selector.id)
-        : builder('purchase_token_hash', '=', hashPurchaseToken(selector.purchaseToken)),
-    )
-    .executeTakeFirst();
+export function matchSubscription(selector: SubscriptionSelector): RawBuilder<boolean> {
+  return 'id' in selector
+    ? sql`id = ${selector.id}`
+    : sql`purchase_token_hash = ${hashPurchaseToken(selector.purchaseToken)}`;
 }
 
 export async function getSubscription(
   database: Database,
   selector: SubscriptionSelector,
 ): Promise<Subscription> {
-  const subscription = await findSubscription(database, selector);
+  const subscription = await database
+    .selectFrom('subscription_states')
+    .select(['id', 'status', 'expires_at as expiresAt'])
+    .where(matchSubscription(selector))
+    .executeTakeFirst();
   if (!subscription) {
     throw new Error(
       `No subscription has ${'id' in selector ? `id ${selector.id}` : 'this purchase token'}`,

@@ -1,5 +1,6 @@
 import { type DevOperator, startDevOperator } from '../../dev/operator/start-dev-operator';
 import { TEST_PURCHASE_TOKENS } from '../../dev/operator/test-purchase-tokens';
+import { SAMPLE_GATEWAYS } from '../../dev/premium/sample-gateways';
 import { generatePublicKey, matchError } from './support/api-client';
 import { type ApiProcess, startApiProcess } from './support/api-process';
 import { createEmptyDatabase, type TemporaryDatabase } from './support/temporary-database';
@@ -46,16 +47,16 @@ test('refuses the refused test token', async () => {
   expect((await verifyPurchase(devUrl, TEST_PURCHASE_TOKENS.refused)).statusCode).toBe(403);
 });
 
-test('provisions a peer on a sample server', async () => {
+test.each(SAMPLE_GATEWAYS)('provisions a peer on $id', async ({ id, endpoint }) => {
   const { body } = await verifyPurchase(devUrl, TEST_PURCHASE_TOKENS.active);
 
   const response = await postJson(
     `${devUrl}/v1/wireguard/peer`,
-    { deviceId, publicKey: generatePublicKey(), serverId: 'sg-sin-1' },
+    { deviceId, publicKey: generatePublicKey(), serverId: id },
     { authorization: `Bearer ${body.entitlementToken}` },
   );
 
-  expect(response.body).toMatchObject({ endpoint: '203.0.113.13:51820' });
+  expect(response.body).toMatchObject({ endpoint });
 });
 
 test.each([

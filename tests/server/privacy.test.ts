@@ -50,12 +50,12 @@ async function exerciseApi() {
   ];
 }
 
-test('logs requests without a client address or token', async () => {
+test('logs failures without a client address or token', async () => {
   const sensitiveValues = await exerciseApi();
 
   const log = operator.logLines.join('');
 
-  expect(log).toContain('/v1/wireguard/peer');
+  expect(log).toContain('/v1/subscription/verify');
   expect(sensitiveValues.filter((value) => log.includes(value))).toEqual([]);
 });
 
