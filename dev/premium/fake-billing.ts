@@ -27,6 +27,7 @@ const DEFAULT_BEHAVIOR: BillingBehavior = {
 export class FakeBilling implements Billing {
   behavior: BillingBehavior = { ...DEFAULT_BEHAVIOR };
   private readonly billing: Billing;
+  private cancelCheckout: (() => void) | null = null;
 
   constructor(
     config: AppConfig,
@@ -44,8 +45,9 @@ export class FakeBilling implements Billing {
     });
   }
 
-  /** Also removes the purchase. */
+  /** Also closes an open checkout and removes the purchase. */
   async reset(): Promise<void> {
+    this.cancelCheckout?.();
     this.behavior = { ...DEFAULT_BEHAVIOR };
     await this.tokenStorage.removeItem(PURCHASE_TOKEN_KEY);
   }
@@ -68,8 +70,10 @@ export class FakeBilling implements Billing {
   }
 
   private async simulateCheckout(url: string, returnUrl: string): Promise<string | null> {
-    const { outcome, checkoutDelayMs } = this.behavior;
-    await sleep(this.clock, checkoutDelayMs);
+    const outcome = await new Promise<CheckoutOutcome>((resolve) => {
+      this.clock.setTimer(() => resolve(this.behavior.outcome), this.behavior.checkoutDelayMs);
+      this.cancelCheckout = () => resolve('cancelled');
+    });
     if (outcome === 'cancelled') {
       return null;
     }

@@ -1,4 +1,5 @@
 import type { LocationSelection } from '@/settings/location-selection';
+import { waitForState } from '@/storage/wait-for-state';
 
 import type { CheckoutOutcome } from '../premium/fake-billing';
 import {
@@ -31,6 +32,7 @@ export const premiumScenarios: ScenarioGroup = {
   async reset({ fakes, runtime }) {
     fakes.operator.resetBehavior();
     await fakes.billing.reset();
+    await waitForState(runtime.premium.actionStore, (state) => state.runningActions.length === 0);
     await runtime.premium.restore();
   },
 

@@ -13,12 +13,12 @@ export type BillingActionResult =
 export interface BillingActionState {
   runningActions: BillingAction[];
   /** Cleared when an action starts. */
-  lastOutcome: { action: BillingAction; result: BillingActionResult } | null;
+  lastResult: BillingActionResult | null;
 }
 
 export class BillingActionRunner {
   private readonly writableStore: StoreApi<BillingActionState> = createStore<BillingActionState>(
-    () => ({ runningActions: [], lastOutcome: null }),
+    () => ({ runningActions: [], lastResult: null }),
   );
   readonly store: ReadonlyStore<BillingActionState> = this.writableStore;
 
@@ -33,13 +33,13 @@ export class BillingActionRunner {
     this.runsByAction.set(action, run);
     this.writableStore.setState({
       runningActions: [...this.runsByAction.keys()],
-      lastOutcome: null,
+      lastResult: null,
     });
     return run;
   }
 
-  clearOutcome(): void {
-    this.writableStore.setState({ lastOutcome: null });
+  clearResult(): void {
+    this.writableStore.setState({ lastResult: null });
   }
 
   private async finishRun(
@@ -50,7 +50,7 @@ export class BillingActionRunner {
     this.runsByAction.delete(action);
     this.writableStore.setState({
       runningActions: [...this.runsByAction.keys()],
-      lastOutcome: { action, result },
+      lastResult: result,
     });
     return result;
   }

@@ -91,6 +91,13 @@ export function createGatewayAccess(
           listener();
         }
       }),
+
+    subscribeToActivation: (listener) =>
+      store.subscribe(({ status }, previous) => {
+        if (previous.status !== 'active' && status === 'active') {
+          listener();
+        }
+      }),
   };
 }
 

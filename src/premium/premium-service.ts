@@ -47,8 +47,8 @@ export function createPremiumService(dependencies: Dependencies): PremiumService
   const store = createSubscriptionStore(dependencies);
   const verifier = new SubscriptionVerifier(dependencies, store);
   const actions = new BillingActionRunner();
-  // A later answer from the operator makes the last outcome obsolete.
-  store.subscribe(() => actions.clearOutcome());
+  // A later answer from the operator makes the last result obsolete.
+  store.subscribe(() => actions.clearResult());
 
   async function purchaseSubscription(): Promise<BillingActionResult> {
     const purchaseToken = await billing.purchase();

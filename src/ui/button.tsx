@@ -79,6 +79,7 @@ export function ActionBar({ actions }: { actions: Action[] }): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

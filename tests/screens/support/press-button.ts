@@ -6,7 +6,7 @@ import { advanceTime } from './render-app';
 const ACTION_DURATION_MS = 3_000;
 
 /** Presses the button with the accessible `name`, and lets the action that it starts finish. */
-export async function pressButton(name: string | RegExp) {
+export async function pressButton(name: string | RegExp, durationMs = ACTION_DURATION_MS) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(ACTION_DURATION_MS);
+  await advanceTime(durationMs);
 }

@@ -1,0 +1,1 @@
+export { ActivationCodeScreen as default } from '@/screens/activation-code-screen';

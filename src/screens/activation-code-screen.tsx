@@ -1,0 +1,118 @@
+import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BillingActionResult } from '@/premium/billing-actions';
+import { useRuntime } from '@/runtime/runtime-context';
+import { Button } from '@/ui/button';
+import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { goBack } from '@/ui/go-back';
+import { Row, RowGroup } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { TextField } from '@/ui/text-field';
+
+const CODE_PLACEHOLDER = 'XXXX-XXXX-…';
+const FAILURE_RESULTS = [
+  'malformedCode',
+  'refused',
+  'expired',
+  'unreachable',
+  'storageFailure',
+] as const satisfies BillingActionResult[];
+
+export function ActivationCodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { premium } = useRuntime();
+  const [code, setCode] = useState('');
+  const activation = useMutation({ mutationFn: premium.activate });
+  const failure = FAILURE_RESULTS.find((result) => result === activation.data);
+  const isAccepted = activation.isSuccess && failure === undefined;
+
+  useEffect(() => {
+    if (isAccepted) {
+      goBack();
+    }
+  }, [isAccepted]);
+
+  function changeCode(text: string): void {
+    setCode(text);
+    if (failure) {
+      activation.reset();
+    }
+  }
+
+  function submitCode(): void {
+    activation.mutate(code);
+  }
+
+  return (
+    <Screen
+      variant="stack"
+      title={t('activationCode.title')}
+      footer={
+        <Button
+          label={t('activationCode.activate')}
+          isLoading={activation.isPending}
+          onPress={submitCode}
+        />
+      }
+    >
+      <TextField
+        label={t('activationCode.fieldLabel')}
+        placeholder={CODE_PLACEHOLDER}
+        hint={t('activationCode.hint')}
+        error={failure && t(`activationCode.errors.${failure}`)}
+        value={code}
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        // A Latin keyboard with digits in every language, which also does not learn the code.
+        keyboardType="visible-password"
+        returnKeyType="done"
+        onChangeText={changeCode}
+        onSubmitEditing={submitCode}
+      />
+      <Section title={t('activationCode.sources.title')}>
+        <RowGroup>
+          <Row
+            icon={ReceiptText}
+            title={t('activationCode.sources.checkout.title')}
+            description={t('activationCode.sources.checkout.description')}
+          />
+          <Row
+            icon={Smartphone}
+            title={t('activationCode.sources.phone.title')}
+            description={t('activationCode.sources.phone.description')}
+          />
+        </RowGroup>
+      </Section>
+      <DiscardGuard isEnabled={code.trim() !== '' && !isAccepted} />
+    </Screen>
+  );
+}
+
+/** Asks before the back button or Android back discards the typed code. */
+function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmDialog
+      isVisible={blockedAction !== null}
+      title={t('activationCode.discard.title')}
+      message={t('activationCode.discard.message')}
+      confirmLabel={t('activationCode.discard.confirm')}
+      isDestructive
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}
