@@ -2,7 +2,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { geoArea, geoCentroid, geoDistance, geoOrthographic, geoPath } from 'd3-geo';
+import {
+  geoArea,
+  geoCentroid,
+  geoDistance,
+  geoOrthographic,
+  geoPath,
+  type GeoProjection,
+} from 'd3-geo';
 import type { Feature, MultiPolygon, Polygon, Position } from 'geojson';
 import { getAlpha2Code, numericToAlpha2 } from 'i18n-iso-countries';
 import { feature } from 'topojson-client';
@@ -19,7 +26,7 @@ import {
 const OUTPUT_PATH = resolve(__dirname, '../assets/world-map.json');
 
 // Areas are in steradians, angles in radians, and lengths in map units.
-const MIN_TRIANGLE_AREA = 1.6e-6;
+const MIN_TRIANGLE_AREA = 1.2e-6;
 const MIN_ISLAND_AREA = 1e-5;
 /** With the next limit, keeps Hokkaido in Japan's frame and Alaska out of the United States'. */
 const MAX_MAINLAND_DISTANCE = 0.5;
@@ -59,12 +66,23 @@ function selectMainland(country: Country): MultiPolygon {
   return { type: 'MultiPolygon', coordinates: mainPolygons.map(({ coordinates }) => coordinates) };
 }
 
-function frameMainland(mainland: MultiPolygon): Pick<Territory, 'camera' | 'needsMarker'> {
-  const centroid = geoCentroid(mainland);
-  const projection = geoOrthographic().rotate([-centroid[0], -centroid[1]]).scale(1);
+/** Projects onto a globe of radius 1, with the given position at the origin. */
+function createUnitProjection([longitude, latitude]: [number, number]): GeoProjection {
+  return geoOrthographic().rotate([-longitude, -latitude]).scale(1).translate([0, 0]);
+}
+
+function getBoundsCenter(mainland: MultiPolygon): [number, number] {
+  const projection = createUnitProjection(geoCentroid(mainland));
   const [[left, top], [right, bottom]] = geoPath(projection).bounds(mainland);
-  const [width, height] = [right - left, bottom - top];
-  const [longitude, latitude] = projection.invert!([left + width / 2, top + height / 2])!;
+  return projection.invert!([(left + right) / 2, (top + bottom) / 2])!;
+}
+
+function frameMainland(mainland: MultiPolygon): Pick<Territory, 'camera' | 'needsMarker'> {
+  const [longitude, latitude] = getBoundsCenter(mainland);
+  const projection = createUnitProjection([longitude, latitude]);
+  const [[left, top], [right, bottom]] = geoPath(projection).bounds(mainland);
+  const width = 2 * Math.max(-left, right);
+  const height = 2 * Math.max(-top, bottom);
   const globeRadius = Math.floor(
     Math.min(FOCUS_SIZE.width / width, FOCUS_SIZE.height / height, MAX_GLOBE_RADIUS),
   );
@@ -89,9 +107,6 @@ function createTerritory(country: Country, simplifiedCountry: Country): Territor
   const rings = listPolygons(simplifiedCountry)
     .filter((polygon) => getArea(polygon) >= MIN_ISLAND_AREA)
     .flatMap(({ coordinates }) => coordinates);
-  const distances = rings
-    .flat()
-    .map((point) => geoDistance([camera.longitude, camera.latitude], point as [number, number]));
   // Kosovo has no numeric code.
   const countryCode = country.id
     ? numericToAlpha2(country.id)
@@ -99,7 +114,6 @@ function createTerritory(country: Country, simplifiedCountry: Country): Territor
   return {
     countryCode: countryCode ?? null,
     camera,
-    extentDegrees: Math.ceil((Math.max(0, ...distances) * 180) / Math.PI),
     needsMarker: needsMarker || rings.length === 0,
     // GeoJSON repeats a ring's first point at its end.
     rings: rings.map((ring) => encodeLine(ring.slice(1))),

@@ -8,8 +8,10 @@ import { useRuntime } from '@/runtime/runtime-context';
 import type { CountryGroup } from '@/servers/country-groups';
 import type { LocationSelection } from '@/settings/location-selection';
 import { EmptyState } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
+import { useCompactWindow } from '@/ui/use-compact-window';
 
 import { CountryCard } from './country-card';
 
@@ -51,17 +53,26 @@ export function MissingFreeLocations(): ReactElement {
   const { t } = useTranslation();
   const { serverList } = useRuntime();
   const isRefreshing = useStore(serverList.refreshState, (state) => state.isRefreshing);
-  return isRefreshing ? (
-    <Section title={t('locations.freeSection')}>
-      <SkeletonRows label={t('connection.loadingServers')} rowCount={5} />
-    </Section>
+  const isCompact = useCompactWindow();
+  if (isRefreshing) {
+    return (
+      <Section title={t('locations.freeSection')}>
+        <SkeletonRows label={t('connection.loadingServers')} rowCount={5} />
+      </Section>
+    );
+  }
+
+  const error = {
+    icon: CloudOff,
+    color: 'error',
+    title: t('notices.serverListUnavailable.title'),
+    message: t('notices.serverListUnavailable.message'),
+  } as const;
+  const retry = { label: t('common.retry'), onPress: () => serverList.refresh() };
+  // The notice is the shorter of the two, which keeps Retry on a small screen without scrolling.
+  return isCompact ? (
+    <Notice {...error} actions={[retry]} />
   ) : (
-    <EmptyState
-      icon={CloudOff}
-      color="error"
-      title={t('notices.serverListUnavailable.title')}
-      message={t('notices.serverListUnavailable.message')}
-      action={{ label: t('common.retry'), onPress: () => serverList.refresh() }}
-    />
+    <EmptyState {...error} action={retry} />
   );
 }

@@ -23,12 +23,15 @@ export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps
   const { t } = useTranslation();
   const language = useLanguage();
   const nowMs = useNow(30_000);
-  const { isRefreshing, hasRefreshFailed } = useStore(useRuntime().serverList.refreshState);
+  const { connection, serverList } = useRuntime();
+  const { isRefreshing, hasRefreshFailed } = useStore(serverList.refreshState);
+  const isOnline = useStore(connection.store, (state) => state.network.status === 'online');
 
+  const isCached = hasRefreshFailed || !isOnline;
   const time = formatRelativeTime(fetchedAt, nowMs, language);
-  const ageLabel = t(hasRefreshFailed ? 'locations.cached' : 'locations.updated', { time });
+  const ageLabel = t(isCached ? 'locations.cached' : 'locations.updated', { time });
   const label = isRefreshing ? t('locations.updating') : ageLabel;
-  const color = hasRefreshFailed && !isRefreshing ? 'warning' : 'textTertiary';
+  const color = isCached && !isRefreshing ? 'warning' : 'textTertiary';
   return (
     <Touchable
       aria-label={`${t('locations.refresh')}, ${label}`}
@@ -45,7 +48,7 @@ export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps
 
 const styles = StyleSheet.create({
   button: {
-    flexBasis: 120,
+    flexBasis: 96,
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

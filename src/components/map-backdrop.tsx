@@ -12,16 +12,22 @@ import {
   Svg,
 } from 'react-native-svg';
 
-import { DRAWN_RADIUS, getMapView, type CountryOutline } from '@/map/map-view';
+import { getMapView, getVisiblePath, type CountryOutline } from '@/map/map-view';
+import type { Bounds } from '@/map/orthographic-projection';
 import { FOCUS_SIZE } from '@/map/world-map';
-import { useColors, type ColorName } from '@/ui/theme';
+import { spacing, useColors, type ColorName } from '@/ui/theme';
 
 // In map units.
 const FOCUS_MARGIN = 24;
 const ATMOSPHERE_HEIGHT = 40;
 const GLOW_RADIUS = 150;
 
-const MIN_SCALE = 0.45;
+/** In dp. A country in a lower band would run into the wordmark, so the globe is shown. */
+const MIN_COUNTRY_FOCUS_HEIGHT = 84;
+
+// Relative to the backdrop's size.
+const GLOBE_RADIUS_RATIO = 0.9;
+const FADE_END_RATIO = 0.84;
 
 interface MapBackdropProps {
   /** Null or an unknown code shows the globe. */
@@ -58,39 +64,58 @@ function MapImage({
   height,
 }: MapBackdropProps & Size): ReactElement {
   const colors = useColors();
-  const { globeRadius, landPath, country } = getMapView(countryCode);
+  const hasRoomForCountry = focus.height >= MIN_COUNTRY_FOCUS_HEIGHT;
+  const { globeRadius, landRings, country } = getMapView(hasRoomForCountry ? countryCode : null);
 
-  const fittedScale = Math.min(
+  const countryScale = Math.min(
     width / (FOCUS_SIZE.width + 2 * FOCUS_MARGIN),
     focus.height / (FOCUS_SIZE.height + 2 * FOCUS_MARGIN),
   );
-  const scale = country
-    ? Math.max(fittedScale, MIN_SCALE, width / (1.6 * DRAWN_RADIUS))
-    : (0.9 * width) / globeRadius;
-  const centerY = focus.top + (country ? focus.height / 2 : FOCUS_MARGIN + scale * globeRadius);
+  const globeScale = (GLOBE_RADIUS_RATIO * Math.min(width, height)) / globeRadius;
+  const scale = country ? countryScale : globeScale;
+  const centerX = width / 2;
+  const centerY = focus.top + (country ? focus.height / 2 : spacing.xl + scale * globeRadius);
+  const viewport = {
+    left: -centerX / scale,
+    top: -centerY / scale,
+    right: centerX / scale,
+    bottom: (FADE_END_RATIO * height - centerY) / scale,
+  };
 
   return (
     <Svg width={width} height={height}>
-      <G transform={`translate(${width / 2} ${centerY}) scale(${scale})`} strokeLinejoin="round">
+      <G transform={`translate(${centerX} ${centerY}) scale(${scale})`} strokeLinejoin="round">
         <Glow
           color={colors[color]}
           innerRadius={globeRadius}
           radius={globeRadius + ATMOSPHERE_HEIGHT}
         />
         <Circle r={globeRadius} fill={colors.mapSea} />
-        <Path d={landPath} fill={colors.mapLand} stroke={colors.mapBorder} strokeWidth={0.5} />
-        {country && <CountryHighlight {...country} color={colors[color]} />}
+        <Path
+          d={getVisiblePath(landRings, viewport)}
+          fill={colors.mapLand}
+          stroke={colors.mapBorder}
+          strokeWidth={0.5}
+        />
+        {country && <CountryHighlight {...country} viewport={viewport} color={colors[color]} />}
       </G>
       <EdgeFade width={width} height={height} />
     </Svg>
   );
 }
 
+interface CountryHighlightProps extends CountryOutline {
+  viewport: Bounds;
+  color: string;
+}
+
 function CountryHighlight({
-  path,
+  rings,
   needsMarker,
+  viewport,
   color,
-}: CountryOutline & { color: string }): ReactElement {
+}: CountryHighlightProps): ReactElement {
+  const path = getVisiblePath(rings, viewport);
   return (
     <>
       <Glow color={color} innerRadius={0} radius={GLOW_RADIUS} />
@@ -138,7 +163,7 @@ function EdgeFade({ width, height }: Size): ReactElement {
           <Stop offset={0} stopColor={background} stopOpacity={0.85} />
           <Stop offset={0.15} stopColor={background} stopOpacity={0} />
           <Stop offset={0.45} stopColor={background} stopOpacity={0} />
-          <Stop offset={0.84} stopColor={background} stopOpacity={1} />
+          <Stop offset={FADE_END_RATIO} stopColor={background} stopOpacity={1} />
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${gradientId})`} />

@@ -18,6 +18,7 @@ const RING_SIZES = {
   iconOnly: { diameter: 120, iconSize: 52, maxTitleLength: 20 },
 };
 const HALO_WIDTH = 8;
+const HALO_OPACITY = 0.2;
 const ARC_WIDTH = 4;
 const ARC_PERIOD_MS = 1_200;
 const PRESSED_SCALE = 0.96;
@@ -52,7 +53,8 @@ export function PowerButton({
     ? RING_SIZES.iconOnly
     : labelledSize;
   const isLabelOnFill = isFilled && !isLabelOutside;
-  const haloColor = withOpacity(colors[color], opacity.tint);
+  const haloColor = withOpacity(colors[color], HALO_OPACITY);
+  const glowColor = withOpacity(colors[color], opacity.selected);
 
   function animateScale(toValue: number): void {
     if (!isMotionReduced) {
@@ -85,6 +87,7 @@ export function PowerButton({
         isCentered
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.5}
       >
         {title}
       </Text>
@@ -115,7 +118,7 @@ export function PowerButton({
               styles.halo,
               {
                 backgroundColor: haloColor,
-                boxShadow: `0 0 48px ${haloColor}`,
+                boxShadow: `0 0 48px 8px ${glowColor}`,
                 transform: [{ scale }],
               },
             ]}
@@ -174,11 +177,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingBottom: spacing.xs,
     borderWidth: 1.5,
     borderRadius: radius.round,
   },
   label: { maxWidth: '100%', paddingHorizontal: spacing.sm },
   outsideLabel: { paddingVertical: spacing.xs, borderRadius: radius.card },
-  detail: { paddingHorizontal: spacing.xs },
+  detail: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxs },
 });

@@ -1,22 +1,19 @@
 import worldMap from '../../assets/world-map.json';
-import { getAngleDegrees, getDistanceDegrees, projectRing } from './orthographic-projection';
+import { projectRing, type Bounds, type ProjectedRing } from './orthographic-projection';
 import type { Camera, Territory } from './world-map';
-
-/** Land farther than this from the origin is left out, in map units. */
-export const DRAWN_RADIUS = 760;
 
 const TERRITORIES: Territory[] = worldMap;
 const GLOBE_CAMERA: Camera = { longitude: 16, latitude: 14, globeRadius: 340 };
 
 export interface CountryOutline {
-  path: string;
+  rings: ProjectedRing[];
   needsMarker: boolean;
 }
 
-/** The globe's center is the origin. Paths are SVG path data in map units. */
+/** Lengths are in map units, and the globe's center is the origin. */
 export interface MapView {
   globeRadius: number;
-  landPath: string;
+  landRings: ProjectedRing[];
   /** Null for the whole globe. Otherwise the country's main landmass is centered on the origin. */
   country: CountryOutline | null;
 }
@@ -36,23 +33,22 @@ export function projectMap(countryCode: string | null): MapView {
     (territory) => countryCode !== null && territory.countryCode === countryCode,
   );
   const camera = country?.camera ?? GLOBE_CAMERA;
-  const drawnDegrees = getAngleDegrees(camera, DRAWN_RADIUS);
-  const drawnTerritories = TERRITORIES.filter(
-    (territory) =>
-      getDistanceDegrees(camera, territory.camera) - territory.extentDegrees < drawnDegrees,
-  );
+  const projectTerritory = ({ rings }: Territory): ProjectedRing[] =>
+    rings.flatMap((ring) => projectRing(ring, camera) ?? []);
   return {
     globeRadius: camera.globeRadius,
-    landPath: projectTerritories(drawnTerritories, camera),
+    landRings: TERRITORIES.flatMap(projectTerritory),
     country: country
-      ? { path: projectTerritories([country], camera), needsMarker: country.needsMarker }
+      ? { rings: projectTerritory(country), needsMarker: country.needsMarker }
       : null,
   };
 }
 
-function projectTerritories(territories: Territory[], camera: Camera): string {
-  return territories
-    .flatMap((territory) => territory.rings)
-    .map((ring) => projectRing(ring, camera))
+/** Returns SVG path data for the `rings` that reach into `viewport`. */
+export function getVisiblePath(rings: ProjectedRing[], viewport: Bounds): string {
+  return rings
+    .filter(({ left, right }) => left < viewport.right && right > viewport.left)
+    .filter(({ top, bottom }) => top < viewport.bottom && bottom > viewport.top)
+    .map((ring) => ring.path)
     .join('');
 }

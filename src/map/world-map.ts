@@ -21,8 +21,6 @@ export interface Territory {
   countryCode: string | null;
   /** Frames the main landmass. */
   camera: Camera;
-  /** The angle from the camera's center to the territory's farthest point. */
-  extentDegrees: number;
   /** The outline is too small to see from `camera`. */
   needsMarker: boolean;
   rings: EncodedLine[];

@@ -17,6 +17,7 @@ import { useRuntime } from '@/runtime/runtime-context';
 import { FASTEST } from '@/settings/settings-store';
 import { CONTENT_PADDING_TOP, Screen } from '@/ui/screen';
 import { spacing, type ColorName } from '@/ui/theme';
+import { useCompactWindow } from '@/ui/use-compact-window';
 import { getConnectionNotice } from '@/vpn/connection-notice';
 import {
   getConnectionPresentation,
@@ -26,9 +27,7 @@ import {
 import { isStable } from '@/vpn/connection-state';
 import { useConnectionFeedback } from '@/vpn/use-connection-feedback';
 
-const COMPACT_WINDOW_HEIGHT = 700;
-/** The largest share of the window that the map takes above the power button. */
-const MAP_HEIGHT_RATIO = 0.25;
+const TABLET_WINDOW_HEIGHT = 1_000;
 
 const TONE_COLORS: Record<ConnectionTone, ColorName> = {
   idle: 'accent',
@@ -43,6 +42,7 @@ export function HomeScreen(): ReactElement {
   const language = useLanguage();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const isCompact = useCompactWindow();
   const { connection, settings } = useRuntime();
   const state = useStore(connection.store);
   const { selectedCountry, selectedSource, volunteerNoticeDismissed } = useStore(settings);
@@ -53,7 +53,8 @@ export function HomeScreen(): ReactElement {
   const { tone, title, detail } = getConnectionPresentation(state, t);
   const notice = getConnectionNotice(state, { t, language, selectedSource, isSubscribed });
   const country = getDisplayedCountry(state, selectedCountry);
-  const isCompact = windowHeight < COMPACT_WINDOW_HEIGHT;
+  const hasVolunteerNotice = !notice && !volunteerNoticeDismissed && selectedSource === 'free';
+  const hasRoomForStats = !isCompact || (!notice && !hasVolunteerNotice);
 
   const backdrop = mapArea && (
     <MapBackdrop
@@ -69,7 +70,7 @@ export function HomeScreen(): ReactElement {
         <Wordmark />
         <View
           testID="map-area"
-          style={[styles.mapArea, { maxHeight: MAP_HEIGHT_RATIO * windowHeight }]}
+          style={[styles.mapArea, { maxHeight: getMaxMapHeight(windowHeight) }]}
           onLayout={(event) => setMapArea(event.nativeEvent.layout)}
         />
         <PowerButton
@@ -84,13 +85,18 @@ export function HomeScreen(): ReactElement {
       </View>
       <View style={styles.cards}>
         {notice && <ConnectionBanner notice={notice} />}
-        {!notice && !volunteerNoticeDismissed && selectedSource === 'free' && <VolunteerNotice />}
-        {state.status === 'idle' && <IdleStats network={state.network} />}
-        {state.status === 'connected' && <SessionStats state={state} />}
+        {hasVolunteerNotice && <VolunteerNotice />}
+        {hasRoomForStats && state.status === 'idle' && <IdleStats network={state.network} />}
+        {hasRoomForStats && state.status === 'connected' && <SessionStats state={state} />}
         <LocationCard country={country} state={state} />
       </View>
     </Screen>
   );
+}
+
+/** Caps the space above the power button, so that the button does not move when the cards change. */
+function getMaxMapHeight(windowHeight: number): number {
+  return windowHeight * (windowHeight < TABLET_WINDOW_HEIGHT ? 0.25 : 0.32);
 }
 
 const styles = StyleSheet.create({

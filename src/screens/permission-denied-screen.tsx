@@ -5,16 +5,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/runtime/runtime-context';
+import { useOpenVpnSettingsAction } from '@/settings/use-system-settings';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { goBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
-import { useToast } from '@/ui/toast';
 
 export function PermissionDeniedScreen(): ReactElement {
   const { t } = useTranslation();
-  const { connection, services } = useRuntime();
-  const showToast = useToast();
+  const { connection } = useRuntime();
+  const openVpnSettingsAction = useOpenVpnSettingsAction();
   const isOtherVpnAlwaysOn = useLocalSearchParams().reason === 'otherVpnAlwaysOn';
   const reason = isOtherVpnAlwaysOn ? 'otherVpnAlwaysOn' : 'permissionDenied';
 
@@ -23,15 +23,9 @@ export function PermissionDeniedScreen(): ReactElement {
     connection.connect();
   }
 
-  function openVpnSettings(): void {
-    services.system
-      .openVpnSettings()
-      .catch(() => showToast(t('common.openSettingsFailed'), 'error'));
-  }
-
   const footer = isOtherVpnAlwaysOn ? (
     <>
-      <Button label={t('permission.openVpnSettings')} onPress={openVpnSettings} />
+      <Button {...openVpnSettingsAction} />
       <Button variant="text" label={t('permission.tryAgain')} onPress={retryConnection} />
     </>
   ) : (

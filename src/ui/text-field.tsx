@@ -39,14 +39,11 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
         ]}
       />
       {supportingText !== undefined && (
-        <Text
-          aria-live="polite"
-          variant="caption"
-          color={error ? 'error' : 'textTertiary'}
-          style={styles.text}
-        >
-          {supportingText}
-        </Text>
+        <View aria-live="polite">
+          <Text variant="caption" color={error ? 'error' : 'textTertiary'} style={styles.text}>
+            {supportingText}
+          </Text>
+        </View>
       )}
     </View>
   );

@@ -10,7 +10,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconProps } from './icon';
@@ -33,7 +33,6 @@ type ShowToast = (message: string, kind?: ToastKind) => void;
 interface ToastProps {
   message: string;
   kind: ToastKind;
-  keyboardHeight: number;
 }
 
 const ShowToastContext = createContext<ShowToast | null>(null);
@@ -66,24 +65,25 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
     return () => clearTimeout(timerId);
   }, [toast]);
 
-  const showToast: ShowToast = (message, kind = 'info') =>
-    setToast({ message, kind, keyboardHeight: Keyboard.metrics()?.height ?? 0 });
+  const showToast: ShowToast = (message, kind = 'info') => setToast({ message, kind });
 
   return (
     <ShowToastContext value={showToast}>
       {children}
-      {toast && <Toast {...toast} />}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        {toast && <Toast {...toast} />}
+      </KeyboardAvoidingView>
     </ShowToastContext>
   );
 }
 
-function Toast({ message, kind, keyboardHeight }: ToastProps): ReactElement {
+function Toast({ message, kind }: ToastProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + spacing.md);
+  const marginBottom = insets.bottom + BOTTOM_OFFSET;
   const surfaceColors = { backgroundColor: colors.surfacePressed, borderColor: colors.border };
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { marginBottom }]}>
       <View style={[styles.toast, surfaceColors]}>
         <Icon {...TOAST_ICONS[kind]} size={20} />
         <Text style={styles.message}>{message}</Text>
@@ -93,14 +93,8 @@ function Toast({ message, kind, keyboardHeight }: ToastProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  container: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.lg },
   toast: {
     flexShrink: 1,
     maxWidth: sizes.maxContentWidth,

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { createAppRuntime } from '@/runtime/app-runtime';
 import { RuntimeContext } from '@/runtime/runtime-context';
@@ -10,6 +10,10 @@ import { createFakeServices, type FakeServices } from '../../../dev/fakes/fake-s
 import { runScenario } from '../../../dev/scenarios/run-scenario';
 
 const SCENARIO_SETUP_MS = 5_000;
+
+// Loads every screen now, so that a cold transform cache does not count against a test's timeout.
+const routeContext = getMockContext('./app');
+routeContext.keys().forEach((routePath) => routeContext(routePath));
 
 interface RenderAppOptions {
   route?: string;

@@ -1,0 +1,151 @@
+import { screen } from '@testing-library/react-native';
+
+import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
+import { pressButton } from './support/press-button';
+import { advanceTime, renderApp } from './support/render-app';
+
+const ALL_RETRIES_MS = 120_000;
+
+async function renderScenario(name: string) {
+  const app = await renderApp();
+  await app.startScenario(name, 10_000);
+  return app;
+}
+
+test.each([
+  ['list-error-page', "Couldn't load servers"],
+  ['no-servers', 'No server answered'],
+  ['no-servers-in-country', 'No servers in this country right now'],
+  ['invalid-certificates', 'Server identity could not be verified.'],
+  ['drop-without-auto-reconnect', 'The connection dropped'],
+  ['premium-connect-unreachable', "Couldn't reach Premium servers"],
+])('scenario %s shows "%s" with Retry', async (scenario, expectedTitle) => {
+  await renderScenario(scenario);
+
+  expect(screen.getByRole('alert', { name: expectedTitle })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+test('explains an engine failure', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+
+  await renderScenario('engine-failure');
+  warn.mockRestore();
+
+  expect(screen.getByRole('alert', { name: "Android couldn't start the VPN" })).toBeVisible();
+});
+
+test('Retry connects once a server answers', async () => {
+  const { fakes } = await renderScenario('no-servers');
+  fakes.engine.behavior.getServerBehavior = () => ({});
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Connected')).toBeVisible();
+});
+
+test('Use Fastest connects to another country', async () => {
+  await renderScenario('no-servers-in-country');
+
+  await pressButton('Use Fastest');
+
+  expect(await screen.findByText('JP · Fastest · 9 ms')).toBeVisible();
+});
+
+test.each(['all-relays-drop', 'network-lost', 'drop-without-auto-reconnect'])(
+  'scenario %s says that internet is paused',
+  async (scenario) => {
+    await renderScenario(scenario);
+
+    expect(screen.getByText('Internet is paused')).toBeVisible();
+  },
+);
+
+test('says that internet is still paused after the last retry', async () => {
+  await renderScenario('all-relays-drop');
+
+  await advanceTime(ALL_RETRIES_MS);
+
+  expect(screen.getByRole('alert', { name: "Couldn't reconnect" })).toHaveTextContent(
+    /Internet is paused/,
+  );
+});
+
+test('Disconnect lifts the block', async () => {
+  const { fakes } = await renderScenario('all-relays-drop');
+
+  await pressButton('Disconnect');
+
+  expect(fakes.engine.isTrafficBlocked).toBe(false);
+});
+
+test('warns that traffic is unprotected during a reconnect without the kill switch', async () => {
+  await renderScenario('drop-without-kill-switch');
+
+  expect(screen.getByText('Not protected right now')).toBeVisible();
+  expect(screen.queryByText('Internet is paused')).toBeNull();
+});
+
+test('waits for a network after a tap while offline', async () => {
+  await renderApp({ prepare: (fakes) => fakes.engine.setNetwork(NETWORKS.none) });
+
+  await pressButton('Connect, Not protected');
+
+  expect(screen.getByText('Waiting for a network')).toBeVisible();
+});
+
+test('says that signing in to Wi-Fi lifts the block', async () => {
+  await renderScenario('wifi-sign-in');
+
+  expect(screen.getByText(/Signing in lifts the block/)).toBeVisible();
+});
+
+test('Sign in to Wi-Fi lifts the block and opens the sign-in page', async () => {
+  const { fakes } = await renderScenario('wifi-sign-in');
+
+  await pressButton('Sign in to Wi-Fi');
+
+  expect(fakes.engine.isTrafficBlocked).toBe(false);
+  expect(fakes.system.openedScreens).toEqual(['wifiSignIn']);
+});
+
+test('says that a failed country change left the connection up', async () => {
+  await renderScenario('failed-country-change');
+
+  expect(screen.getByText("Couldn't switch to Thailand. You're still connected.")).toBeVisible();
+  expect(screen.getByText('Japan')).toBeVisible();
+});
+
+test('says that another VPN took over, until dismissed', async () => {
+  await renderScenario('another-vpn');
+  expect(screen.getByText('Another VPN took over.')).toBeVisible();
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('Another VPN took over.')).toBeNull();
+});
+
+test('stays blocked after expiry until the fallback is confirmed', async () => {
+  const { fakes } = await renderScenario('premium-expired-while-connected');
+
+  await advanceTime(ALL_RETRIES_MS);
+
+  expect(screen.getByText('Your subscription has ended')).toBeVisible();
+  expect(fakes.engine.isTrafficBlocked).toBe(true);
+});
+
+test('connects to the fastest free server when the fallback is confirmed', async () => {
+  await renderScenario('premium-expired-while-connected');
+
+  await pressButton('Use a free server');
+
+  expect(await screen.findByText('JP · Fastest · 9 ms')).toBeVisible();
+});
+
+test('Renew opens Premium', async () => {
+  const { getPathname } = await renderScenario('premium-expired-while-connected');
+
+  await pressButton('Renew');
+
+  expect(getPathname()).toBe('/premium');
+});

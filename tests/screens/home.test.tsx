@@ -1,0 +1,199 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import * as mapView from '@/map/map-view';
+import * as textModule from '@/ui/text';
+
+import { DEVICE_PUBLIC_IP } from '../../dev/fakes/fake-ip-lookup';
+import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
+import { formatRelayList } from '../../dev/fakes/relay-list-csv';
+import { SAMPLE_RELAYS } from '../../dev/fakes/sample-relays';
+import { pressButton } from './support/press-button';
+import { advanceTime, renderApp } from './support/render-app';
+
+const VOLUNTEER_NOTICE = 'Volunteers run the free servers';
+
+async function renderConnectedApp() {
+  const app = await renderApp();
+  await app.startScenario('connected');
+  return app;
+}
+
+function sendLayout(testId: string, height: number) {
+  fireEvent(screen.getByTestId(testId, { includeHiddenElements: true }), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height } },
+  });
+}
+
+test('one tap connects and shows the country and the public IP', async () => {
+  const { fakes } = await renderApp();
+
+  await pressButton('Connect, Not protected');
+
+  expect(await screen.findByText('Connected')).toBeVisible();
+  expect(screen.getByText('JP · Fastest · 9 ms')).toBeVisible();
+  expect(await screen.findByText(fakes.engine.tunnel!.ip)).toBeVisible();
+});
+
+test('a tap while connected disconnects', async () => {
+  const { fakes } = await renderConnectedApp();
+
+  await pressButton('Connected, Tap to disconnect');
+
+  expect(await screen.findByText('Not protected')).toBeVisible();
+  expect(fakes.engine.tunnel).toBeNull();
+});
+
+test.each([
+  ['slow-list', 'Connecting, Loading servers'],
+  ['slow-probes', 'Connecting, Testing 16 servers'],
+  ['awaiting-permission', 'Connecting, Waiting for your OK'],
+  ['slow-login', 'Connecting, Securing the link'],
+  ['slow-disconnect', 'Disconnecting, One moment'],
+  ['all-relays-drop', 'Reconnecting, Try 2 of 5'],
+])('scenario %s shows "%s" with the progress arc', async (scenario, expectedLabel) => {
+  const { startScenario } = await renderApp();
+
+  await startScenario(scenario, 8_000);
+
+  expect(screen.getByRole('button', { name: expectedLabel })).toBeVisible();
+  expect(screen.getByTestId('progress-arc')).toBeVisible();
+});
+
+test.each(['idle', 'connected', 'no-servers', 'network-lost'])(
+  'nothing animates in the stable scenario %s',
+  async (scenario) => {
+    const { startScenario } = await renderApp();
+
+    await startScenario(scenario);
+
+    expect(screen.queryByTestId('progress-arc')).toBeNull();
+  },
+);
+
+test('draws the map of the connected country', async () => {
+  const getMapView = jest.spyOn(mapView, 'getMapView');
+  await renderConnectedApp();
+
+  sendLayout('map-area', 200);
+  sendLayout('map-backdrop', 780);
+
+  expect(getMapView).toHaveBeenLastCalledWith('JP');
+});
+
+test('names no country for a relay whose code is not one', async () => {
+  const responseText = formatRelayList([{ ...SAMPLE_RELAYS[0]!, countryCode: 'ZZ' }]);
+  await renderApp({
+    prepare: (fakes) => (fakes.relayListClient.behavior.responseText = responseText),
+  });
+
+  await pressButton('Connect, Not protected');
+
+  expect(await screen.findByText('Fastest · 9 ms')).toBeVisible();
+  expect(screen.getByText('Unknown country')).toBeVisible();
+});
+
+test('shows the tier beside the wordmark for a subscriber', async () => {
+  const { startScenario } = await renderApp();
+
+  await startScenario('premium-active');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('TERNPremium');
+});
+
+describe('IP address', () => {
+  test('shows the real address while idle', async () => {
+    await renderApp();
+
+    expect(await screen.findByText(DEVICE_PUBLIC_IP)).toBeVisible();
+  });
+
+  test('does not reuse the address from before a session', async () => {
+    const { fakes, startScenario } = await renderApp();
+    await screen.findByText(DEVICE_PUBLIC_IP);
+    await startScenario('connected');
+    jest.spyOn(fakes.ipLookup, 'getPublicIp').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Connected, Tap to disconnect');
+    await screen.findByText('Your IP address');
+
+    expect(screen.getByText('Checking…')).toBeVisible();
+  });
+
+  test('looks the address up again on another network', async () => {
+    const { fakes } = await renderApp();
+    await screen.findByText(DEVICE_PUBLIC_IP);
+    jest.spyOn(fakes.ipLookup, 'getPublicIp').mockResolvedValue('192.0.2.77');
+
+    act(() => fakes.engine.setNetwork(NETWORKS.mobile));
+
+    expect(await screen.findByText('192.0.2.77')).toBeVisible();
+  });
+
+  test('stays connected when the lookup fails', async () => {
+    const { startScenario } = await renderApp();
+
+    await startScenario('ip-unavailable');
+
+    expect(screen.getByText('Connected')).toBeVisible();
+    expect(screen.getByText('IP unavailable')).toBeVisible();
+  });
+});
+
+describe('session timer', () => {
+  test('counts from the start of the session', async () => {
+    await renderConnectedApp();
+
+    await advanceTime(2 * 60_000);
+
+    expect(screen.getByText(/^00:02:0\d$/)).toBeVisible();
+  });
+
+  test('re-renders only itself', async () => {
+    const renderText = jest.spyOn(textModule, 'Text');
+    await renderConnectedApp();
+    // Server counts are recomputed on the minute, so the measured tick must not fall on one.
+    await advanceTime(60_000 - (Date.now() % 60_000));
+    renderText.mockClear();
+
+    await advanceTime(1_000);
+
+    const renderedTexts = renderText.mock.calls.map(([props]) => props.children);
+    expect(renderedTexts).toEqual(['Session', expect.stringMatching(/^00:0\d:\d\d$/)]);
+  });
+});
+
+test('announces state changes to TalkBack, but not timer ticks', async () => {
+  await renderApp();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Connect, Not protected');
+  await advanceTime(10_000);
+
+  expect(announce.mock.calls).toEqual([['Connecting'], ['Connected']]);
+});
+
+describe('volunteer notice', () => {
+  test('is shown on the first run', async () => {
+    await renderApp();
+
+    expect(screen.getByText(VOLUNTEER_NOTICE)).toBeVisible();
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const { fakes } = await renderApp();
+    await pressButton('Dismiss');
+
+    screen.unmount();
+    await renderApp({ storage: fakes.storage });
+
+    expect(screen.getByText('Not protected')).toBeVisible();
+    expect(screen.queryByText(VOLUNTEER_NOTICE)).toBeNull();
+  });
+
+  test('is removed by the first connection', async () => {
+    await renderConnectedApp();
+
+    expect(screen.queryByText(VOLUNTEER_NOTICE)).toBeNull();
+  });
+});
