@@ -38,7 +38,10 @@ function matchDevice({ subscriptionId, deviceId }: DeviceIdentity): RawBuilder<b
   return sql`subscription_ref = ${subscriptionId} and device_id = ${deviceId}`;
 }
 
-/** Updates `last_used_at` and returns the subscription. Every request runs this one statement. */
+/**
+ * Updates `last_used_at` and returns the subscription. Every request runs this statement, so its
+ * commit does not wait for the disk: a crash can lose only the latest `last_used_at` values.
+ */
 export async function recordDeviceUse(
   database: Database,
   selector: SubscriptionSelector,
@@ -53,7 +56,7 @@ export async function recordDeviceUse(
       returning device_id
     )
     select id, status, expires_at as "expiresAt", exists (select from device) as "isDeviceRegistered"
-    from subscription
+    from subscription, set_config('synchronous_commit', 'off', true)
   `.execute(database);
   return rows[0];
 }

@@ -1,4 +1,6 @@
-import { listEntitledPeers } from '../../server/repositories/devices';
+import { sql } from 'kysely';
+
+import { listEntitledPeers, recordDeviceUse } from '../../server/repositories/devices';
 import { revokeSubscription } from '../../server/repositories/subscriptions';
 import { matchError, type TestDevice } from './support/api-client';
 import { setUpOperator, type TestApi } from './support/operator-fixture';
@@ -88,4 +90,14 @@ test('leaves a device intact when another subscriber uses its ID', async () => {
 
   expect(await listEntitledKeys()).toEqual([firstDevice.publicKey]);
   expect(await getStatusCodes([firstDevice])).toEqual([200]);
+});
+
+test('keeps later commits durable on the connection that recorded a device use', async () => {
+  const { rows } = await operator.database.connection().execute(async (connection) => {
+    await sql`set synchronous_commit = on`.execute(connection);
+    await recordDeviceUse(connection, firstDevice, firstDevice.deviceId);
+    return sql`show synchronous_commit`.execute(connection);
+  });
+
+  expect(rows).toEqual([{ synchronous_commit: 'on' }]);
 });
