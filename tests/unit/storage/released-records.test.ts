@@ -1,0 +1,126 @@
+import { createAppRuntime, type AppRuntime } from '@/runtime/app-runtime';
+
+import { createFakeServices } from '../../../dev/fakes/fake-services';
+import { MemoryStorage } from '../../../dev/fakes/memory-storage';
+import { ManualClock } from '../support/manual-clock';
+
+// Records as released versions wrote them. Never edit one: add the next version beside it.
+const RELEASED_RECORDS = [
+  {
+    key: 'tern.settings',
+    version: 1,
+    readValue: (runtime: AppRuntime) => runtime.settings.getState(),
+    data: {
+      blockAds: true,
+      killSwitch: false,
+      autoReconnect: false,
+      blockIPv6: false,
+      allowLocalNetwork: true,
+      selectedCountry: 'KR',
+      selectedSource: 'premium',
+      favoriteCountries: ['JP'],
+      language: 'de',
+      vpnPermissionGranted: true,
+      volunteerNoticeDismissed: true,
+    },
+  },
+  {
+    key: 'tern.excludedApps',
+    version: 1,
+    readValue: (runtime: AppRuntime) => runtime.excludedApps.getState(),
+    data: {
+      apps: [
+        { packageName: 'com.example.bank', label: 'Bank', addedAt: '2027-01-01T00:00:00.000Z' },
+      ],
+    },
+  },
+  {
+    key: 'tern.serverList',
+    version: 1,
+    readValue: (runtime: AppRuntime) => runtime.serverList.cache.getState(),
+    data: {
+      fetchedAt: '2027-01-01T00:00:00.000Z',
+      servers: [
+        {
+          id: 'vpn7@192.0.2.7',
+          source: 'free',
+          hostName: 'vpn7',
+          ip: '192.0.2.7',
+          countryCode: 'KR',
+          countryName: 'Korea Republic of',
+          score: 5000,
+          listPingMs: null,
+          speedBps: 90_000_000,
+          sessions: 3,
+          port: 995,
+          probeLatencyMs: 38,
+          lastProbeAt: '2027-01-01T00:00:00.000Z',
+          failedUntil: null,
+        },
+      ],
+    },
+  },
+  {
+    key: 'tern.speedTestHistory',
+    version: 1,
+    readValue: (runtime: AppRuntime) => runtime.speedTest.history.getState(),
+    data: {
+      results: [
+        {
+          id: '1',
+          at: '2027-01-01T00:00:00.000Z',
+          downMbps: 48.2,
+          upMbps: 19.4,
+          latencyMs: 38,
+          serverId: 'vpn7@192.0.2.7',
+          countryCode: 'KR',
+        },
+      ],
+    },
+  },
+  {
+    key: 'tern.subscription',
+    version: 1,
+    readValue: (runtime: AppRuntime) => runtime.premium.store.getState(),
+    data: {
+      deviceId: '5d1f0c0e-8a54-4c0b-9d53-3f6f2a7b9e11',
+      status: 'expired',
+      expiresAt: '2026-12-01T00:00:00.000Z',
+    },
+  },
+];
+
+function createReleasedStorage() {
+  const storage = new MemoryStorage();
+  for (const { key, version, data } of RELEASED_RECORDS) {
+    storage.values.set(key, JSON.stringify({ version, data }));
+  }
+  return storage;
+}
+
+async function startRuntimeWith(storage: MemoryStorage) {
+  const runtime = createAppRuntime(createFakeServices({ storage, clock: new ManualClock() }));
+  await runtime.ready;
+  return runtime;
+}
+
+describe.each(RELEASED_RECORDS)('$key version $version', ({ key, readValue, data }) => {
+  test('opens whole', async () => {
+    const runtime = await startRuntimeWith(createReleasedStorage());
+
+    expect(readValue(runtime)).toMatchObject(data);
+  });
+
+  test('when corrupt, the app starts with every other record intact', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const storage = createReleasedStorage();
+    storage.values.set(key, '{"version":1,"data":[');
+
+    const runtime = await startRuntimeWith(storage);
+
+    for (const other of RELEASED_RECORDS.filter((record) => record.key !== key)) {
+      expect(other.readValue(runtime)).toMatchObject(other.data);
+      expect(storage.values.get(other.key)).toBe(createReleasedStorage().values.get(other.key));
+    }
+  });
+});
