@@ -29,6 +29,7 @@ export function createAppCommands(runtime: AppRuntime, corePid: number) {
     listPremiumServers: () => premium.listServers(),
 
     getProcessIds: () => ({ appPid: process.pid, corePid }),
+    probeRelay: services.engine.probeRelay,
     openInterface: services.engine.openInterface,
     startSstpTunnel: services.engine.startSstpTunnel,
   };

@@ -1,4 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
+import { globalAgent } from 'node:https';
 
 import type { EngineEvent, EngineSnapshot, VpnEngine } from '@/vpn/vpn-engine';
 
@@ -12,6 +13,15 @@ export function createLinuxVpnEngine(hostProcess: ChildProcess): VpnEngine {
   const core = new JsonLineClient(hostProcess, emitEvent);
   watchUplink((network) => emitEvent({ type: 'networkChanged', network }));
 
+  /** A pooled HTTP connection keeps its old path, so the pool is emptied, as on Android. */
+  async function changeRouting<Result>(method: string, ...args: unknown[]): Promise<Result> {
+    const result = await core.callMethod<Result>(method, ...args);
+    for (const socket of Object.values(globalAgent.freeSockets).flat()) {
+      socket?.destroy();
+    }
+    return result;
+  }
+
   return {
     async getSnapshot() {
       const snapshot = await core.callMethod<Omit<EngineSnapshot, 'network'>>('getSnapshot');
@@ -23,17 +33,17 @@ export function createLinuxVpnEngine(hostProcess: ChildProcess): VpnEngine {
     },
 
     probeRelay: (relay, timeoutMs) => core.callMethod('probeRelay', relay, timeoutMs),
-    openInterface: (config) => core.callMethod('openInterface', config),
-    closeInterface: () => core.callMethod('closeInterface'),
-    startSstpTunnel: (request) => core.callMethod('startSstpTunnel', request),
-    startWireGuardTunnel: (request) => core.callMethod('startWireGuardTunnel', request),
+    openInterface: (config) => changeRouting('openInterface', config),
+    closeInterface: () => changeRouting('closeInterface'),
+    startSstpTunnel: (request) => changeRouting('startSstpTunnel', request),
+    startWireGuardTunnel: (request) => changeRouting('startWireGuardTunnel', request),
     stopTunnel: () => core.callMethod('stopTunnel'),
     sendProtectedRequest: (request) => core.callMethod('sendProtectedRequest', request),
 
     // Linux has no consent dialog, no foreground service and no always-on start.
     checkPermission: async () => 'granted',
     requestPermission: async () => 'granted',
-    endSession: () => core.callMethod('closeInterface'),
+    endSession: () => changeRouting('closeInterface'),
     saveStartupInterface: () => Promise.resolve(),
   };
 }

@@ -1,7 +1,7 @@
 import type { Settings } from '@/settings/settings-store';
 
 import type { AppOptions } from '../app/app-options';
-import { getVpnServerIp } from './addresses';
+import { getVpnServerIp, RELAY_LIST_HOST_NAME, RELAY_LIST_IP } from './addresses';
 import { AppProcess } from './app-process';
 import { CertificateAuthority, type RelayCertificateKind } from './certificates';
 import { Client } from './client';
@@ -9,6 +9,7 @@ import { Host } from './host';
 import { InternetServices } from './internet-services';
 import { Relay, type RelayFault, type RelayListing } from './relay';
 import { Router } from './router';
+import { WAIT_TIMEOUT_MS } from './wait-until';
 
 interface TestbedOptions extends AppOptions {
   settings?: Partial<Settings>;
@@ -19,6 +20,12 @@ interface RelayOptions {
   port?: number;
   certificate?: RelayCertificateKind;
   fault?: RelayFault;
+}
+
+/** Android preloads them. On a busy machine, a JVM's first handshake can outlast the probe timeout. */
+async function preloadTlsClasses(app: AppProcess): Promise<void> {
+  const webServer = { ip: RELAY_LIST_IP, port: 443, tlsServerName: RELAY_LIST_HOST_NAME };
+  await app.sendCommand('probeRelay', webServer, WAIT_TIMEOUT_MS);
 }
 
 /**
@@ -47,6 +54,7 @@ export class Testbed {
     const app = new AppProcess(client.host, appOptions);
     const services = await InternetServices.create(await Host.create(), router, authority);
     await app.sendCommand('updateSettings', settings);
+    await preloadTlsClasses(app);
     return new Testbed(router, authority, services, client, app);
   }
 
