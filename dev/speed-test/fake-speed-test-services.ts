@@ -57,8 +57,12 @@ export class FakeSpeedTestClient implements SpeedTestClient {
     try {
       let remainingBytes = byteCount;
       while (remainingBytes > 0) {
+        const startMs = this.dependencies.clock.now();
         await this.waitForLink(STEP_MS, signal);
-        const chunkBytes = Math.min(remainingBytes, this.getStepBytes(this.link[rateName]));
+        const chunkBytes = Math.min(
+          remainingBytes,
+          this.getBytesSince(startMs, this.link[rateName]),
+        );
         remainingBytes -= chunkBytes;
         onChunk?.(chunkBytes);
       }
@@ -67,10 +71,11 @@ export class FakeSpeedTestClient implements SpeedTestClient {
     }
   }
 
-  private getStepBytes(mbps: number): number {
-    const angle = (2 * Math.PI * this.dependencies.clock.now()) / VARIATION_PERIOD_MS;
+  private getBytesSince(startMs: number, mbps: number): number {
+    const nowMs = this.dependencies.clock.now();
+    const angle = (2 * Math.PI * nowMs) / VARIATION_PERIOD_MS;
     const bytesPerMs = (mbps * 1_000 * (1 + this.link.variation * Math.sin(angle))) / 8;
-    return Math.round((bytesPerMs * STEP_MS) / this.activeTransferCount);
+    return Math.round((bytesPerMs * (nowMs - startMs)) / this.activeTransferCount);
   }
 
   private async waitForLink(delayMs: number, signal: AbortSignal): Promise<void> {

@@ -1,4 +1,3 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
@@ -26,8 +25,8 @@ import { LinkRow, Row, RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { spacing, useColors } from '@/ui/theme';
-import { useToast } from '@/ui/toast';
+import { spacing } from '@/ui/theme';
+import { useWebPageOpener } from '@/ui/use-web-page-opener';
 
 const NOTE_SECTIONS = [
   {
@@ -108,14 +107,7 @@ export function AboutScreen(): ReactElement {
 function HelpSection(): ReactElement {
   const { t } = useTranslation();
   const { helpUrl } = useRuntime().services.config;
-  const colors = useColors();
-  const showToast = useToast();
-
-  function openPage(url: string): void {
-    openBrowserAsync(url, { toolbarColor: colors.background }).catch(() =>
-      showToast(t('about.help.openFailed'), 'error'),
-    );
-  }
+  const openPage = useWebPageOpener();
 
   return (
     <Section title={t('about.sections.help')}>

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RestartNotice, useIsTunnelRestarting } from '@/components/settings/restart-notice';
@@ -16,7 +16,6 @@ export function SplitTunnelScreen(): ReactElement {
   const { system } = useRuntime().services;
   const isRestarting = useIsTunnelRestarting();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const {
     data: installedApps,
     isPending,
@@ -41,7 +40,7 @@ export function SplitTunnelScreen(): ReactElement {
       }
       footer={isRestarting && <RestartNotice />}
     >
-      {installedApps && <AppSectionList installedApps={installedApps} query={deferredQuery} />}
+      {installedApps && <AppSectionList installedApps={installedApps} query={query} />}
       {isPending && <SkeletonRows label={t('splitTunnel.loading')} rowCount={8} />}
       {isLoadingError && (
         <EmptyState

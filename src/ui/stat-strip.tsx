@@ -25,15 +25,11 @@ export function StatStrip({ children }: PropsWithChildren): ReactElement {
 interface StatProps {
   label: string;
   value: string;
-  /** A fixed share of the strip's width, for a value that changes length. */
-  weight?: number;
 }
 
-export function Stat({ label, value, weight }: StatProps): ReactElement {
-  const isLargeText = useLargeText();
-  const weightStyle = weight !== undefined && !isLargeText && { flexGrow: weight, flexBasis: 0 };
+export function Stat({ label, value }: StatProps): ReactElement {
   return (
-    <View accessible style={[styles.stat, weightStyle]}>
+    <View accessible style={styles.stat}>
       <Text variant="caption" color="textTertiary">
         {label}
       </Text>
@@ -44,8 +40,30 @@ export function Stat({ label, value, weight }: StatProps): ReactElement {
   );
 }
 
+/** A `Stat` for a live number. With the unit on its own line, a new value moves nothing. */
+export function MeasuredStat({ label, value, unit }: StatProps & { unit: string }): ReactElement {
+  if (useLargeText()) {
+    return <Stat label={label} value={`${value} ${unit}`} />;
+  }
+  return (
+    <View accessible style={[styles.stat, styles.measuredStat]}>
+      <Text variant="caption" color="textSecondary" isCentered>
+        {label}
+      </Text>
+      <Text variant="cardTitle" isTabular isCentered>
+        {value}
+      </Text>
+      <Text variant="caption" color="textTertiary" isCentered>
+        {unit}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   divider: { flexBasis: 1 },
   stat: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
+  // The negative margin lends a long label the strip's gaps.
+  measuredStat: { minWidth: 64, marginHorizontal: -spacing.xs },
 });

@@ -46,3 +46,12 @@ test('About states what the free servers log', async ({ page }) => {
 
   await expect(page.getByText(/connection logs for three months or more/)).toBeVisible();
 });
+
+test('a search in a scrolled list of 500 apps starts at the first match', async ({ page }) => {
+  await page.goto('/split-tunnel?scenario=apps-500');
+  await page.getByRole('checkbox', { name: 'Bank 30' }).scrollIntoViewIfNeeded();
+
+  await page.getByLabel('Search apps').fill('weather');
+
+  await expect(page.getByRole('checkbox', { name: 'Weather 1', exact: true })).toBeInViewport();
+});

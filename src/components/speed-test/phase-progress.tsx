@@ -36,8 +36,6 @@ export function PhaseProgress({ color }: { color: ColorName }): ReactElement {
 
 const styles = StyleSheet.create({
   track: {
-    position: 'absolute',
-    bottom: 8,
     width: WIDTH,
     height: 3,
     borderRadius: radius.round,

@@ -67,7 +67,7 @@ export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps):
       >
         {caption}
       </Text>
-      {children}
+      <View style={styles.progress}>{children}</View>
     </View>
   );
 }
@@ -123,4 +123,5 @@ const styles = StyleSheet.create({
     paddingTop: 66,
     paddingHorizontal: spacing.xxl + spacing.xxs,
   },
+  progress: { position: 'absolute', bottom: 0, height: 20, justifyContent: 'center' },
 });

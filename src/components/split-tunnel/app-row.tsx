@@ -1,9 +1,10 @@
 import Package from 'lucide-react-native/icons/package';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { joinDetails } from '@/i18n/format';
 import { playSelectionHaptic } from '@/native/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { includesPackage, toggleExcludedApp, type ListedApp } from '@/settings/app-list';
@@ -22,8 +23,16 @@ interface AppRowProps {
   isLast: boolean;
 }
 
-/** Subscribes to its own exclusion, so that a press renders one row and not the list. */
-export function AppRow({ app, isInExcludedSection, isFirst, isLast }: AppRowProps): ReactElement {
+/**
+ * Subscribes to its own exclusion, so that a press renders one row. It is memoized because
+ * `SectionList` renders every mounted item again whenever its window moves.
+ */
+export const AppRow = memo(function AppRow({
+  app,
+  isInExcludedSection,
+  isFirst,
+  isLast,
+}: AppRowProps): ReactElement {
   const { packageName, label, iconUri } = app;
   const { t } = useTranslation();
   const colors = useColors();
@@ -57,7 +66,7 @@ export function AppRow({ app, isInExcludedSection, isFirst, isLast }: AppRowProp
       {!isFirst && <Divider />}
       <Row
         role="checkbox"
-        aria-label={label}
+        aria-label={joinDetails([label, !app.isLaunchable && t('splitTunnel.notFound')])}
         aria-checked={isExcluded}
         leading={
           iconUri ? (
@@ -74,7 +83,7 @@ export function AppRow({ app, isInExcludedSection, isFirst, isLast }: AppRowProp
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden' },

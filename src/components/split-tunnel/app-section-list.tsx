@@ -47,10 +47,12 @@ export function AppSectionList({ installedApps, query }: AppSectionListProps): R
 
   return (
     <SectionList
+      // A new query starts at the top, and renders one screenful rather than the whole window.
+      key={query}
       {...scrollContainerProps}
       sections={sections}
       keyExtractor={(app) => app.packageName}
-      initialNumToRender={16}
+      initialNumToRender={14}
       windowSize={11}
       ListHeaderComponent={query === '' ? <Introduction /> : null}
       ListEmptyComponent={<EmptyList hasApps={apps.length > 0} />}
