@@ -81,6 +81,10 @@ export function createCheckoutBilling({
         return currentPurchaseToken();
       }
       await secureStorage.setItem(PURCHASE_TOKEN_KEY, activationCode);
+      // A state that cannot be decrypted would otherwise fail every later read of the new token.
+      await secureStorage
+        .getItem(CHECKOUT_STATE_KEY)
+        .catch(() => secureStorage.removeItem(CHECKOUT_STATE_KEY));
       return activationCode;
     },
   };

@@ -91,13 +91,6 @@ export function createGatewayAccess(
           listener();
         }
       }),
-
-    subscribeToActivation: (listener) =>
-      store.subscribe(({ status }, previous) => {
-        if (previous.status !== 'active' && status === 'active') {
-          listener();
-        }
-      }),
   };
 }
 

@@ -33,6 +33,4 @@ export interface PremiumAccess {
   provisionPeer(serverId: string, signal?: AbortSignal): Promise<WireGuardConfig>;
   /** Calls `listener` when an active subscription stops being active. Returns the remover. */
   subscribeToExpiry(listener: () => void): () => void;
-  /** Calls `listener` when a subscription becomes active. Returns the remover. */
-  subscribeToActivation(listener: () => void): () => void;
 }

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { MapBackdrop } from '@/components/map-backdrop';
 import { ActivationCodeCard } from '@/components/premium/activation-code-card';
 import { BillingNotice } from '@/components/premium/billing-notice';
+import { CheckoutBlockedNotice } from '@/components/premium/checkout-blocked-notice';
 import { PlanCard, PlanCardSkeleton } from '@/components/premium/plan-card';
 import { PremiumActions } from '@/components/premium/premium-actions';
 import { PremiumBenefits } from '@/components/premium/premium-benefits';
@@ -28,7 +29,9 @@ const GLOBE_FOCUS_HEIGHT = 200;
 
 export function PremiumScreen(): ReactElement {
   const { t } = useTranslation();
-  const { premium } = useRuntime();
+  const { premium, connection } = useRuntime();
+  // The kill switch blocks the browser too, and with it the checkout.
+  const isTrafficBlocked = useStore(connection.store, (state) => state.isTrafficBlocked);
   const subscription = useStore(premium.store);
   const { status, expiresAt, purchaseToken } = subscription;
   const { isCompact, heroMarginTop, globeFocus } = usePremiumLayout();
@@ -41,7 +44,11 @@ export function PremiumScreen(): ReactElement {
 
   useEffect(() => {
     void premium.restore();
-    return premium.subscribeToActivation(playResultHaptic);
+    return premium.store.subscribe((current, previous) => {
+      if (current.status === 'active' && previous.status !== 'active') {
+        playResultHaptic();
+      }
+    });
   }, [premium]);
 
   // A refused token has no end date. Its owner needs the code to ask for help.
@@ -67,9 +74,9 @@ export function PremiumScreen(): ReactElement {
       </View>
       {!isCompact && details}
       <View style={[styles.controls, !isCompact && styles.bottomAligned]}>
-        <BillingNotice />
+        {isTrafficBlocked && status !== 'active' ? <CheckoutBlockedNotice /> : <BillingNotice />}
         {plan ? <PlanCard plan={plan} subscription={subscription} /> : <PlanCardSkeleton />}
-        <PremiumActions status={status} isPriceShown={plan !== undefined} />
+        <PremiumActions status={status} canPurchase={plan !== undefined && !isTrafficBlocked} />
       </View>
       {isCompact && details}
     </Screen>

@@ -159,6 +159,26 @@ test('an expired subscription can be bought again', async () => {
   expect(screen.getByText('Premium is on')).toBeOnTheScreen();
 });
 
+describe('while the kill switch blocks the browser', () => {
+  test('the checkout is not offered', async () => {
+    await openPremium('premium-expired-while-connected');
+
+    expect(screen.getByText(/^The checkout can't load/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Subscribe again' })).toBeDisabled();
+  });
+
+  test.each(['Disconnect', 'Use a free server'])(
+    '%s makes the checkout available',
+    async (action) => {
+      await openPremium('premium-expired-while-connected');
+
+      await pressButton(action);
+
+      expect(screen.getByRole('button', { name: 'Subscribe again' })).toBeEnabled();
+    },
+  );
+});
+
 test('a refused purchase is announced as an alert', async () => {
   await openPremium('premium-refused');
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -29,7 +30,10 @@ export function BillingNotice(): ReactElement | null {
   const retryAction = { label: t('common.retry'), onPress: premium.restore };
   const actionsByFailure = {
     unreachable: [retryAction],
-    storageFailure: [retryAction],
+    storageFailure: [
+      { label: t('premium.enterCode'), onPress: () => router.navigate('/activation-code') },
+      retryAction,
+    ],
     refused: [{ label: t('premium.getHelp'), onPress: () => openPage(services.config.helpUrl) }],
     checkoutUnavailable: [],
   };

@@ -13,14 +13,14 @@ import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { spacing } from '@/ui/theme';
 
 /** After these results of a restore, only an activation code can bring the subscription back. */
-const CODE_NEEDED_RESULTS: BillingActionResult[] = ['none', 'expired', 'refused', 'storageFailure'];
+const CODE_NEEDED_RESULTS: BillingActionResult[] = ['none', 'expired', 'refused'];
 
 interface PremiumActionsProps {
   status: SubscriptionStatus;
-  isPriceShown: boolean;
+  canPurchase: boolean;
 }
 
-export function PremiumActions({ status, isPriceShown }: PremiumActionsProps): ReactElement {
+export function PremiumActions({ status, canPurchase }: PremiumActionsProps): ReactElement {
   const { t } = useTranslation();
   switch (status) {
     case 'active':
@@ -31,14 +31,14 @@ export function PremiumActions({ status, isPriceShown }: PremiumActionsProps): R
         />
       );
     case 'pending':
-      return <PendingActions />;
+      return <PendingActions canPurchase={canPurchase} />;
     case 'none':
     case 'expired':
-      return <OfferActions status={status} isPriceShown={isPriceShown} />;
+      return <OfferActions status={status} canPurchase={canPurchase} />;
   }
 }
 
-function OfferActions({ status, isPriceShown }: PremiumActionsProps): ReactElement {
+function OfferActions({ status, canPurchase }: PremiumActionsProps): ReactElement {
   const { t } = useTranslation();
   const { premium } = useRuntime();
   const isPurchasing = useIsRunning('purchase');
@@ -60,7 +60,7 @@ function OfferActions({ status, isPriceShown }: PremiumActionsProps): ReactEleme
     <View style={styles.buttons}>
       <Button
         label={isPurchasing ? t('premium.purchasing') : subscribeLabel}
-        disabled={!isPriceShown}
+        disabled={!canPurchase}
         isLoading={isPurchasing}
         onPress={premium.purchase}
       />
@@ -75,7 +75,7 @@ function OfferActions({ status, isPriceShown }: PremiumActionsProps): ReactEleme
   );
 }
 
-function PendingActions(): ReactElement {
+function PendingActions({ canPurchase }: { canPurchase: boolean }): ReactElement {
   const { t } = useTranslation();
   const { premium } = useRuntime();
   const isChecking = useIsRunning('restore');
@@ -95,6 +95,7 @@ function PendingActions(): ReactElement {
         <Button
           variant="text"
           label={t('premium.payAgain.action')}
+          disabled={!canPurchase}
           isLoading={isPurchasing}
           onPress={() => setIsDialogVisible(true)}
         />

@@ -15,10 +15,10 @@ test('restoring with no stored token sends no request', async () => {
 test('restoring picks up a subscription that the operator has reinstated', async () => {
   const phone = await startPhone();
   phone.operator.behavior.isRevoked = true;
-  await phone.purchaseToken(TEST_PURCHASE_TOKENS.active);
+  await phone.completePurchase(TEST_PURCHASE_TOKENS.active);
   phone.operator.behavior.isRevoked = false;
 
-  expect(await phone.waitFor(phone.premium.restore())).toBe('active');
+  expect(await phone.waitForResult(phone.premium.restore())).toBe('active');
 });
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
 ])('accepts the activation code typed as %j', async (activationCode) => {
   const phone = await startPhone();
 
-  await phone.waitFor(phone.premium.activate(activationCode));
+  await phone.waitForResult(phone.premium.activate(activationCode));
 
   expect(phone.subscription).toMatchObject({ status: 'active', purchaseToken: 'TERNTESTACTIVE' });
 });
@@ -49,7 +49,7 @@ test.each([
 
 test('an activation survives a restart', async () => {
   const phone = await startPhone();
-  await phone.waitFor(phone.premium.activate(TEST_PURCHASE_TOKENS.active));
+  await phone.waitForResult(phone.premium.activate(TEST_PURCHASE_TOKENS.active));
 
   await phone.launchApp();
 
@@ -59,7 +59,7 @@ test('an activation survives a restart', async () => {
 test('a mistyped code leaves a free user with no token', async () => {
   const phone = await startPhone();
 
-  expect(await phone.waitFor(phone.premium.activate('TERN-TEST-ACTIVF'))).toBe('refused');
+  expect(await phone.waitForResult(phone.premium.activate('TERN-TEST-ACTIVF'))).toBe('refused');
 
   expect(phone.subscription.status).toBe('none');
   expect(await phone.billing.currentPurchaseToken()).toBeNull();
@@ -77,7 +77,7 @@ test.each([
     const phone = await startPhoneWithPurchase(TEST_PURCHASE_TOKENS[stored]);
     const expectedSubscription = phone.subscription;
 
-    await phone.waitFor(phone.premium.activate(TEST_PURCHASE_TOKENS[typed]));
+    await phone.waitForResult(phone.premium.activate(TEST_PURCHASE_TOKENS[typed]));
 
     expect(phone.subscription).toEqual(expectedSubscription);
     expect(await phone.billing.currentPurchaseToken()).toBe(expectedSubscription.purchaseToken);
@@ -88,7 +88,7 @@ test('a code that could not be verified does not replace the token', async () =>
   const phone = await startPhoneWithPurchase();
   phone.operator.behavior.isReachable = false;
 
-  await phone.waitFor(phone.premium.activate('TERN-TEST-ACTIVF'));
+  await phone.waitForResult(phone.premium.activate('TERN-TEST-ACTIVF'));
 
   expect(await phone.billing.currentPurchaseToken()).toBe('TERNTESTACTIVE');
 });
@@ -98,15 +98,31 @@ test('an expired code does not replace a token that cannot be read', async () =>
   await phone.secureStorage.setItem(PURCHASE_TOKEN_KEY, 'TERNTESTACTIVE');
   phone.failSecureStorage('getItem');
 
-  await phone.waitFor(phone.premium.activate(TEST_PURCHASE_TOKENS.expired));
+  await phone.waitForResult(phone.premium.activate(TEST_PURCHASE_TOKENS.expired));
 
   expect(phone.secureStorage.values.get(PURCHASE_TOKEN_KEY)).toBe('TERNTESTACTIVE');
+});
+
+test('an active code recovers a phone whose secure values cannot be decrypted', async () => {
+  const phone = await startPhone();
+  const { values } = phone.secureStorage;
+  values.set(PURCHASE_TOKEN_KEY, 'undecryptable').set('tern.checkoutState', 'undecryptable');
+  jest.spyOn(phone.secureStorage, 'getItem').mockImplementation(async (key) => {
+    if (values.get(key) === 'undecryptable') {
+      throw new Error(`Could not decrypt ${key}`);
+    }
+    return values.get(key) ?? null;
+  });
+
+  await phone.waitForResult(phone.premium.activate(TEST_PURCHASE_TOKENS.active));
+
+  expect(await phone.billing.currentPurchaseToken()).toBe('TERNTESTACTIVE');
 });
 
 test('a late refusal of the previous token does not undo an activation', async () => {
   const phone = await startPhoneWithPurchase(TEST_PURCHASE_TOKENS.refused);
   jest.spyOn(phone.operatorApi, 'verifySubscription').mockImplementationOnce(async () => {
-    await phone.waitFor(phone.premium.activate(TEST_PURCHASE_TOKENS.active));
+    await phone.waitForResult(phone.premium.activate(TEST_PURCHASE_TOKENS.active));
     return { ok: false, reason: 'forbidden' };
   });
 

@@ -41,7 +41,7 @@ test.each([
   async ({ outcome, expectedStatus }) => {
     const phone = await startPhone();
 
-    const result = await phone.purchaseToken(TEST_PURCHASE_TOKENS[outcome]);
+    const result = await phone.completePurchase(TEST_PURCHASE_TOKENS[outcome]);
 
     expect(result).toBe(outcome);
     expect(phone.subscription.status).toBe(expectedStatus);
@@ -58,7 +58,7 @@ test('leaving the checkout sends nothing to the operator', async () => {
 test('a double tap opens one checkout', async () => {
   const phone = await startPhone();
 
-  await phone.waitFor(Promise.all([phone.premium.purchase(), phone.premium.purchase()]));
+  await phone.waitForResult(Promise.all([phone.premium.purchase(), phone.premium.purchase()]));
 
   expect(phone.browser.openCheckout).toHaveBeenCalledTimes(1);
 });
@@ -85,7 +85,7 @@ describe('a paid token', () => {
     const phone = await startPhone();
     phone.operator.behavior.isReachable = false;
 
-    await phone.purchaseToken(TEST_PURCHASE_TOKENS.active);
+    await phone.completePurchase(TEST_PURCHASE_TOKENS.active);
 
     expect(phone.subscription.status).toBe('pending');
   });
@@ -99,7 +99,7 @@ describe('a paid token', () => {
     expect(await phone.premium.purchase()).toBe('storageFailure');
     jest.mocked(phone.secureStorage.setItem).mockRestore();
 
-    expect(await phone.waitFor(phone.premium.restore())).toBe('active');
+    expect(await phone.waitForResult(phone.premium.restore())).toBe('active');
   });
 
   test('is not sold while secure storage cannot be written', async () => {
@@ -120,7 +120,7 @@ describe('the return link', () => {
       return null;
     });
 
-    expect(await phone.waitFor(phone.premium.purchase())).toBe('active');
+    expect(await phone.waitForResult(phone.premium.purchase())).toBe('active');
   });
 
   test('counts when it starts a new process', async () => {
@@ -151,7 +151,7 @@ describe('the return link', () => {
     await leaveCheckout(phone);
     phone.browser.openCheckout.mockResolvedValueOnce(buildReturnLink(phone.firstCheckoutUrl));
 
-    expect(await phone.waitFor(phone.premium.purchase())).toBe('active');
+    expect(await phone.waitForResult(phone.premium.purchase())).toBe('active');
   });
 
   test.each([

@@ -18,7 +18,7 @@ test('sends no request without a purchase token', async () => {
 test('lists the paid servers', async () => {
   const phone = await startPhoneWithPurchase();
 
-  const servers = await phone.waitFor(phone.premium.listServers());
+  const servers = await phone.waitForResult(phone.premium.listServers());
 
   expect(servers).toContainEqual({ id: 'de-fra-1', countryCode: 'DE', city: 'Frankfurt' });
 });
@@ -27,7 +27,7 @@ test('keeps the status when the operator is unreachable', async () => {
   const phone = await startPhoneWithPurchase();
   phone.operator.behavior.isReachable = false;
 
-  const request = phone.waitFor(phone.premium.listServers());
+  const request = phone.waitForResult(phone.premium.listServers());
 
   await expect(request).rejects.toMatchObject({ reason: 'unreachable' });
   expect(phone.subscription.status).toBe('active');
@@ -37,7 +37,7 @@ test('expires the subscription after a 403', async () => {
   const phone = await startPhoneWithPurchase();
   phone.operator.behavior.isRevoked = true;
 
-  const request = phone.waitFor(phone.premium.listServers());
+  const request = phone.waitForResult(phone.premium.listServers());
 
   await expect(request).rejects.toMatchObject({ reason: 'notSubscribed' });
   expect(phone.subscription.status).toBe('expired');
@@ -47,7 +47,7 @@ describe('after a 401', () => {
   test('verifies the purchase token and repeats the request', async () => {
     const phone = await startPhoneWithOutdatedEntitlement();
 
-    await phone.waitFor(phone.premium.listServers());
+    await phone.waitForResult(phone.premium.listServers());
 
     expect(phone.requestPaths).toEqual([SERVERS_PATH, VERIFY_PATH, SERVERS_PATH]);
   });
@@ -55,7 +55,9 @@ describe('after a 401', () => {
   test('concurrent requests share one verification', async () => {
     const phone = await startPhoneWithOutdatedEntitlement();
 
-    await phone.waitFor(Promise.all([phone.premium.listServers(), phone.premium.listServers()]));
+    await phone.waitForResult(
+      Promise.all([phone.premium.listServers(), phone.premium.listServers()]),
+    );
 
     expect(phone.requestPaths.filter((path) => path === VERIFY_PATH)).toHaveLength(1);
   });
@@ -72,7 +74,7 @@ describe('after a 401', () => {
         .spyOn(phone.operatorApi, 'verifySubscription')
         .mockResolvedValue({ ok: false, reason: verifyFailure });
 
-      await expect(phone.waitFor(phone.premium.listServers())).rejects.toThrow();
+      await expect(phone.waitForResult(phone.premium.listServers())).rejects.toThrow();
 
       expect(phone.subscription.status).toBe(expectedStatus);
     },
@@ -84,7 +86,7 @@ describe('after a 401', () => {
       .spyOn(phone.operatorApi, 'listServers')
       .mockResolvedValue({ ok: false, reason: 'unauthorized' });
 
-    const request = phone.waitFor(phone.premium.listServers());
+    const request = phone.waitForResult(phone.premium.listServers());
 
     await expect(request).rejects.toMatchObject({ reason: 'unreachable' });
     expect(listServers).toHaveBeenCalledTimes(2);
@@ -95,7 +97,7 @@ describe('provisioning a peer', () => {
   test('sends only the device ID, the public key and the server ID', async () => {
     const phone = await startPhoneWithPurchase();
 
-    const { publicKey } = await phone.waitFor(phone.premium.provisionPeer('de-fra-1'));
+    const { publicKey } = await phone.waitForResult(phone.premium.provisionPeer('de-fra-1'));
 
     expect(JSON.parse(phone.operator.requests[0]!.body!)).toEqual({
       deviceId: phone.subscription.deviceId,
@@ -107,7 +109,7 @@ describe('provisioning a peer', () => {
   test('reports an unknown server as unavailable', async () => {
     const phone = await startPhoneWithPurchase();
 
-    const request = phone.waitFor(phone.premium.provisionPeer('fr-par-1'));
+    const request = phone.waitForResult(phone.premium.provisionPeer('fr-par-1'));
 
     await expect(request).rejects.toMatchObject({ reason: 'serverUnavailable' });
   });
@@ -118,7 +120,7 @@ describe('provisioning a peer', () => {
       .spyOn(phone.operatorApi, 'provisionPeer')
       .mockResolvedValueOnce({ ok: false, reason: 'publicKeyInUse' });
 
-    const { publicKey } = await phone.waitFor(phone.premium.provisionPeer('de-fra-1'));
+    const { publicKey } = await phone.waitForResult(phone.premium.provisionPeer('de-fra-1'));
 
     const [firstKey, secondKey] = provisionPeer.mock.calls.map(([request]) => request.publicKey);
     expect(publicKey).toBe(secondKey);

@@ -54,7 +54,7 @@ test.each(['purchaseToken', 'entitlementToken'] as const)(
   async (field) => {
     const phone = await startPhone();
 
-    await phone.purchaseToken(TEST_PURCHASE_TOKENS.active);
+    await phone.completePurchase(TEST_PURCHASE_TOKENS.active);
 
     expect(serializeValue(phone.secureStorage)).toContain(phone.subscription[field]);
     expect(serializeValue(phone.storage)).not.toContain(phone.subscription[field]);

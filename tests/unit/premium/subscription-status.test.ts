@@ -33,7 +33,7 @@ describe('an active subscription', () => {
     const phone = await startPhone();
     const setTimer = jest.spyOn(phone.clock, 'setTimer');
 
-    await phone.purchaseToken(TEST_PURCHASE_TOKENS.active);
+    await phone.completePurchase(TEST_PURCHASE_TOKENS.active);
 
     expect(Math.max(...setTimer.mock.calls.map(([, delayMs]) => delayMs))).toBeLessThan(2 ** 31);
   });
@@ -99,7 +99,7 @@ describe('an active subscription', () => {
           entitlementToken: 'token',
         },
       });
-    await phone.purchaseToken(TEST_PURCHASE_TOKENS.active);
+    await phone.completePurchase(TEST_PURCHASE_TOKENS.active);
 
     await phone.clock.advanceBy(HOUR_MS);
 
@@ -162,7 +162,7 @@ describe('while secure storage cannot be read', () => {
 
   test('no stored value is overwritten', async () => {
     const phone = await startPhoneWithPurchase();
-    await phone.waitFor(phone.premium.provisionPeer('de-fra-1'));
+    await phone.waitForResult(phone.premium.provisionPeer('de-fra-1'));
     const expectedValues = new Map(phone.secureStorage.values);
     phone.failSecureStorage('getItem');
 
@@ -193,7 +193,7 @@ test('paid requests work once secure storage has recovered, with no restart', as
 
   getItem.mockRestore();
 
-  expect(await phone.waitFor(phone.premium.listServers())).toHaveLength(5);
+  expect(await phone.waitForResult(phone.premium.listServers())).toHaveLength(5);
 });
 
 test('a corrupt status record is rebuilt from the purchase token', async () => {

@@ -59,18 +59,18 @@ export class TestPhone {
   }
 
   /** Advances the clock until `promise` has settled. */
-  async waitFor<T>(promise: Promise<T>) {
+  async waitForResult<T>(promise: Promise<T>) {
     let isSettled = false;
     void Promise.allSettled([promise]).then(() => (isSettled = true));
     await this.clock.advanceUntil(() => isSettled);
     return promise;
   }
 
-  purchaseToken(purchaseToken: string) {
+  completePurchase(purchaseToken: string) {
     this.browser.openCheckout.mockImplementationOnce(async (url) =>
       buildReturnLink(url, purchaseToken),
     );
-    return this.waitFor(this.premium.purchase());
+    return this.waitForResult(this.premium.purchase());
   }
 
   failSecureStorage(method: 'getItem' | 'setItem') {
@@ -96,7 +96,7 @@ export async function startPhone() {
 /** A phone that has bought `purchaseToken`, with no request recorded yet. */
 export async function startPhoneWithPurchase(purchaseToken: string = TEST_PURCHASE_TOKENS.active) {
   const phone = await startPhone();
-  await phone.purchaseToken(purchaseToken);
+  await phone.completePurchase(purchaseToken);
   phone.operator.requests.length = 0;
   return phone;
 }

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/runtime/runtime-context';
+
+import { ConnectionBanner } from '../connection-banner';
+
+export function CheckoutBlockedNotice(): ReactElement {
+  const { t } = useTranslation();
+  const { connection } = useRuntime();
+  const isReconnecting = useStore(connection.store, (state) => state.status === 'reconnecting');
+  return (
+    <ConnectionBanner
+      notice={{
+        kind: 'paused',
+        title: t('connection.internetPaused'),
+        message: t('premium.checkoutBlocked'),
+        actions: isReconnecting ? ['disconnect'] : ['disconnect', 'useFree'],
+      }}
+    />
+  );
+}
