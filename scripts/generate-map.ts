@@ -71,14 +71,16 @@ function createUnitProjection([longitude, latitude]: [number, number]): GeoProje
   return geoOrthographic().rotate([-longitude, -latitude]).scale(1).translate([0, 0]);
 }
 
-function getBoundsCenter(mainland: MultiPolygon): [number, number] {
-  const projection = createUnitProjection(geoCentroid(mainland));
+function getBoundsCenter(mainland: MultiPolygon, viewCenter: [number, number]): [number, number] {
+  const projection = createUnitProjection(viewCenter);
   const [[left, top], [right, bottom]] = geoPath(projection).bounds(mainland);
   return projection.invert!([(left + right) / 2, (top + bottom) / 2])!;
 }
 
 function frameMainland(mainland: MultiPolygon): Pick<Territory, 'camera' | 'needsMarker'> {
-  const [longitude, latitude] = getBoundsCenter(mainland);
+  // Turning the globe changes a large country's bounds, so a second pass refines the center.
+  const estimatedCenter = getBoundsCenter(mainland, geoCentroid(mainland));
+  const [longitude, latitude] = getBoundsCenter(mainland, estimatedCenter);
   const projection = createUnitProjection([longitude, latitude]);
   const [[left, top], [right, bottom]] = geoPath(projection).bounds(mainland);
   const width = 2 * Math.max(-left, right);

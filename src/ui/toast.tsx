@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconProps } from './icon';
+import { Icon } from './icon';
 import { Text } from './text';
 import { radius, sizes, spacing, useColors } from './theme';
 
@@ -21,11 +21,7 @@ const VISIBLE_DURATION_MS = 4_000;
 /** Keeps the toast above the tab bar. */
 const BOTTOM_OFFSET = 84;
 
-const TOAST_ICONS = {
-  info: { icon: Info, color: 'accent' },
-  success: { icon: CircleCheck, color: 'success' },
-  error: { icon: CircleAlert, color: 'error' },
-} satisfies Record<string, IconProps>;
+const TOAST_ICONS = { info: Info, success: CircleCheck, error: CircleAlert };
 
 export type ToastKind = keyof typeof TOAST_ICONS;
 type ShowToast = (message: string, kind?: ToastKind) => void;
@@ -81,12 +77,13 @@ function Toast({ message, kind }: ToastProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const marginBottom = insets.bottom + BOTTOM_OFFSET;
-  const surfaceColors = { backgroundColor: colors.surfacePressed, borderColor: colors.border };
   return (
     <View style={[styles.container, { marginBottom }]}>
-      <View style={[styles.toast, surfaceColors]}>
-        <Icon {...TOAST_ICONS[kind]} size={20} />
-        <Text style={styles.message}>{message}</Text>
+      <View style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
+        <Icon icon={TOAST_ICONS[kind]} color="background" size={20} />
+        <Text color="background" style={styles.message}>
+          {message}
+        </Text>
       </View>
     </View>
   );
@@ -96,14 +93,13 @@ const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end', pointerEvents: 'none' },
   container: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.lg },
   toast: {
-    flexShrink: 1,
+    flex: 1,
     maxWidth: sizes.maxContentWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderWidth: 1,
     borderRadius: radius.field,
     elevation: 6,
   },

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 import { pressButton } from './support/press-button';
@@ -148,4 +148,14 @@ test('Renew opens Premium', async () => {
   await pressButton('Renew');
 
   expect(getPathname()).toBe('/premium');
+});
+
+test('returns to the paid location with Retry after a renewal', async () => {
+  const { runtime } = await renderScenario('premium-expired-while-connected');
+  await act(() => Promise.all([runtime.premium.purchase(), jest.advanceTimersByTimeAsync(5_000)]));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Connected')).toBeVisible();
+  expect(screen.getByText('DE · Premium')).toBeVisible();
 });

@@ -1,15 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
 
 import * as mapView from '@/map/map-view';
 import * as textModule from '@/ui/text';
+import * as reducedMotionModule from '@/ui/use-reduced-motion';
 
 import { DEVICE_PUBLIC_IP } from '../../dev/fakes/fake-ip-lookup';
 import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 import { formatRelayList } from '../../dev/fakes/relay-list-csv';
 import { SAMPLE_RELAYS } from '../../dev/fakes/sample-relays';
 import { pressButton } from './support/press-button';
-import { advanceTime, renderApp } from './support/render-app';
+import { advanceTime, mountScreens, renderApp } from './support/render-app';
 
 const VOLUNTEER_NOTICE = 'Volunteers run the free servers';
 
@@ -70,6 +71,25 @@ test.each(['idle', 'connected', 'no-servers', 'network-lost'])(
     expect(screen.queryByTestId('progress-arc')).toBeNull();
   },
 );
+
+test('keeps the state text at 200% font size', async () => {
+  await renderApp({ window: { fontScale: 2 } });
+
+  expect(screen.getByText('Not protected')).toBeVisible();
+});
+
+test('starts no animation when motion is reduced', async () => {
+  const startTiming = jest.spyOn(Animated, 'timing');
+  const hookSpy = jest.spyOn(reducedMotionModule, 'useReducedMotion').mockReturnValue(true);
+  const { startScenario } = await renderApp();
+  startTiming.mockClear();
+
+  await startScenario('slow-probes');
+  fireEvent(screen.getByRole('button', { name: /^Connecting/ }), 'pressIn');
+  hookSpy.mockRestore();
+
+  expect(startTiming).not.toHaveBeenCalled();
+});
 
 test('draws the map of the connected country', async () => {
   const getMapView = jest.spyOn(mapView, 'getMapView');
@@ -147,6 +167,16 @@ describe('session timer', () => {
     await advanceTime(2 * 60_000);
 
     expect(screen.getByText(/^00:02:0\d$/)).toBeVisible();
+  });
+
+  test('includes the time during which the app was closed', async () => {
+    const { runtime } = await renderConnectedApp();
+    screen.unmount();
+    await advanceTime(3 * 60 * 60_000);
+
+    await mountScreens(runtime);
+
+    expect(screen.getByText(/^03:00:0\d$/)).toBeVisible();
   });
 
   test('re-renders only itself', async () => {

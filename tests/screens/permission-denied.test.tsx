@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createSettingsStore } from '@/settings/settings-store';
 
 import { pressButton } from './support/press-button';
-import { renderApp } from './support/render-app';
+import { mountScreens, renderApp } from './support/render-app';
 
 const TITLE = 'Tern needs your OK';
 
@@ -40,6 +40,16 @@ test('a second denial opens the explanation again', async () => {
   await pressButton('Try again', 0);
 
   expect(getPathname()).toBe('/');
+  expect(await screen.findByText(TITLE)).toBeVisible();
+});
+
+test('explains a denial that happened while the app was closed', async () => {
+  const { runtime, startScenario } = await renderApp();
+  screen.unmount();
+  await startScenario('permission-denied');
+
+  await mountScreens(runtime);
+
   expect(await screen.findByText(TITLE)).toBeVisible();
 });
 

@@ -1,7 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
-import { createAppRuntime } from '@/runtime/app-runtime';
+import { createAppRuntime, type AppRuntime } from '@/runtime/app-runtime';
 import { RuntimeContext } from '@/runtime/runtime-context';
 import { createSettingsStore, type Settings } from '@/settings/settings-store';
 import type { KeyValueStorage } from '@/storage/persistent-store';
@@ -10,6 +11,7 @@ import { createFakeServices, type FakeServices } from '../../../dev/fakes/fake-s
 import { runScenario } from '../../../dev/scenarios/run-scenario';
 
 const SCENARIO_SETUP_MS = 5_000;
+const DEFAULT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 // Loads every screen now, so that a cold transform cache does not count against a test's timeout.
 const routeContext = getMockContext('./app');
@@ -17,6 +19,7 @@ routeContext.keys().forEach((routePath) => routeContext(routePath));
 
 interface RenderAppOptions {
   route?: string;
+  window?: Partial<typeof DEFAULT_WINDOW>;
   /** Saved before the app starts. */
   settings?: Partial<Settings>;
   languageTags?: string[];
@@ -30,14 +33,26 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Mounts the routes on `runtime`, as Android does when it creates the activity. */
+export async function mountScreens(runtime: AppRuntime, route = '/') {
+  const result = renderRouter('./app', {
+    initialUrl: route,
+    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
+  });
+  await advanceTime(0);
+  return result;
+}
+
 /** Starts the real routes and runtime on fake services and fake timers. */
 export async function renderApp({
-  route = '/',
+  route,
+  window,
   settings,
   languageTags = ['en-US'],
   storage,
   prepare,
 }: RenderAppOptions = {}) {
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, ...window } });
   const fakes = createFakeServices({ storage, getDeviceLanguageTags: () => languageTags });
   if (settings) {
     await createSettingsStore(fakes.storage).update(settings);
@@ -45,11 +60,7 @@ export async function renderApp({
   await prepare?.(fakes);
 
   const runtime = createAppRuntime(fakes);
-  const { getPathname } = renderRouter('./app', {
-    initialUrl: route,
-    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
-  });
-  await advanceTime(0);
+  const { getPathname } = await mountScreens(runtime, route);
 
   /** Starts a scenario of the dev entry point, and lets `durationMs` pass. */
   async function startScenario(name: string, durationMs = SCENARIO_SETUP_MS) {
