@@ -4,6 +4,8 @@ import { createFakeServices } from '../../../dev/fakes/fake-services';
 import { MemoryStorage } from '../../../dev/fakes/memory-storage';
 import { ManualClock } from '../support/manual-clock';
 
+const PURCHASE_TOKEN = 'ABCD2345EFGH6789';
+
 // Records as released versions wrote them. Never edit one: add the next version beside it.
 const RELEASED_RECORDS = [
   {
@@ -88,10 +90,17 @@ const RELEASED_RECORDS = [
       expiresAt: '2026-12-01T00:00:00.000Z',
     },
   },
+  {
+    key: 'tern.subscriptionTokens',
+    version: 1,
+    readValue: (runtime: AppRuntime) => runtime.premium.store.getState(),
+    data: { entitlementToken: null, purchaseToken: PURCHASE_TOKEN },
+  },
 ];
 
 function createReleasedStorage() {
   const storage = new MemoryStorage();
+  storage.values.set('tern.purchaseToken', PURCHASE_TOKEN);
   for (const { key, version, data } of RELEASED_RECORDS) {
     storage.values.set(key, JSON.stringify({ version, data }));
   }
@@ -99,28 +108,46 @@ function createReleasedStorage() {
 }
 
 async function startRuntimeWith(storage: MemoryStorage) {
-  const runtime = createAppRuntime(createFakeServices({ storage, clock: new ManualClock() }));
+  const fakes = createFakeServices({ storage, clock: new ManualClock() });
+  const runtime = createAppRuntime({ ...fakes, secureStorage: storage });
   await runtime.ready;
   return runtime;
 }
 
-describe.each(RELEASED_RECORDS)('$key version $version', ({ key, readValue, data }) => {
-  test('opens whole', async () => {
-    const runtime = await startRuntimeWith(createReleasedStorage());
+async function startWithCorruptRecord(key: string) {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const storage = createReleasedStorage();
+  storage.values.set(key, '{"version":1,"data":[');
+  return { storage, runtime: await startRuntimeWith(storage) };
+}
 
+test.each(RELEASED_RECORDS)('$key version $version opens whole', async ({ readValue, data }) => {
+  const runtime = await startRuntimeWith(createReleasedStorage());
+
+  expect(readValue(runtime)).toMatchObject(data);
+});
+
+test.each([
+  'tern.settings',
+  'tern.excludedApps',
+  'tern.serverList',
+  'tern.speedTestHistory',
+  'tern.subscription',
+  'tern.tunnel',
+])('with a corrupt %s, the app starts and every other record is intact', async (corruptKey) => {
+  const { runtime, storage } = await startWithCorruptRecord(corruptKey);
+
+  for (const { key, readValue, data } of RELEASED_RECORDS.filter(({ key }) => key !== corruptKey)) {
     expect(readValue(runtime)).toMatchObject(data);
-  });
+    expect(storage.values.get(key)).toBe(createReleasedStorage().values.get(key));
+  }
+});
 
-  test('when corrupt, the app starts with every other record intact', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
-    const storage = createReleasedStorage();
-    storage.values.set(key, '{"version":1,"data":[');
+test('with a corrupt tern.subscriptionTokens, the purchase token is kept for verification', async () => {
+  const { runtime } = await startWithCorruptRecord('tern.subscriptionTokens');
 
-    const runtime = await startRuntimeWith(storage);
-
-    for (const other of RELEASED_RECORDS.filter((record) => record.key !== key)) {
-      expect(other.readValue(runtime)).toMatchObject(other.data);
-      expect(storage.values.get(other.key)).toBe(createReleasedStorage().values.get(other.key));
-    }
+  expect(runtime.premium.store.getState()).toMatchObject({
+    status: 'pending',
+    purchaseToken: PURCHASE_TOKEN,
   });
 });
