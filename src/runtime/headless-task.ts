@@ -7,14 +7,14 @@ import type { AppRuntime } from './app-runtime';
 /** Runs a command from the tile, the widget, the notification or the system, with no React tree. */
 export async function runHeadlessTask(
   { ready, connection, services }: AppRuntime,
-  { command }: HeadlessTaskData,
+  { command, sentAtMs }: HeadlessTaskData,
 ): Promise<void> {
   try {
     await ready;
     if (command === 'restore') {
       connection.restoreSession();
     } else if (command !== 'awaitStable') {
-      connection.handleTap(command);
+      connection.handleTap(command, sentAtMs);
     }
 
     await waitForState(connection.store, isStable);

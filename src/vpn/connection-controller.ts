@@ -71,12 +71,14 @@ export class ConnectionController {
   }
 
   /** A tap on the power button, the tile or the widget. A double tap counts once. */
-  handleTap(command: TapCommand = getTapCommand(this.state)): void {
-    const nowMs = this.dependencies.clock.now();
-    if (Math.abs(nowMs - this.lastTapTimeMs) < DOUBLE_TAP_INTERVAL_MS) {
+  handleTap(
+    command: TapCommand = getTapCommand(this.state),
+    tapTimeMs: number = this.dependencies.clock.now(),
+  ): void {
+    if (Math.abs(tapTimeMs - this.lastTapTimeMs) < DOUBLE_TAP_INTERVAL_MS) {
       return;
     }
-    this.lastTapTimeMs = nowMs;
+    this.lastTapTimeMs = tapTimeMs;
     if (command === 'connect') {
       this.connect();
     } else {

@@ -65,4 +65,6 @@ export interface HeadlessTaskData {
    * `awaitStable`: sent with an engine event, to hold the wake lock while the controller handles it.
    */
   command: 'connect' | 'disconnect' | 'restore' | 'awaitStable';
+  /** Epoch milliseconds. Commands that wait for JavaScript to start arrive together. */
+  sentAtMs: number;
 }

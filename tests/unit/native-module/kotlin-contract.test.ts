@@ -117,3 +117,9 @@ test('native code starts the headless task that the entry point registers', () =
     `HEADLESS_TASK_NAME = "${HEADLESS_TASK_NAME}"`,
   );
 });
+
+test('native code sends the fields of HeadlessTaskData', () => {
+  expect(findCaptures(readKotlin('HeadlessTaskLauncher'), /data\.put\w+\("(\w+)"/g)).toEqual(
+    getFieldNames('HeadlessTaskData'),
+  );
+});

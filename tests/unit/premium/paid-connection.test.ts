@@ -62,7 +62,7 @@ describe('connecting', () => {
     await firstApp.clock.advanceBy(HOUR_MS);
     const app = await restartRuntime(firstApp);
 
-    void runHeadlessTask(app, { command: 'restore' });
+    void runHeadlessTask(app, { command: 'restore', sentAtMs: 0 });
     await app.clock.advanceBy(MINUTE_MS);
 
     expect(app.engine.tunnel?.ip).toBe(FRANKFURT_IP);

@@ -3,6 +3,7 @@ import type { HeadlessTaskData } from '@/vpn/system-integration';
 
 import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
 import {
+  MINUTE_MS,
   restartRuntime,
   startConnectedRuntime,
   startRuntime,
@@ -11,7 +12,9 @@ import {
 
 async function runTaskToEnd(app: TestRuntime, command: HeadlessTaskData['command']) {
   let hasEnded = false;
-  const task = runHeadlessTask(app, { command }).finally(() => (hasEnded = true));
+  const task = runHeadlessTask(app, { command, sentAtMs: app.clock.now() }).finally(
+    () => (hasEnded = true),
+  );
   await app.clock.advanceUntil(() => hasEnded);
   await task;
 }
@@ -31,6 +34,22 @@ test('disconnect ends when idle', async () => {
 
   expect(app.getState().status).toBe('idle');
 });
+
+test.each([
+  { tapIntervalMs: 200, expectedStatus: 'connected' },
+  { tapIntervalMs: 1_500, expectedStatus: 'idle' },
+])(
+  'two taps $tapIntervalMs ms apart, before JavaScript started, end in $expectedStatus',
+  async ({ tapIntervalMs, expectedStatus }) => {
+    const app = await startRuntime();
+
+    void runHeadlessTask(app, { command: 'connect', sentAtMs: 0 });
+    void runHeadlessTask(app, { command: 'disconnect', sentAtMs: tapIntervalMs });
+    await app.clock.advanceBy(MINUTE_MS);
+
+    expect(app.getState().status).toBe(expectedStatus);
+  },
+);
 
 test('awaitStable lasts through a failover', async () => {
   const app = await startConnectedRuntime();
@@ -63,7 +82,7 @@ test('resolves when the runtime fails to start', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const app = { ...(await startRuntime()), ready: Promise.reject(new Error('No engine')) };
 
-  await expect(runHeadlessTask(app, { command: 'connect' })).resolves.toBeUndefined();
+  await expect(runHeadlessTask(app, { command: 'connect', sentAtMs: 0 })).resolves.toBeUndefined();
 });
 
 describe('restore', () => {
@@ -73,7 +92,7 @@ describe('restore', () => {
       const app = await startRuntime({ killSwitch });
       app.engine.permission = 'granted';
 
-      void runHeadlessTask(app, { command: 'restore' });
+      void runHeadlessTask(app, { command: 'restore', sentAtMs: 0 });
       await app.clock.advanceBy(0);
 
       expect(app.engine.isTrafficBlocked).toBe(killSwitch);
