@@ -57,7 +57,10 @@ export type EngineEvent =
   /** An established tunnel ended by itself. The interface is still open. */
   | { type: 'tunnelDropped'; tunnelId: string; reason: FailureReason }
   | { type: 'networkChanged'; network: NetworkState }
-  /** Another VPN took over. The engine has already ended the session. */
+  /**
+   * Another VPN took over. The engine has already ended the session. With the interface closed, it
+   * learns this only from the next `openInterface`, which also rejects.
+   */
   | { type: 'revoked' };
 
 /** The network underneath the VPN. */
