@@ -12,6 +12,7 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, sizes, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useLargeText } from '@/ui/use-large-text';
 
 interface ListRefreshButtonProps {
   fetchedAt: string;
@@ -22,6 +23,7 @@ interface ListRefreshButtonProps {
 export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useLargeText();
   const nowMs = useNow(30_000);
   const { connection, serverList } = useRuntime();
   const { isRefreshing, hasRefreshFailed } = useStore(serverList.refreshState);
@@ -35,7 +37,7 @@ export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps
   return (
     <Touchable
       aria-label={`${t('locations.refresh')}, ${label}`}
-      style={styles.button}
+      style={[styles.button, isLargeText && styles.fullWidthButton]}
       onPress={onPress}
     >
       <Text variant="caption" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
@@ -48,7 +50,7 @@ export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps
 
 const styles = StyleSheet.create({
   button: {
-    flexBasis: 96,
+    flexBasis: 128,
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -59,5 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     borderRadius: radius.field,
   },
+  fullWidthButton: { flexBasis: '100%' },
   label: { flexShrink: 1, textAlign: 'right' },
 });
