@@ -4,12 +4,16 @@ import { startTunnelDirectly } from './testbed/direct-tunnel';
 import { getNodeCommand } from './testbed/processes';
 import { Testbed } from './testbed/testbed';
 
-const INVALID_CERTIFICATES = ['wrongName', 'expired', 'selfSigned'] as const;
+const INVALID_CERTIFICATES = [
+  ['a wrong-name', 'wrongName'],
+  ['an expired', 'expired'],
+  ['a self-signed', 'selfSigned'],
+] as const;
 
 const FAULTS = [
-  { fault: 'rejectsLogin', reason: 'loginRejected' },
-  { fault: 'assignsNoAddress', reason: 'noAddress' },
-  { fault: 'forwardsNothing', reason: 'noTraffic' },
+  ['rejects the login', 'rejectsLogin', 'loginRejected'],
+  ['assigns no address', 'assignsNoAddress', 'noAddress'],
+  ['forwards nothing', 'forwardsNothing', 'noTraffic'],
 ] as const;
 
 /** Fills the first probe batch, so that the app tries the relay listed before this one first. */
@@ -34,8 +38,8 @@ async function recordTunnelStart(certificate: RelayCertificateKind) {
 }
 
 test.each(INVALID_CERTIFICATES)(
-  'acceptance 7: a relay with a %s certificate is marked failed and the next one is used',
-  async (certificate) => {
+  'acceptance 7: a relay with %s certificate is marked failed and the next one is used',
+  async (_, certificate) => {
     const testbed = await Testbed.start();
     const untrustedRelay = await testbed.addRelay({ certificate });
     const trustedRelay = await addRelayInSecondBatch(testbed);
@@ -58,8 +62,8 @@ test('reports an unverified identity when the only relay has the wrong name', as
 });
 
 test.each(INVALID_CERTIFICATES)(
-  'refuses a %s certificate before any login is sent',
-  async (certificate) => {
+  'refuses %s certificate before any login is sent',
+  async (_, certificate) => {
     const { result, receivedText } = await recordTunnelStart(certificate);
 
     expect(result).toEqual({ ok: false, reason: 'certificateInvalid' });
@@ -73,28 +77,25 @@ test('control: a server with a valid certificate receives the SSTP request', asy
   expect(receivedText).toContain('SSTP_DUPLEX_POST');
 });
 
-test.each(FAULTS)('the engine reports $reason for a relay that $fault', async (faultCase) => {
+test.each(FAULTS)('the engine names the failure of a relay that %s', async (_, fault, reason) => {
   const testbed = await Testbed.start();
-  const relay = await testbed.addRelay({ fault: faultCase.fault });
+  const relay = await testbed.addRelay({ fault });
 
   const result = await startTunnelDirectly(testbed.app, relay.ip);
 
-  expect(result).toEqual({ ok: false, reason: faultCase.reason });
+  expect(result).toEqual({ ok: false, reason });
 });
 
-test.each(FAULTS)(
-  'a relay that $fault is marked failed and the next one is used',
-  async ({ fault }) => {
-    const testbed = await Testbed.start();
-    const faultyRelay = await testbed.addRelay({ fault });
-    const workingRelay = await addRelayInSecondBatch(testbed);
+test.each(FAULTS)('a relay that %s is marked failed and the next one is used', async (_, fault) => {
+  const testbed = await Testbed.start();
+  const faultyRelay = await testbed.addRelay({ fault });
+  const workingRelay = await addRelayInSecondBatch(testbed);
 
-    const state = await testbed.app.connect();
+  const state = await testbed.app.connect();
 
-    expect(state.publicIp).toBe(workingRelay.ip);
-    expect(await testbed.app.sendCommand('listFailedServerIps')).toContain(faultyRelay.ip);
-  },
-);
+  expect(state.publicIp).toBe(workingRelay.ip);
+  expect(await testbed.app.sendCommand('listFailedServerIps')).toContain(faultyRelay.ip);
+});
 
 test('a failed first connect leaves direct traffic working', async () => {
   const testbed = await Testbed.start();

@@ -72,6 +72,17 @@ test('nothing leaks while switching from WireGuard to SSTP and back', async () =
   expect(leaks).toEqual(NO_LEAKED_PACKETS);
 });
 
+test('nothing leaks during a handover over WireGuard', async () => {
+  const { app, client } = await startSubscribedApp();
+  await app.connect();
+
+  const leaks = await countLeakedPackets(client, () =>
+    app.waitForTunnelAfter(() => client.disableUplink('wifi')),
+  );
+
+  expect(leaks).toEqual(NO_LEAKED_PACKETS);
+});
+
 test('ad blocking applies over WireGuard', async () => {
   const { app, client } = await startSubscribedApp({ blockAds: true });
 

@@ -80,6 +80,20 @@ test("an idle tunnel outlives the relay's timeout", async () => {
   expect(testbed.app.statusHistory).not.toContain('reconnecting');
 });
 
+test('an idle tunnel sends no more than it receives', async () => {
+  const testbed = await Testbed.start();
+  const relay = await testbed.addRelay();
+  await testbed.app.connect();
+  await sleep(3_000);
+
+  const before = await testbed.client.countDataSegments(relay.ip);
+  await sleep(15_000);
+  const after = await testbed.client.countDataSegments(relay.ip);
+
+  // The first reading can fall between one of the relay's echo requests and its reply.
+  expect(after.sent - before.sent).toBeLessThanOrEqual(after.received - before.received + 1);
+});
+
 test('a handover reconnects to the same relay with no backoff', async () => {
   const testbed = await Testbed.start();
   const { app, client } = testbed;

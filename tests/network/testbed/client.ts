@@ -66,6 +66,15 @@ export class Client {
     this.host.spawn(['ping', '-i', '0.1', ECHO_IP], { stdio: 'ignore' });
   }
 
+  /** Counts the TCP segments with a payload on the open connection to `ip`. */
+  async countDataSegments(ip: string): Promise<{ sent: number; received: number }> {
+    const socketInfo = await this.host.runScript(`ss --tcp --info state established dst ${ip}`);
+    return {
+      sent: Number(/data_segs_out:(\d+)/.exec(socketInfo)![1]),
+      received: Number(/data_segs_in:(\d+)/.exec(socketInfo)![1]),
+    };
+  }
+
   /** The kernel never reuses an index, so an equal result means the same devices. */
   async listTunDeviceIndexes(): Promise<number[]> {
     const links: { ifindex?: number }[] = JSON.parse(

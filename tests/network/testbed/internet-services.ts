@@ -36,6 +36,7 @@ export class InternetServices {
     await host.runScript(
       SECONDARY_ADDRESSES.map((address) => `ip address add ${address} dev eth0`).join('\n'),
     );
+    await host.runScript(`ip route add default via ${addresses.ROUTER_IPV6}`);
     const services = new InternetServices(host);
     await Promise.all([
       services.startWebServer(authority),
