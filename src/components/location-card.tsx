@@ -14,6 +14,7 @@ import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { useColors } from '@/ui/theme';
+import { useCompactWindow } from '@/ui/use-compact-window';
 import { getLocationName } from '@/vpn/connection-presentation';
 import type { ConnectionState } from '@/vpn/connection-state';
 
@@ -29,13 +30,14 @@ export function LocationCard({ country, state }: LocationCardProps): ReactElemen
   const { t } = useTranslation();
   const language = useLanguage();
   const colors = useColors();
+  const isCompact = useCompactWindow();
   const description = useLocationDescription(country, state);
   return (
     <Card style={{ borderColor: colors.border }}>
       <Row
         leading={<LocationBadge country={country} />}
         title={getLocationName(country, language, t)}
-        titleVariant="cardTitle"
+        titleVariant={isCompact ? 'rowTitle' : 'cardTitle'}
         description={description}
         accessory={<Icon icon={ChevronRight} color="textSecondary" />}
         accessibilityHint={t('home.changeLocation')}

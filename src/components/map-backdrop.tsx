@@ -23,7 +23,7 @@ const ATMOSPHERE_HEIGHT = 40;
 const GLOW_RADIUS = 150;
 
 /** In dp. A country in a lower band would run into the wordmark, so the globe is shown. */
-const MIN_COUNTRY_FOCUS_HEIGHT = 84;
+const MIN_COUNTRY_FOCUS_HEIGHT = 72;
 
 // Relative to the backdrop's size.
 const GLOBE_RADIUS_RATIO = 0.9;
