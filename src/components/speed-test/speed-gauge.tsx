@@ -58,15 +58,16 @@ export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps):
       >
         {formatMbps(mbps ?? 0, language)}
       </Text>
-      <Text
-        aria-live="polite"
-        variant="caption"
-        color="textTertiary"
-        isCentered
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {caption}
-      </Text>
+      <View aria-live="polite">
+        <Text
+          variant="caption"
+          color="textTertiary"
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {caption}
+        </Text>
+      </View>
       <View style={styles.progress}>{children}</View>
     </View>
   );
