@@ -43,6 +43,7 @@ export function createLinuxVpnEngine(hostProcess: ChildProcess): VpnEngine {
     // Linux has no consent dialog, no foreground service and no always-on start.
     checkPermission: async () => 'granted',
     requestPermission: async () => 'granted',
+    startSession: () => Promise.resolve(),
     endSession: () => changeRouting('closeInterface'),
     saveStartupInterface: () => Promise.resolve(),
   };

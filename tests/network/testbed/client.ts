@@ -2,7 +2,7 @@ import { ROOT_CERTIFICATE_PATH } from '../app/app-options';
 import { ECHO_HOST_NAME, ECHO_IP, UPLINK_DNS_IP, type UplinkName, UPLINKS } from './addresses';
 import type { Host } from './host';
 import { hasExitCode } from './processes';
-import type { Router } from './router';
+import { CONGESTION_CONTROL, type Router } from './router';
 
 const CURL_TIMEOUT_EXIT_CODE = 28;
 
@@ -32,7 +32,7 @@ export class Client {
       ip address replace ${clientIp}/24 dev ${name}
       ip address replace ${ipv6Prefix}2/64 dev ${name}
       ip route add default via ${ipv6Prefix}1 dev ${name} metric ${metric}
-      ip route add default via ${routerIp} dev ${name} metric ${metric}
+      ip route add default via ${routerIp} dev ${name} metric ${metric} congctl ${CONGESTION_CONTROL}
     `);
   }
 

@@ -1,6 +1,9 @@
 import { ECHO_IP, LOCAL_DEVICE_IP, ROUTER_IP, ROUTER_IPV6, UPLINKS } from './addresses';
 import type { Host } from './host';
 
+/** Android's default. Routes name it, so that results do not depend on this kernel's default. */
+export const CONGESTION_CONTROL = 'cubic';
+
 /** The network between the client's uplinks and the servers. It has no route out of the testbed. */
 export class Router {
   private constructor(readonly host: Host) {}
@@ -32,7 +35,7 @@ export class Router {
     await server.runScript(`
       ip link set eth0 up
       ip address add ${ip}/24 dev eth0
-      ip route add default via ${ROUTER_IP}
+      ip route add default via ${ROUTER_IP} congctl ${CONGESTION_CONTROL}
     `);
   }
 
