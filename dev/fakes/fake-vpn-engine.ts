@@ -150,6 +150,10 @@ export class FakeVpnEngine implements VpnEngine {
     return probeFailure ? { ok: false, reason: probeFailure } : { ok: true, latencyMs };
   }
 
+  async startSession(): Promise<void> {
+    this.isServiceRunning ||= this.permission === 'granted';
+  }
+
   async openInterface(config: InterfaceConfig): Promise<void> {
     if (this.permission !== 'granted' || !this.behavior.canOpenInterface) {
       throw new Error(`Cannot open the interface with permission ${this.permission}`);

@@ -11,7 +11,7 @@ import { saveInBackground } from '@/storage/save-in-background';
 import type { Clock } from '@/time/clock';
 
 import { catchErrorCode } from './connection-error';
-import { IDLE_STATE, type ConnectionErrorCode } from './connection-state';
+import type { ConnectionErrorCode } from './connection-state';
 import { createGatewaySearch } from './gateway-search';
 import type { Operation } from './operation';
 import { createRelaySearch } from './relay-search';
@@ -57,7 +57,7 @@ export class ConnectionFlows {
 
   /** loadingList, probing, awaitingPermission if needed, connecting, connected. */
   async connect(operation: Operation): Promise<void> {
-    operation.setState({ ...IDLE_STATE, status: 'loadingList' });
+    await this.session.enterLoadingList(operation);
     if (!isOnline(operation)) {
       return this.session.enterWaitingForNetwork(operation);
     }

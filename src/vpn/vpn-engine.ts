@@ -22,6 +22,11 @@ export interface VpnEngine {
   probeRelay(relay: RelayEndpoint, timeoutMs: number): Promise<ProbeResult>;
 
   /**
+   * Starts the session's foreground service, without which Android freezes the app in the
+   * background. Does nothing without consent. With consent, this stops any other VPN.
+   */
+  startSession(): Promise<void>;
+  /**
    * Starts the session's foreground service and opens the interface. Does nothing when an equal
    * `config` is open. Otherwise stops the tunnel, and opens the new interface before closing the old.
    */

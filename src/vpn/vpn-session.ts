@@ -87,6 +87,12 @@ export class VpnSession {
     return result;
   }
 
+  /** Starts the service at once, because the user may leave the app right after the tap. */
+  async enterLoadingList(operation: Operation): Promise<void> {
+    operation.setState({ ...IDLE_STATE, status: 'loadingList' });
+    await operation.runStep(() => this.dependencies.engine.startSession());
+  }
+
   /** Stops the tunnel and keeps the interface, so nothing leaks whatever the kill switch says. */
   async enterReconnecting(operation: Operation): Promise<void> {
     const { status, isTrafficBlocked } = operation.state;

@@ -28,6 +28,17 @@ describe('state moves', () => {
     expect(app.getStatusSequence()).toEqual(['loadingList', 'probing', 'connecting', 'connected']);
   });
 
+  test('runs the foreground service while the list is loading', async () => {
+    const app = await startRuntime();
+    app.engine.permission = 'granted';
+
+    app.connection.connect();
+    await app.clock.advanceBy(0);
+
+    expect(app.getState().status).toBe('loadingList');
+    expect(app.engine.isServiceRunning).toBe(true);
+  });
+
   test('a tap while connected ends the session', async () => {
     const app = await startConnectedRuntime();
 

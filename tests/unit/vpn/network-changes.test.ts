@@ -60,6 +60,16 @@ describe.each([
     expect(app.getState()).toMatchObject({ errorCode, isTrafficBlocked: false });
   });
 
+  test('a first tap waits in the foreground service', async () => {
+    const app = await startRuntime();
+    app.engine.permission = 'granted';
+    app.engine.setNetwork(network);
+
+    await app.connect();
+
+    expect(app.engine.isServiceRunning).toBe(true);
+  });
+
   test('a first tap connects by itself when the network works', async () => {
     const app = await startRuntime();
     app.engine.setNetwork(network);
