@@ -13,6 +13,6 @@ loadProjectEnv(resolve(__dirname, '..'), {
 try {
   parseAppConfig(process.env);
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(error instanceof Error ? `${error.message}. See .env.example.` : error);
   process.exit(1);
 }

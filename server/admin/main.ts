@@ -1,8 +1,9 @@
 import { Command } from 'commander';
 
-import { withDatabase } from '../database/connection';
+import { parseEnvironment } from '@/config/environment';
+
+import { databaseUrlSchema, withDatabase } from '../database/connection';
 import { migrateDatabase } from '../database/migrate';
-import { databaseUrlSchema, parseEnvironment } from '../process/environment';
 import { runMain } from '../process/lifecycle';
 import { addAdminCommands, type TaskRunner } from './commands';
 

@@ -1,11 +1,14 @@
 import { z } from 'zod/v3';
 
 import {
-  databaseUrlSchema,
   type Environment,
+  ipv4ListSchema,
+  listSchema,
   parseEnvironment,
   requiredVariableSchema,
-} from '../process/environment';
+} from '@/config/environment';
+
+import { databaseUrlSchema } from '../database/connection';
 
 export interface ApiConfig {
   databaseUrl: string;
@@ -18,7 +21,6 @@ export interface ApiConfig {
   gatewayTimeoutMs: number;
 }
 
-const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const addressOrCidrSchema = z.string().ip().or(z.string().cidr());
 
 const variableSchemas = {
@@ -39,9 +41,7 @@ const variableSchemas = {
       'must list IP addresses or CIDR blocks narrower than /0',
     )
     .default(''),
-  TERN_TUNNEL_DNS: listSchema
-    .pipe(z.string().ip({ version: 'v4', message: 'must list IPv4 addresses' }).array().nonempty())
-    .default('1.1.1.1,8.8.8.8'),
+  TERN_TUNNEL_DNS: ipv4ListSchema.default('1.1.1.1,8.8.8.8'),
 };
 
 export function parseApiConfig(environment: Environment): ApiConfig {

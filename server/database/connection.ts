@@ -1,6 +1,8 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import { type ClientConfig, DatabaseError, Pool, type QueryResult } from 'pg';
 
+import { requiredVariableSchema } from '@/config/environment';
+
 import { getErrorMessage, type Logger } from '../process/logger';
 import type { Database, Tables } from './tables';
 
@@ -18,6 +20,11 @@ const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 // PostgreSQL manual, appendix A: connection exception, transaction rollback, insufficient
 // resources, operator intervention, and a write to a server that has become a standby.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006)/;
+
+export const databaseUrlSchema = requiredVariableSchema.regex(
+  /^postgres(ql)?:\/\//,
+  'must be a postgres:// URL',
+);
 
 export class DatabaseUnavailableError extends Error {
   constructor(cause: unknown) {

@@ -1,12 +1,9 @@
 import { z } from 'zod/v3';
 
 import { serverIdSchema } from '@/api/operator-schemas';
+import { parseEnvironment, requiredVariableSchema } from '@/config/environment';
 
-import {
-  databaseUrlSchema,
-  parseEnvironment,
-  requiredVariableSchema,
-} from '../process/environment';
+import { databaseUrlSchema } from '../database/connection';
 import { runMain, waitForShutdownSignal } from '../process/lifecycle';
 import { startGatewayAgent } from './gateway-agent';
 import { createWireGuardInterface } from './wireguard-interface';

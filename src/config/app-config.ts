@@ -1,5 +1,12 @@
 import { z } from 'zod/v3';
 
+import {
+  ipv4ListSchema,
+  parseEnvironment,
+  requiredVariableSchema,
+  type Environment,
+} from './environment';
+
 export interface AppConfig {
   relayListUrl: string;
   ipLookupUrl: string;
@@ -13,45 +20,36 @@ export interface AppConfig {
   helpUrl: string;
 }
 
-const textSchema = z.string({ required_error: 'is not set' });
-const httpsUrlSchema = textSchema.regex(/^https:\/\/[^\s/?#]+\S*$/i, 'must be an https:// URL');
-const ipv4ListSchema = textSchema
-  .transform((text) => text.split(/[\s,]+/).filter(Boolean))
-  .pipe(z.array(z.string().ip({ version: 'v4', message: 'must list IPv4 addresses' })).nonempty());
+const httpsUrlSchema = requiredVariableSchema.regex(
+  /^https:\/\/[^\s/?#]+\S*$/i,
+  'must be an https:// URL',
+);
 
-const variablesSchema = z.object({
+const variableSchemas = {
   TERN_RELAY_LIST_URL: httpsUrlSchema.default('https://www.vpngate.net/api/iphone/'),
   TERN_IP_LOOKUP_URL: httpsUrlSchema.default('https://api.ipify.org'),
   TERN_STANDARD_DNS: ipv4ListSchema.default('1.1.1.1,8.8.8.8'),
   TERN_FILTERING_DNS: ipv4ListSchema.default('94.140.14.14,94.140.15.15'),
   TERN_OPERATOR_API_URL: httpsUrlSchema,
   TERN_CHECKOUT_URL: httpsUrlSchema,
-  TERN_PLAN_PRICE: textSchema
+  TERN_PLAN_PRICE: requiredVariableSchema
     .regex(/^\d+(\.\d+)?$/, 'must be a number such as 3.99')
     .transform(Number),
-  TERN_PLAN_CURRENCY: textSchema.toUpperCase().regex(/^[A-Z]{3}$/, 'must be an ISO 4217 code'),
-  TERN_PLAN_PERIOD: textSchema
+  TERN_PLAN_CURRENCY: requiredVariableSchema
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'must be an ISO 4217 code'),
+  TERN_PLAN_PERIOD: requiredVariableSchema
     .toLowerCase()
     .pipe(z.enum(['month', 'year'], { message: 'must be month or year' }))
     .default('month'),
   TERN_SPEED_TEST_DOWNLOAD_URL: httpsUrlSchema,
   TERN_SPEED_TEST_UPLOAD_URL: httpsUrlSchema,
   TERN_HELP_URL: httpsUrlSchema,
-});
+};
 
 /** Validates the `TERN_*` build variables. The error names each one that is missing or invalid. */
-export function parseAppConfig(environment: Record<string, string | undefined>): AppConfig {
-  const trimmedEntries = Object.entries(environment).map(([name, value]) => [
-    name,
-    value?.trim() || undefined,
-  ]);
-  const result = variablesSchema.safeParse(Object.fromEntries(trimmedEntries));
-  if (!result.success) {
-    const problems = result.error.issues.map((issue) => `${issue.path[0]} ${issue.message}`);
-    throw new Error(`Invalid app configuration: ${problems.join('; ')}. See .env.example.`);
-  }
-
-  const variables = result.data;
+export function parseAppConfig(environment: Environment): AppConfig {
+  const variables = parseEnvironment(variableSchemas, environment);
   return {
     relayListUrl: variables.TERN_RELAY_LIST_URL,
     ipLookupUrl: variables.TERN_IP_LOOKUP_URL,

@@ -2,9 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { withDatabase } from '../../../server/database/connection';
+import { parseEnvironment } from '@/config/environment';
+
+import { databaseUrlSchema, withDatabase } from '../../../server/database/connection';
 import { migrateDatabase } from '../../../server/database/migrate';
-import { databaseUrlSchema, parseEnvironment } from '../../../server/process/environment';
 
 export interface TemporaryDatabase {
   url: string;

@@ -1,19 +1,18 @@
+// Parsing of environment variables, shared by the app's build config and the server.
 import { z } from 'zod/v3';
 
 export type Environment = Record<string, string | undefined>;
 
 export const requiredVariableSchema = z.string({ required_error: 'is not set' });
 
-export const databaseUrlSchema = requiredVariableSchema.regex(
-  /^postgres(ql)?:\/\//,
-  'must be a postgres:// URL',
+/** Entries are separated by commas or whitespace. */
+export const listSchema = requiredVariableSchema.transform((text) =>
+  text.split(/[\s,]+/).filter(Boolean),
 );
 
-export function formatIssues(error: z.ZodError): string {
-  return error.issues
-    .map((issue) => [...issue.path.slice(0, 1), issue.message].join(' '))
-    .join('; ');
-}
+export const ipv4ListSchema = listSchema.pipe(
+  z.string().ip({ version: 'v4', message: 'must list IPv4 addresses' }).array().nonempty(),
+);
 
 /** A blank variable counts as unset. The error names each missing or invalid variable. */
 export function parseEnvironment<Shape extends z.ZodRawShape>(
@@ -23,7 +22,8 @@ export function parseEnvironment<Shape extends z.ZodRawShape>(
   const entries = Object.keys(shape).map((name) => [name, environment[name]?.trim() || undefined]);
   const result = z.object(shape).safeParse(Object.fromEntries(entries));
   if (!result.success) {
-    throw new Error(`Invalid configuration: ${formatIssues(result.error)}`);
+    const messages = result.error.issues.map((issue) => `${issue.path[0]} ${issue.message}`);
+    throw new Error(`Invalid configuration: ${messages.join('; ')}`);
   }
   return result.data;
 }
