@@ -20,7 +20,7 @@ async function setCacheAge({ fakes, runtime }: ScenarioContext, ageHours: number
   await runtime.serverList.load();
 }
 
-async function goOffline(context: ScenarioContext, cacheAgeHours: number): Promise<void> {
+async function simulateOffline(context: ScenarioContext, cacheAgeHours: number): Promise<void> {
   await setCacheAge(context, cacheAgeHours);
   context.fakes.engine.setNetwork(NETWORKS.none);
   await context.runtime.serverList.refresh();
@@ -35,9 +35,9 @@ export const serverListScenarios: ScenarioGroup = {
   },
 
   scenarios: {
-    offline: (context) => goOffline(context, UNUSABLE_AGE_HOURS),
+    offline: (context) => simulateOffline(context, UNUSABLE_AGE_HOURS),
 
-    'offline-with-cache': (context) => goOffline(context, 3),
+    'offline-with-cache': (context) => simulateOffline(context, 3),
 
     'slow-list': async (context) => {
       await setCacheAge(context, UNUSABLE_AGE_HOURS);

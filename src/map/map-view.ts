@@ -44,7 +44,7 @@ export function projectMap(countryCode: string | null): MapView {
   };
 }
 
-/** Returns SVG path data for the `rings` that reach into `viewport`. */
+/** Returns SVG path data for the `rings` that intersect `viewport`. */
 export function getVisiblePath(rings: ProjectedRing[], viewport: Bounds): string {
   return rings
     .filter(({ left, right }) => left < viewport.right && right > viewport.left)

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { ConnectionBanner } from '@/components/connection-banner';
-import { IdleStats, SessionStats } from '@/components/connection-stats';
-import { LocationCard } from '@/components/location-card';
-import { MapBackdrop } from '@/components/map-backdrop';
-import { PowerButton } from '@/components/power-button';
-import { VolunteerNotice } from '@/components/volunteer-notice';
-import { Wordmark } from '@/components/wordmark';
+import { IdleStats, SessionStats } from '@/components/home/connection-stats';
+import { LocationCard } from '@/components/home/location-card';
+import { PowerButton } from '@/components/home/power-button';
+import { VolunteerNotice } from '@/components/home/volunteer-notice';
+import { ConnectionBanner } from '@/components/shared/connection-banner';
+import { MapBackdrop } from '@/components/shared/map-backdrop';
+import { Wordmark } from '@/components/shared/wordmark';
 import { useLanguage } from '@/i18n/use-language';
 import { useIsSubscribed } from '@/premium/use-is-subscribed';
 import { useRuntime } from '@/runtime/runtime-context';
@@ -54,7 +54,7 @@ export function HomeScreen(): ReactElement {
   const notice = getConnectionNotice(state, { t, language, selectedSource, isSubscribed });
   const country = getDisplayedCountry(state, selectedCountry);
   const hasVolunteerNotice = !notice && !volunteerNoticeDismissed && selectedSource === 'free';
-  const hasRoomForStats = !isCompact || (!notice && !hasVolunteerNotice);
+  const canFitStats = !isCompact || (!notice && !hasVolunteerNotice);
 
   const backdrop = mapArea && (
     <MapBackdrop
@@ -86,8 +86,8 @@ export function HomeScreen(): ReactElement {
       <View style={styles.cards}>
         {notice && <ConnectionBanner notice={notice} />}
         {hasVolunteerNotice && <VolunteerNotice />}
-        {hasRoomForStats && state.status === 'idle' && <IdleStats network={state.network} />}
-        {hasRoomForStats && state.status === 'connected' && <SessionStats state={state} />}
+        {canFitStats && state.status === 'idle' && <IdleStats network={state.network} />}
+        {canFitStats && state.status === 'connected' && <SessionStats state={state} />}
         <LocationCard country={country} state={state} />
       </View>
     </Screen>

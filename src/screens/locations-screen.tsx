@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, RefreshControl } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CountryCard } from '@/components/country-card';
-import { FreeLocations, MissingFreeLocations } from '@/components/free-locations';
-import { ListRefreshButton } from '@/components/list-refresh-button';
-import { PremiumLocations } from '@/components/premium-locations';
+import { CountryCard } from '@/components/locations/country-card';
+import { FreeLocations, MissingFreeLocations } from '@/components/locations/free-locations';
+import { ListRefreshButton } from '@/components/locations/list-refresh-button';
+import { PremiumLocations } from '@/components/locations/premium-locations';
 import { normalizeSearchText } from '@/i18n/search-text';
 import { useLanguage } from '@/i18n/use-language';
 import { playSelectionHaptic } from '@/native/haptics';

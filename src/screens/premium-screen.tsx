@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { MapBackdrop } from '@/components/map-backdrop';
 import { ActivationCodeCard } from '@/components/premium/activation-code-card';
 import { BillingNotice } from '@/components/premium/billing-notice';
 import { CheckoutBlockedNotice } from '@/components/premium/checkout-blocked-notice';
@@ -13,6 +12,7 @@ import { PlanCard, PlanCardSkeleton } from '@/components/premium/plan-card';
 import { PremiumActions } from '@/components/premium/premium-actions';
 import { PremiumBenefits } from '@/components/premium/premium-benefits';
 import { PremiumHero } from '@/components/premium/premium-hero';
+import { MapBackdrop } from '@/components/shared/map-backdrop';
 import { playResultHaptic } from '@/native/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { Screen } from '@/ui/screen';
@@ -21,7 +21,7 @@ import { useLargeText } from '@/ui/use-large-text';
 
 /** The header, hero, benefits and purchase controls, with no space above the hero. */
 const OFFER_HEIGHT = 690;
-/** The share of any further height that goes above the hero. */
+/** The fraction of the height beyond `OFFER_HEIGHT` that becomes the hero's top margin. */
 const HERO_MARGIN_RATIO = 0.6;
 /** Keeps the globe's glow below the header. */
 const MIN_GLOBE_OFFSET = 80;
@@ -93,9 +93,9 @@ interface PremiumLayout {
 function usePremiumLayout(): PremiumLayout {
   const insets = useSafeAreaInsets();
   const isLargeText = useLargeText();
-  const spareHeight = useWindowDimensions().height - insets.top - insets.bottom - OFFER_HEIGHT;
-  const isCompact = isLargeText || spareHeight < 0;
-  const heroMarginTop = isCompact ? 0 : spareHeight * HERO_MARGIN_RATIO;
+  const remainingHeight = useWindowDimensions().height - insets.top - insets.bottom - OFFER_HEIGHT;
+  const isCompact = isLargeText || remainingHeight < 0;
+  const heroMarginTop = isCompact ? 0 : remainingHeight * HERO_MARGIN_RATIO;
   const top = insets.top + Math.max(heroMarginTop, MIN_GLOBE_OFFSET);
   return { isCompact, heroMarginTop, globeFocus: { top, height: GLOBE_FOCUS_HEIGHT } };
 }

@@ -14,7 +14,7 @@ export function SpeedTestScreen(): ReactElement {
   const { t } = useTranslation();
   const { speedTest } = useRuntime();
 
-  // Leaving the screen cancels the run, so that it uses no data unseen.
+  // Leaving the screen cancels the run, so that no transfer continues in the background.
   useFocusEffect(useCallback(() => speedTest.resetTest, [speedTest]));
 
   return (

@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { opacity, radius, sizes, spacing, useColors, withOpacity, type ColorName } from './theme';
-import { Touchable } from './touchable';
+import { opacity, sizes, spacing, useColors, withOpacity, type ColorName } from './theme';
 
 export interface Action {
   label: string;
@@ -59,24 +58,6 @@ export function Button({
   );
 }
 
-/** Compact text buttons at the trailing edge. They wrap when the labels are long. */
-export function ActionBar({ actions }: { actions: Action[] }): ReactElement {
-  return (
-    <View style={styles.actionBar}>
-      {actions.map(({ label, color, onPress }, index) => {
-        const defaultColor = index === actions.length - 1 ? 'accent' : 'textSecondary';
-        return (
-          <Touchable key={label} style={styles.action} onPress={onPress}>
-            <Text variant="action" color={color ?? defaultColor} style={styles.actionLabel}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   button: {
     maxWidth: '100%',
@@ -91,13 +72,4 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: opacity.disabled },
   label: { flexShrink: 1 },
-  actionBar: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  action: {
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.field,
-  },
-  actionLabel: { textAlign: 'right' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ActionBar } from './button';
+import { ActionBar } from './action-bar';
 import { Card } from './card';
 import { Text } from './text';
 import { radius, spacing, useColors } from './theme';

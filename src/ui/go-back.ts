@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-/** Leaves the current stack screen. A screen that has nothing beneath it leads to Home. */
+/** Pops the current screen, or replaces it with Home when it is the only one on the stack. */
 export function goBack(): void {
   if (router.canGoBack()) {
     router.back();

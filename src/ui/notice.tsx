@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar, type Action } from './button';
+import { ActionBar } from './action-bar';
+import type { Action } from './button';
 import { Card } from './card';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';

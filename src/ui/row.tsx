@@ -7,13 +7,14 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { playSelectionHaptic } from '@/native/haptics';
 
 import { Icon } from './icon';
+import { InlineWarning } from './inline-warning';
 import { Switch } from './switch';
 import { Text } from './text';
 import { radius, sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
 import { useLargeText } from './use-large-text';
 
-export interface RowProps extends AccessibilityProps {
+interface RowProps extends AccessibilityProps {
   icon?: LucideIcon;
   /** Replaces `icon`, for a badge or an image. */
   leading?: ReactNode;
@@ -21,10 +22,9 @@ export interface RowProps extends AccessibilityProps {
   titleVariant?: 'rowTitle' | 'cardTitle';
   description?: string;
   maxDescriptionLines?: number;
-  /** A warning below the description. */
+  /** A warning that spans the row, below its content. */
   note?: string;
   accessory?: ReactNode;
-  disabled?: boolean;
   onPress?: () => void;
 }
 
@@ -37,39 +37,39 @@ export function Row({
   maxDescriptionLines,
   note,
   accessory,
-  disabled,
   onPress,
   ...accessibilityProps
 }: RowProps): ReactElement {
   const isLargeText = useLargeText();
   const content = (
     <>
-      {leading}
-      {icon && !isLargeText && <Icon icon={icon} color="accent" />}
-      <View style={styles.texts}>
-        <Text variant={isLargeText ? 'rowTitle' : titleVariant}>{title}</Text>
-        {description !== undefined && (
-          <Text variant="caption" color="textTertiary" numberOfLines={maxDescriptionLines}>
-            {description}
-          </Text>
-        )}
-        {note !== undefined && (
-          <Text variant="caption" color="warning" style={styles.note}>
-            {note}
-          </Text>
-        )}
+      <View style={[styles.row, icon && styles.rowWithIcon]}>
+        {leading}
+        {icon && !isLargeText && <Icon icon={icon} color="accent" />}
+        <View style={styles.texts}>
+          <Text variant={isLargeText ? 'rowTitle' : titleVariant}>{title}</Text>
+          {description !== undefined && (
+            <Text variant="caption" color="textTertiary" numberOfLines={maxDescriptionLines}>
+              {description}
+            </Text>
+          )}
+        </View>
+        {accessory}
       </View>
-      {accessory}
+      {note !== undefined && (
+        <View style={styles.note}>
+          <InlineWarning text={note} />
+        </View>
+      )}
     </>
   );
-  const style = [styles.row, icon && styles.rowWithIcon];
 
   return onPress ? (
-    <Touchable {...accessibilityProps} disabled={disabled} style={style} onPress={onPress}>
+    <Touchable {...accessibilityProps} onPress={onPress}>
       {content}
     </Touchable>
   ) : (
-    <View accessible {...accessibilityProps} style={style}>
+    <View accessible {...accessibilityProps}>
       {content}
     </View>
   );
@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
   },
   rowWithIcon: { gap: spacing.md },
   texts: { flex: 1 },
-  note: { marginTop: spacing.xxs },
+  note: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   divider: { height: 1 },
   group: { borderRadius: radius.card, overflow: 'hidden' },
 });

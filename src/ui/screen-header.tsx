@@ -11,12 +11,12 @@ import { sizes, spacing } from './theme';
 /** Headers do not scroll, and their titles are large already. */
 const MAX_TITLE_SCALE = 1.3;
 
-interface HeaderProps {
-  title?: string;
+interface TabHeaderProps {
+  title: string;
   accessory?: ReactNode;
 }
 
-export function TabHeader({ title, accessory }: HeaderProps): ReactElement {
+export function TabHeader({ title, accessory }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.tabHeader}>
       <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
@@ -27,7 +27,7 @@ export function TabHeader({ title, accessory }: HeaderProps): ReactElement {
   );
 }
 
-export function StackHeader({ title, accessory }: HeaderProps): ReactElement {
+export function StackHeader({ title }: { title?: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.stackHeader}>
@@ -49,7 +49,6 @@ export function StackHeader({ title, accessory }: HeaderProps): ReactElement {
           {title}
         </Text>
       )}
-      <View style={styles.stackAccessory}>{accessory}</View>
     </View>
   );
 }
@@ -68,10 +67,9 @@ const styles = StyleSheet.create({
   stackHeader: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginHorizontal: -spacing.sm,
     paddingTop: spacing.sm,
   },
-  stackTitle: { flex: 1 },
-  stackAccessory: { minWidth: sizes.touchTarget },
+  // The margin equals the back button's width, which centers the title.
+  stackTitle: { flex: 1, marginRight: sizes.touchTarget },
 });

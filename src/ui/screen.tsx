@@ -17,6 +17,7 @@ interface ScreenProps extends PropsWithChildren {
   /** `tab` sits above the tab bar, `stack` has a back button, and `plain` has no header. */
   variant: 'tab' | 'stack' | 'plain';
   title?: string;
+  /** Beside the title of a `tab` screen. */
   headerAccessory?: ReactNode;
   /** Stays below the header while the content scrolls. */
   pinnedContent?: ReactNode;
@@ -57,7 +58,7 @@ export function Screen({
       {backdrop}
       <View style={[styles.fill, safeAreaPadding]}>
         <View style={styles.column}>
-          {variant === 'stack' && <StackHeader title={title} accessory={headerAccessory} />}
+          {variant === 'stack' && <StackHeader title={title} />}
           {variant === 'tab' && title !== undefined && (
             <TabHeader title={title} accessory={headerAccessory} />
           )}

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar, type Action } from './button';
+import { ActionBar } from './action-bar';
+import type { Action } from './button';
 import { Text } from './text';
 import { spacing } from './theme';
 

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   strip: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   divider: { flexBasis: 1 },
   stat: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
-  // The negative margin lends a long label the strip's gaps.
+  // The negative margin lets a long label extend into the strip's gaps.
   measuredStat: { minWidth: 64, marginHorizontal: -spacing.xs },
 });

@@ -29,7 +29,7 @@ const darkColors = {
   mapBorder: '#2C515E',
 };
 
-export type ThemeColors = typeof darkColors;
+type ThemeColors = typeof darkColors;
 export type ColorName = keyof ThemeColors;
 
 const lightColors: ThemeColors = {

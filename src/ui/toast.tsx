@@ -23,7 +23,7 @@ const BOTTOM_OFFSET = 84;
 
 const TOAST_ICONS = { info: Info, success: CircleCheck, error: CircleAlert };
 
-export type ToastKind = keyof typeof TOAST_ICONS;
+type ToastKind = keyof typeof TOAST_ICONS;
 type ShowToast = (message: string, kind?: ToastKind) => void;
 
 interface ToastProps {

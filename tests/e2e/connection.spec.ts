@@ -1,8 +1,9 @@
+import { DEVICE_PUBLIC_IP } from '../../dev/fakes/fake-ip-lookup';
 import { expect, test } from './support/fixtures';
 
 test('connects with one tap and shows a different IP address', async ({ page }) => {
   await page.goto('/');
-  await expect(page.getByText('198.51.100.23')).toBeVisible();
+  await expect(page.getByText(DEVICE_PUBLIC_IP)).toBeVisible();
 
   await page.getByRole('button', { name: 'Connect, Not protected' }).click();
 
@@ -15,7 +16,7 @@ test('disconnects with one tap', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Connected' }).click();
 
-  await expect(page.getByText('198.51.100.23')).toBeVisible();
+  await expect(page.getByText(DEVICE_PUBLIC_IP)).toBeVisible();
 });
 
 test('explains a denied permission and returns to Home', async ({ page }) => {

@@ -71,7 +71,7 @@ test('says that internet is still paused after the last retry', async () => {
   );
 });
 
-test('Disconnect lifts the block', async () => {
+test('Disconnect unblocks traffic', async () => {
   const { fakes } = await renderScenario('all-relays-drop');
 
   await pressButton('Disconnect');
@@ -94,18 +94,25 @@ test('waits for a network after a tap while offline', async () => {
   expect(screen.getByText('Waiting for a network')).toBeVisible();
 });
 
-test('says that signing in to Wi-Fi lifts the block', async () => {
+test('says that signing in to Wi-Fi unblocks traffic', async () => {
   await renderScenario('wifi-sign-in');
 
   expect(screen.getByText(/Signing in lifts the block/)).toBeVisible();
 });
 
-test('Sign in to Wi-Fi lifts the block and opens the sign-in page', async () => {
+test('Sign in to Wi-Fi unblocks traffic', async () => {
   const { fakes } = await renderScenario('wifi-sign-in');
 
   await pressButton('Sign in to Wi-Fi');
 
   expect(fakes.engine.isTrafficBlocked).toBe(false);
+});
+
+test('Sign in to Wi-Fi opens the sign-in page', async () => {
+  const { fakes } = await renderScenario('wifi-sign-in');
+
+  await pressButton('Sign in to Wi-Fi');
+
   expect(fakes.system.openedScreens).toEqual(['wifiSignIn']);
 });
 
@@ -116,9 +123,14 @@ test('says that a failed country change left the connection up', async () => {
   expect(screen.getByText('Japan')).toBeVisible();
 });
 
-test('says that another VPN took over, until dismissed', async () => {
+test('says that another VPN took over', async () => {
   await renderScenario('another-vpn');
+
   expect(screen.getByText('Another VPN took over.')).toBeVisible();
+});
+
+test('Dismiss removes the notice about another VPN', async () => {
+  await renderScenario('another-vpn');
 
   await pressButton('Dismiss');
 

@@ -61,7 +61,7 @@ describe('the offer', () => {
   test.each([
     ["Couldn't open the checkout", new CheckoutUnavailableError()],
     ["Couldn't use secure storage", new Error('Keystore failure')],
-  ])('says "%s" when billing fails that way', async (expectedTitle, error) => {
+  ])('shows "%s" for the matching billing error', async (expectedTitle, error) => {
     const { fakes } = await openPremium();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     jest.spyOn(fakes.billing, 'purchase').mockRejectedValue(error);
@@ -73,7 +73,7 @@ describe('the offer', () => {
 });
 
 describe('a pending payment', () => {
-  test('gives way to Premium with no tap once it is confirmed', async () => {
+  test('becomes active without a tap once it is confirmed', async () => {
     const { fakes } = await openPremium('premium-pending');
     expect(screen.getByText('Confirming payment')).toBeOnTheScreen();
 
@@ -106,7 +106,7 @@ describe('an active subscription', () => {
     expect(screen.getByText(`Active until ${expectedDate}`)).toBeOnTheScreen();
   });
 
-  test('leads to Locations, with no Premium screen left beneath', async () => {
+  test('opens Locations and removes Premium from the stack', async () => {
     const { getPathname } = await openPremium('premium-active');
 
     await pressButton('Choose a location');

@@ -46,7 +46,16 @@ describe('the restart notice', () => {
     fireEvent.press(getSwitch('Block ads'));
 
     expect(await screen.findByText('Restarting the VPN…')).toBeVisible();
+  });
+
+  test('is removed once the tunnel has restarted', async () => {
+    const { startScenario } = await renderApp({ route: '/settings' });
+    await startScenario('connected');
+    fireEvent.press(getSwitch('Block ads'));
+    await screen.findByText('Restarting the VPN…');
+
     await advanceTime(5_000);
+
     expect(screen.queryByText('Restarting the VPN…')).toBeNull();
   });
 

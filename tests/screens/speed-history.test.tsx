@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createSpeedTestHistory } from '@/speed-test/speed-test-history';
 
 import { createSampleResults } from '../../dev/speed-test/sample-results';
+import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
 
 const RESULTS = createSampleResults(3, Date.parse('2027-01-01T12:00:00Z'));
@@ -16,7 +17,6 @@ function renderHistory() {
   });
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const getListedDownloadSpeeds = () =>
   screen.queryAllByText(/^↓/).map((title) => title.props.children.match(/[\d.]+/)[0]);
 
@@ -28,6 +28,18 @@ test('acceptance 10: of three results one is deleted, and two remain after a res
   await renderApp({ route: '/speed-test', storage: fakes.storage });
 
   expect(getListedDownloadSpeeds()).toEqual(['48.2', '57.6']);
+});
+
+test('the gauge shows the newest saved result with its time before a run', async () => {
+  await renderApp({
+    route: '/speed-test',
+    prepare: ({ storage }) =>
+      createSpeedTestHistory(storage).update({
+        results: [{ ...RESULTS[0]!, at: '2020-06-15T12:00:00.000Z' }],
+      }),
+  });
+
+  expect(screen.getByTestId('speed-gauge')).toHaveTextContent(/^48\.2.*Jun 1[56], 2020$/);
 });
 
 test('draws a chart whose axis covers the results', async () => {
@@ -56,8 +68,8 @@ test.each([
 test('Clear all deletes every result once confirmed', async () => {
   await renderHistory();
 
-  pressButton('Clear all');
-  pressButton('Delete all');
+  await pressButton('Clear all');
+  await pressButton('Delete all');
 
   expect(screen.getByText('No results yet')).toBeVisible();
 });
@@ -65,8 +77,8 @@ test('Clear all deletes every result once confirmed', async () => {
 test('Clear all deletes nothing when cancelled', async () => {
   await renderHistory();
 
-  pressButton('Clear all');
-  pressButton('Cancel');
+  await pressButton('Clear all');
+  await pressButton('Cancel');
 
   expect(getListedDownloadSpeeds()).toHaveLength(3);
 });

@@ -1,15 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
 
 const FULL_RUN_MS = 22_000;
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
 async function startTest() {
   const app = await renderApp({ route: '/speed-test' });
-  pressButton('Start test');
+  await pressButton('Start test', 0);
   return app;
 }
 
@@ -62,8 +61,7 @@ test('Cancel stops the run and saves nothing', async () => {
   await startTest();
   await advanceTime(3_000);
 
-  pressButton('Cancel');
-  await advanceTime(FULL_RUN_MS);
+  await pressButton('Cancel', FULL_RUN_MS);
 
   expect(screen.getByText('Test cancelled')).toBeVisible();
   expect(screen.getByText('No results yet')).toBeVisible();
@@ -73,13 +71,12 @@ test('leaving the screen stops the transfers', async () => {
   const { fakes } = await startTest();
   await advanceTime(3_000);
 
-  pressButton('Back');
-  await advanceTime(1_000);
+  await pressButton('Back');
 
   expect(fakes.speedTestClient.activeTransferCount).toBe(0);
 });
 
-test('shows a result that could not be saved', async () => {
+test('reports a result that could not be saved', async () => {
   const { fakes } = await startTest();
   await advanceTime(19_000);
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '@/ui/button';
+import { ActionBar } from '@/ui/action-bar';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/theme';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
+import { InlineWarning } from '@/ui/inline-warning';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/theme';
 import { useLargeText } from '@/ui/use-large-text';
@@ -26,11 +27,7 @@ export function ExplanationRow({ icon, title, text, warning }: ExplanationRowPro
         </Text>
       </View>
       <Text color="textSecondary">{text}</Text>
-      {warning !== undefined && (
-        <Text variant="caption" color="warning">
-          {warning}
-        </Text>
-      )}
+      {warning !== undefined && <InlineWarning text={warning} />}
     </View>
   );
 }

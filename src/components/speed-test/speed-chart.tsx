@@ -61,7 +61,7 @@ export function SpeedChart({ results }: { results: SpeedTestResult[] }): ReactEl
 
 interface SeriesProps {
   direction: keyof typeof SERIES_COLORS;
-  /** Each value as a share of the axis maximum. */
+  /** Each value as a fraction of the axis maximum. */
   fractions: number[];
   width: number;
 }

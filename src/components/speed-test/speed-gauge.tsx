@@ -18,7 +18,7 @@ const ARC_LENGTH = RADIUS * SWEEP_RADIANS;
 const SIZE = { width: 2 * CENTER, height: CENTER + RADIUS / 2 + STROKE_WIDTH };
 const TICK_COUNT = 25;
 /** The text has to fit inside the arc. The figures below the gauge repeat it at full scale. */
-const MAX_FONT_SCALE = 1.15;
+export const MAX_GAUGE_FONT_SCALE = 1.15;
 
 /** Returns SVG coordinates. `fraction` runs from 0 at the arc's left end to 1 at its right end. */
 function getPoint(fraction: number, radius: number): string {
@@ -48,13 +48,13 @@ interface SpeedGaugeProps extends PropsWithChildren {
 export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps): ReactElement {
   const language = useLanguage();
   return (
-    <View accessible style={styles.gauge}>
+    <View accessible testID="speed-gauge" style={styles.gauge}>
       <GaugeArc fraction={getGaugeFraction(mbps ?? 0)} color={color} />
       <Text
         variant="display"
         color={mbps === undefined ? 'textTertiary' : 'textPrimary'}
         isTabular
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_GAUGE_FONT_SCALE}
       >
         {formatMbps(mbps ?? 0, language)}
       </Text>
@@ -63,7 +63,7 @@ export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps):
           variant="caption"
           color="textTertiary"
           isCentered
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_GAUGE_FONT_SCALE}
         >
           {caption}
         </Text>

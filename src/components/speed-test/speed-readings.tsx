@@ -6,15 +6,18 @@ import { useStore } from 'zustand';
 import { formatNumber } from '@/i18n/format';
 import { useLanguage } from '@/i18n/use-language';
 import { useRuntime } from '@/runtime/runtime-context';
-import { formatMbps } from '@/speed-test/format-speed';
+import { formatMbps, formatResultTime } from '@/speed-test/format-speed';
+import type { SpeedTestResult } from '@/speed-test/speed-test-history';
 import { isRunning, type SpeedTestState } from '@/speed-test/speed-test-service';
+import { useNow } from '@/time/use-now';
 import { MeasuredStat, StatStrip } from '@/ui/stat-strip';
+import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 import { PhaseProgress } from './phase-progress';
 import { SERIES_COLORS } from './series-colors';
-import { SpeedGauge } from './speed-gauge';
+import { MAX_GAUGE_FONT_SCALE, SpeedGauge } from './speed-gauge';
 
 const NO_READING = '–';
 
@@ -22,15 +25,18 @@ const NO_READING = '–';
 export function SpeedReadings(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const state = useStore(useRuntime().speedTest.store);
-  const { downMbps, upMbps, latencyMs } = state.readings;
+  const { speedTest } = useRuntime();
+  const state = useStore(speedTest.store);
+  const lastResult = useStore(speedTest.history, (history) => history.results[0]);
+  const savedResult = state.status === 'idle' ? lastResult : undefined;
+  const { downMbps, upMbps, latencyMs } = savedResult ?? state.readings;
 
   const formatSpeed = (mbps: number | undefined): string =>
     mbps === undefined ? NO_READING : formatMbps(mbps, language);
 
   return (
     <>
-      <PhaseGauge {...state} />
+      {savedResult ? <SavedResultGauge result={savedResult} /> : <PhaseGauge {...state} />}
       <StatStrip>
         <MeasuredStat
           label={t('speedTest.download')}
@@ -49,6 +55,24 @@ export function SpeedReadings(): ReactElement {
         />
       </StatStrip>
     </>
+  );
+}
+
+/** Shows the time of `result`, so that it is not mistaken for the current speed. */
+function SavedResultGauge({ result }: { result: SpeedTestResult }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const nowMs = useNow(60_000);
+  return (
+    <SpeedGauge
+      mbps={result.downMbps}
+      caption={t('speedTest.gauge.download')}
+      color={SERIES_COLORS.download}
+    >
+      <Text variant="smallLabel" color="textTertiary" maxFontSizeMultiplier={MAX_GAUGE_FONT_SCALE}>
+        {formatResultTime(result.at, nowMs, language, t)}
+      </Text>
+    </SpeedGauge>
   );
 }
 

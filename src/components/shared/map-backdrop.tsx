@@ -22,7 +22,7 @@ const FOCUS_MARGIN = 24;
 const ATMOSPHERE_HEIGHT = 40;
 const GLOW_RADIUS = 150;
 
-/** In dp. A country in a lower band would run into the wordmark, so the globe is shown. */
+/** In dp. Below this `focus.height` a country would overlap the wordmark, so the globe is shown. */
 const MIN_COUNTRY_FOCUS_HEIGHT = 72;
 
 // Relative to the backdrop's size.
@@ -64,8 +64,8 @@ function MapImage({
   height,
 }: MapBackdropProps & Size): ReactElement {
   const colors = useColors();
-  const hasRoomForCountry = focus.height >= MIN_COUNTRY_FOCUS_HEIGHT;
-  const { globeRadius, landRings, country } = getMapView(hasRoomForCountry ? countryCode : null);
+  const canFitCountry = focus.height >= MIN_COUNTRY_FOCUS_HEIGHT;
+  const { globeRadius, landRings, country } = getMapView(canFitCountry ? countryCode : null);
 
   const countryScale = Math.min(
     width / (FOCUS_SIZE.width + 2 * FOCUS_MARGIN),

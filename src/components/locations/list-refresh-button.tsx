@@ -14,6 +14,8 @@ import { radius, sizes, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useLargeText } from '@/ui/use-large-text';
 
+const JUST_NOW_MAX_AGE_MS = 60_000;
+
 interface ListRefreshButtonProps {
   fetchedAt: string;
   onPress: () => void;
@@ -30,8 +32,11 @@ export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps
   const isOnline = useStore(connection.store, (state) => state.network.status === 'online');
 
   const isCached = hasRefreshFailed || !isOnline;
-  const time = formatRelativeTime(fetchedAt, nowMs, language);
-  const ageLabel = t(isCached ? 'locations.cached' : 'locations.updated', { time });
+  const ageKey = isCached ? 'locations.cached' : 'locations.updated';
+  const ageLabel =
+    nowMs - Date.parse(fetchedAt) < JUST_NOW_MAX_AGE_MS
+      ? t(`${ageKey}JustNow`)
+      : t(ageKey, { time: formatRelativeTime(fetchedAt, nowMs, language) });
   const label = isRefreshing ? t('locations.updating') : ageLabel;
   const color = isCached && !isRefreshing ? 'warning' : 'textTertiary';
   return (

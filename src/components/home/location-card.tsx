@@ -18,7 +18,7 @@ import { useCompactWindow } from '@/ui/use-compact-window';
 import { getLocationName } from '@/vpn/connection-presentation';
 import type { ConnectionState } from '@/vpn/connection-state';
 
-import { LocationBadge } from './location-badge';
+import { LocationBadge } from '../shared/location-badge';
 
 interface LocationCardProps {
   /** A country code or `FASTEST`. */

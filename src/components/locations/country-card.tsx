@@ -19,7 +19,7 @@ import { useSaveFailureToast } from '@/ui/toast';
 import { useLargeText } from '@/ui/use-large-text';
 import { getLocationName } from '@/vpn/connection-presentation';
 
-import { LocationBadge } from './location-badge';
+import { LocationBadge } from '../shared/location-badge';
 import { SignalBars } from './signal-bars';
 
 interface CountryCardProps {
@@ -52,7 +52,7 @@ export function CountryCard({
         description={description}
         aria-selected={isSelected}
         accessory={
-          <View style={hasFavoriteButton && styles.besideFavoriteButton}>
+          <View style={hasFavoriteButton && styles.favoriteButtonOffset}>
             {isSelected && <Icon icon={Check} color="accent" />}
             {!isSelected && !isLargeText && pingMs !== null && <SignalBars pingMs={pingMs} />}
           </View>
@@ -100,7 +100,7 @@ function FavoriteButton({ countryCode, countryName }: FavoriteButtonProps): Reac
 }
 
 const styles = StyleSheet.create({
-  besideFavoriteButton: { marginRight: sizes.touchTarget - spacing.xs },
+  favoriteButtonOffset: { marginRight: sizes.touchTarget - spacing.xs },
   favoriteButton: {
     position: 'absolute',
     top: 0,
