@@ -20,8 +20,8 @@ export interface AppConfig {
   helpUrl: string;
 }
 
-const httpsUrlSchema = requiredVariableSchema.regex(
-  /^https:\/\/[^\s/?#]+\S*$/i,
+const httpsUrlSchema = requiredVariableSchema.refine(
+  (text) => /^https:\/\/[^\s/?#]+\S*$/i.test(text) && URL.canParse(text),
   'must be an https:// URL',
 );
 
@@ -47,9 +47,27 @@ const variableSchemas = {
   TERN_HELP_URL: httpsUrlSchema,
 };
 
+/** Free mode requests these URLs, and must send nothing to the operator API's host. */
+const FREE_MODE_URL_NAMES = [
+  'TERN_RELAY_LIST_URL',
+  'TERN_IP_LOOKUP_URL',
+  'TERN_SPEED_TEST_DOWNLOAD_URL',
+  'TERN_SPEED_TEST_UPLOAD_URL',
+] as const;
+
 /** Validates the `TERN_*` build variables. The error names each one that is missing or invalid. */
 export function parseAppConfig(environment: Environment): AppConfig {
   const variables = parseEnvironment(variableSchemas, environment);
+  const operatorHostName = new URL(variables.TERN_OPERATOR_API_URL).hostname;
+  const conflictingNames = FREE_MODE_URL_NAMES.filter(
+    (name) => new URL(variables[name]).hostname === operatorHostName,
+  );
+  if (conflictingNames.length > 0) {
+    throw new Error(
+      `Invalid configuration: ${conflictingNames.join(', ')} must not use the host of TERN_OPERATOR_API_URL`,
+    );
+  }
+
   return {
     relayListUrl: variables.TERN_RELAY_LIST_URL,
     ipLookupUrl: variables.TERN_IP_LOOKUP_URL,

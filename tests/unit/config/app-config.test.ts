@@ -23,12 +23,25 @@ test.each(Object.keys(EXAMPLE_VARIABLES))('names %s when it is empty', (name) =>
 
 test.each([
   ['TERN_OPERATOR_API_URL', 'http://api.tern.example'],
+  ['TERN_HELP_URL', 'https://<your-host>/help'],
+  ['TERN_CHECKOUT_URL', 'https://tern.example:port/checkout'],
   ['TERN_PLAN_PRICE', '3,99'],
   ['TERN_PLAN_CURRENCY', '$'],
   ['TERN_PLAN_PERIOD', 'week'],
   ['TERN_STANDARD_DNS', 'dns.tern.example'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => parseAppConfig({ ...EXAMPLE_VARIABLES, [name]: value })).toThrow(`${name} must`);
+});
+
+test.each([
+  'TERN_RELAY_LIST_URL',
+  'TERN_IP_LOOKUP_URL',
+  'TERN_SPEED_TEST_DOWNLOAD_URL',
+  'TERN_SPEED_TEST_UPLOAD_URL',
+])("rejects %s on the operator API's host", (name) => {
+  const variables = { ...EXAMPLE_VARIABLES, [name]: 'https://API.tern.example:8443/path' };
+
+  expect(() => parseAppConfig(variables)).toThrow(`${name} must not use the host`);
 });
 
 test('ignores case and spaces', () => {
