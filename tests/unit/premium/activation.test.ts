@@ -1,6 +1,7 @@
 import { PURCHASE_TOKEN_KEY } from '@/premium/checkout-billing';
 
 import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
+import { HOUR_MS } from '../support/test-runtime';
 import { startPhone, startPhoneWithPurchase } from './test-phone';
 
 afterEach(() => jest.restoreAllMocks());
@@ -12,11 +13,12 @@ test('restoring with no stored token sends no request', async () => {
   expect(phone.requestPaths).toEqual([]);
 });
 
-test('restoring picks up a subscription that the operator has reinstated', async () => {
+test('restoring reactivates an expired subscription that the operator has extended', async () => {
   const phone = await startPhone();
-  phone.operator.behavior.isRevoked = true;
-  await phone.completePurchase(TEST_PURCHASE_TOKENS.active);
-  phone.operator.behavior.isRevoked = false;
+  phone.operator.behavior.expiresAtMs = phone.clock.now();
+  expect(await phone.completePurchase(TEST_PURCHASE_TOKENS.active)).toBe('expired');
+
+  phone.operator.behavior.expiresAtMs += HOUR_MS;
 
   expect(await phone.waitForResult(phone.premium.restore())).toBe('active');
 });

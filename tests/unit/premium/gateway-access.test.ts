@@ -63,19 +63,20 @@ describe('after a 401', () => {
   });
 
   test.each([
-    { verifyFailure: 'forbidden', expectedStatus: 'expired' },
-    { verifyFailure: 'unauthorized', expectedStatus: 'expired' },
-    { verifyFailure: 'unreachable', expectedStatus: 'active' },
+    { verifyFailure: 'forbidden', expectedReason: 'notSubscribed', expectedStatus: 'expired' },
+    { verifyFailure: 'unauthorized', expectedReason: 'notSubscribed', expectedStatus: 'expired' },
+    { verifyFailure: 'unreachable', expectedReason: 'unreachable', expectedStatus: 'active' },
   ] as const)(
     'a verification that is $verifyFailure leaves status $expectedStatus',
-    async ({ verifyFailure, expectedStatus }) => {
+    async ({ verifyFailure, expectedReason, expectedStatus }) => {
       const phone = await startPhoneWithOutdatedEntitlement();
       jest
         .spyOn(phone.operatorApi, 'verifySubscription')
         .mockResolvedValue({ ok: false, reason: verifyFailure });
 
-      await expect(phone.waitForResult(phone.premium.listServers())).rejects.toThrow();
+      const request = phone.waitForResult(phone.premium.listServers());
 
+      await expect(request).rejects.toMatchObject({ reason: expectedReason });
       expect(phone.subscription.status).toBe(expectedStatus);
     },
   );

@@ -3,7 +3,7 @@ import { inspect } from 'node:util';
 import { PRIVATE_KEY_STORAGE_KEY } from '@/premium/wireguard-keys';
 
 import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
-import { HOUR_MS, startRuntime } from '../support/test-runtime';
+import { HOUR_MS, MINUTE_MS, startRuntime } from '../support/test-runtime';
 import { startSubscribedRuntime } from './premium-runtime';
 import { startPhone } from './test-phone';
 
@@ -71,6 +71,15 @@ test('a free session makes no operator request', async () => {
   await app.clock.advanceBy(24 * HOUR_MS);
 
   expect(app.getState()).toMatchObject({ status: 'connected', countryCode: 'KR' });
+  expect(app.fakes.operator.requests).toEqual([]);
+});
+
+test('a speed test makes no operator request', async () => {
+  const app = await startRuntime();
+
+  await Promise.all([app.speedTest.runTest(), app.clock.advanceBy(MINUTE_MS)]);
+
+  expect(app.speedTest.store.getState().status).toBe('finished');
   expect(app.fakes.operator.requests).toEqual([]);
 });
 

@@ -100,10 +100,12 @@ describe('an active subscription', () => {
         },
       });
     await phone.completePurchase(TEST_PURCHASE_TOKENS.active);
+    verifySubscription.mockClear();
 
     await phone.clock.advanceBy(HOUR_MS);
 
-    expect(verifySubscription.mock.calls.length).toBeLessThan(15);
+    // The delay starts at 3 s and doubles, so the tenth check is at 3,069 s.
+    expect(verifySubscription).toHaveBeenCalledTimes(10);
   });
 });
 

@@ -31,8 +31,8 @@ export class TestPhone {
     openCheckout: jest.fn(async (url: string): Promise<string | null> => buildReturnLink(url)),
     getLatestLink: jest.fn((): string | null => null),
   } satisfies CheckoutBrowser;
-  readonly billing = createCheckoutBilling({ ...this.fakes, browser: this.browser });
   private resumeListener = () => {};
+  billing = this.createBilling();
   premium = this.createService();
 
   get subscription() {
@@ -47,7 +47,10 @@ export class TestPhone {
     return this.browser.openCheckout.mock.calls[0]![0];
   }
 
+  /** Starts a new process. Only the stored values of the previous one remain. */
   async launchApp() {
+    this.clock.cancelAllTimers();
+    this.billing = this.createBilling();
     this.premium = this.createService();
     await this.premium.load();
     await this.clock.advanceBy(SETTLE_DELAY_MS);
@@ -76,6 +79,10 @@ export class TestPhone {
   failSecureStorage(method: 'getItem' | 'setItem') {
     jest.spyOn(console, 'warn').mockImplementation();
     return jest.spyOn(this.secureStorage, method).mockRejectedValue(new Error('Keystore failure'));
+  }
+
+  private createBilling() {
+    return createCheckoutBilling({ ...this.fakes, browser: this.browser });
   }
 
   private createService() {

@@ -39,6 +39,13 @@ test.each(['', '{"version":1,"da', 'null', '{"version":1,"data":{"first":"one"}}
   },
 );
 
+test('loads the default value from a record of another version', async () => {
+  const storage = new MemoryStorage();
+  storage.values.set('record', '{"version":2,"data":{"first":1,"second":2}}');
+
+  expect(await loadValue(storage)).toEqual(DEFINITION.defaultValue);
+});
+
 test('loads the default value when the read fails', async () => {
   const storage = new MemoryStorage();
   jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('I/O error'));

@@ -7,7 +7,7 @@ interface Timer {
   callback: () => void;
 }
 
-/** A `Clock` whose time moves only in `advanceBy`. */
+/** A `Clock` whose time moves only in `advanceBy` and `advanceUntil`. */
 export class ManualClock implements Clock {
   private nowMs = Date.parse('2027-01-01T00:00:00Z');
   private timers: Timer[] = [];
@@ -28,6 +28,10 @@ export class ManualClock implements Clock {
     return () => {
       this.timers = this.timers.filter((other) => other !== timer);
     };
+  }
+
+  cancelAllTimers() {
+    this.timers = [];
   }
 
   async advanceBy(durationMs: number) {
