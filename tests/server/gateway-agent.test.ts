@@ -9,7 +9,17 @@ import { generatePublicKey } from './support/api-client';
 import { SERVER_ID, setUpOperator } from './support/operator-fixture';
 import { runConcurrently } from './support/run-concurrently';
 
+const HOUR_MS = 60 * 60_000;
+
 const operator = setUpOperator();
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Moves the agent's clock, and not the database's. */
+function advanceSystemTime(durationMs: number) {
+  const getRealTimeMs = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTimeMs() + durationMs);
+}
 
 async function startGatewayWithPeer(options: Partial<GatewayAgentOptions> = {}) {
   const gateway = await operator.startGateway(options);
@@ -170,12 +180,13 @@ describe('with the database unreachable', () => {
   test('removes a peer when its expiry time passes', async () => {
     const proxy = await operator.startProxy();
     const { wireGuard, api } = await startGatewayWithPeer({ databaseUrl: proxy.url });
-    await operator.expireSubscriptions(new Date(Date.now() + 2_000));
+    await operator.expireSubscriptions(new Date(Date.now() + HOUR_MS));
     // Notifications arrive in order, so this confirmation shows that the agent has the new expiry.
     const remainingDevice = await api.createSubscriber();
     const address = await api.requestAddress(remainingDevice);
 
     proxy.refuseConnections();
+    advanceSystemTime(2 * HOUR_MS);
 
     await expectPeers(wireGuard, { [remainingDevice.publicKey]: address });
   });

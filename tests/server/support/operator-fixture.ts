@@ -8,7 +8,7 @@ import type { Database } from '../../../server/database/tables';
 import { type GatewayAgentOptions, startGatewayAgent } from '../../../server/gateway/gateway-agent';
 import { addServer, listServers } from '../../../server/repositories/servers';
 import { issueSubscription } from '../../../server/repositories/subscriptions';
-import { waitUntil } from '../../network/testbed/wait-until';
+import { WAIT_TIMEOUT_MS, waitUntil } from '../../network/testbed/wait-until';
 import { createApiClient, type TestDevice } from './api-client';
 import { startDatabaseProxy } from './database-proxy';
 import { createTemporaryDatabase, type TemporaryDatabase } from './temporary-database';
@@ -115,6 +115,9 @@ export type TestApi = Awaited<ReturnType<OperatorFixture['startApi']>>;
 
 /** Gives the test file a database of its own, which is empty at the start of each test. */
 export function setUpOperator() {
+  // A wait that outlived its test would keep polling during the next one, and hide its message.
+  jest.setTimeout(2 * WAIT_TIMEOUT_MS);
+
   const fixture = new OperatorFixture();
   let temporaryDatabase: TemporaryDatabase;
 
