@@ -48,10 +48,23 @@ export class TunnelDriver {
     return JSON.stringify(this.openedConfig) !== JSON.stringify(this.buildConfig());
   }
 
-  /** Takes over a tunnel that an earlier JavaScript runtime started with the saved settings. */
-  adoptTunnel(tunnelId: string, wireGuardAddress: string | null): void {
-    this.tunnelId = tunnelId;
+  /** With the last tunnel's address, a blocking interface needs no replacement to carry the next. */
+  restoreAddress(wireGuardAddress: string | null): void {
     this.wireGuardAddress = wireGuardAddress;
+    this.saveStartupInterface();
+  }
+
+  saveStartupInterface(): void {
+    const { engine, settings } = this.dependencies;
+    const config = settings.getState().killSwitch ? this.buildConfig() : null;
+    engine.saveStartupInterface(config).catch((error: unknown) => {
+      console.warn('Failed to save the startup interface', error);
+    });
+  }
+
+  /** Takes over a tunnel that an earlier JavaScript runtime started with the saved settings. */
+  adoptTunnel(tunnelId: string): void {
+    this.tunnelId = tunnelId;
     this.openedConfig = this.buildConfig();
   }
 

@@ -5,17 +5,10 @@ import type { TunnelDriver, TunnelDriverDependencies } from './tunnel-driver';
  * startup interface equal to them.
  */
 export function watchTunnelSettings(
-  { engine, settings, excludedApps }: TunnelDriverDependencies,
+  { settings, excludedApps }: TunnelDriverDependencies,
   driver: TunnelDriver,
   onChange: () => void,
 ): void {
-  function saveStartupInterface(): void {
-    const config = settings.getState().killSwitch ? driver.buildConfig(null) : null;
-    engine.saveStartupInterface(config).catch((error: unknown) => {
-      console.warn('Failed to save the startup interface', error);
-    });
-  }
-
   function serializeTunnelSettings(): string {
     return JSON.stringify([settings.getState().killSwitch, driver.buildConfig(null)]);
   }
@@ -26,12 +19,11 @@ export function watchTunnelSettings(
     const json = serializeTunnelSettings();
     if (json !== previousJson) {
       previousJson = json;
-      saveStartupInterface();
+      driver.saveStartupInterface();
       onChange();
     }
   }
 
-  saveStartupInterface();
   settings.subscribe(handleStoreChange);
   excludedApps.subscribe(handleStoreChange);
 }

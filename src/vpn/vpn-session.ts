@@ -48,18 +48,20 @@ export class VpnSession {
     return !this.isProtectionExpected;
   }
 
-  load(): Promise<void> {
-    return this.tunnelRecord.load();
+  async load(): Promise<void> {
+    await this.tunnelRecord.load();
+    this.driver.restoreAddress(this.tunnelRecord.getState().wireGuardAddress);
   }
 
   /** Reports a running tunnel as connected. Returns false when it is not the recorded one. */
   adoptTunnel(runningTunnelId: string): boolean {
-    const { tunnelId, wireGuardAddress, ...details } = this.tunnelRecord.getState();
+    const { tunnelId, serverId, serverSource, countryCode, latencyMs, since } =
+      this.tunnelRecord.getState();
     if (tunnelId !== runningTunnelId) {
       return false;
     }
-    this.driver.adoptTunnel(runningTunnelId, wireGuardAddress);
-    this.store.setState(details);
+    this.driver.adoptTunnel(runningTunnelId);
+    this.store.setState({ serverId, serverSource, countryCode, latencyMs, since });
     const location = getLocationSelection(this.dependencies.settings.getState());
     this.enterConnected({ location, target: null });
     return true;
@@ -81,6 +83,7 @@ export class VpnSession {
       const tunnelId = this.driver.currentTunnelId;
       const wireGuardAddress = getWireGuardAddress(target);
       saveInBackground(this.tunnelRecord, { ...details, tunnelId, wireGuardAddress, since });
+      this.driver.saveStartupInterface();
       saveInBackground(this.dependencies.settings, { volunteerNoticeDismissed: true });
       this.enterConnected({ location, target });
     }
