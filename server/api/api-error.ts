@@ -2,7 +2,8 @@ import type { FastifyError } from 'fastify';
 import { ZodError } from 'zod/v3';
 
 import { DatabaseUnavailableError } from '../database/connection';
-import { DeviceReplacedError, PublicKeyInUseError } from '../repositories/devices';
+import { DeviceReplacedError } from '../repositories/devices';
+import { PublicKeyInUseError } from '../repositories/peers';
 import { AddressPoolExhaustedError } from '../repositories/tunnel-addresses';
 
 const STATUS_CODES = {
@@ -43,8 +44,8 @@ export function toApiError(error: Error): ApiError {
     return error;
   }
   if (error instanceof ZodError) {
-    const problems = error.issues.map((issue) => `${issue.path[0] ?? 'body'}: ${issue.message}`);
-    return new ApiError('invalidRequest', problems.join('; '));
+    const messages = error.issues.map((issue) => `${issue.path[0] ?? 'body'}: ${issue.message}`);
+    return new ApiError('invalidRequest', messages.join('; '));
   }
   if (error instanceof DeviceReplacedError) {
     return new ApiError('deviceReplaced', error.message);

@@ -2,7 +2,7 @@ import { subtle } from 'node:crypto';
 
 import { errors, jwtVerify, SignJWT } from 'jose';
 
-import type { DeviceIdentity } from '../repositories/devices';
+import type { DeviceSelector } from '../repositories/devices';
 import { ApiError } from './api-error';
 
 const ALGORITHM = 'HS256';
@@ -10,8 +10,8 @@ const AUDIENCE = 'tern-entitlement';
 const LIFETIME = '15 minutes';
 
 export interface EntitlementTokens {
-  signToken(device: DeviceIdentity): Promise<string>;
-  verifyToken(token: string): Promise<DeviceIdentity>;
+  signToken(device: DeviceSelector): Promise<string>;
+  verifyToken(token: string): Promise<DeviceSelector>;
 }
 
 export async function createEntitlementTokens(secret: string): Promise<EntitlementTokens> {
@@ -33,7 +33,7 @@ export async function createEntitlementTokens(secret: string): Promise<Entitleme
 
     verifyToken: async (token) => {
       try {
-        const { payload } = await jwtVerify<DeviceIdentity>(token, key, {
+        const { payload } = await jwtVerify<DeviceSelector>(token, key, {
           algorithms: [ALGORITHM],
           audience: AUDIENCE,
         });

@@ -11,12 +11,12 @@ import {
 
 import type { Database } from '../database/tables';
 import {
-  type DeviceIdentity,
   DeviceReplacedError,
-  provisionPeer,
+  type DeviceSelector,
   recordDeviceUse,
   registerDevice,
 } from '../repositories/devices';
+import { provisionPeer } from '../repositories/peers';
 import { listServers } from '../repositories/servers';
 import { ApiError } from './api-error';
 import type { EntitlementTokens } from './entitlement-tokens';
@@ -36,7 +36,7 @@ export function registerRoutes(api: FastifyInstance, dependencies: RouteDependen
   const { database, entitlementTokens, gatewayClient, rateLimits, dnsServers } = dependencies;
 
   /** Checks the database too, so that a revocation does not wait for the token to expire. */
-  async function authorizeDevice(request: FastifyRequest): Promise<DeviceIdentity> {
+  async function authorizeDevice(request: FastifyRequest): Promise<DeviceSelector> {
     const bearerToken = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
     const device = await entitlementTokens.verifyToken(bearerToken);
     await rateLimits.enforceCredentialLimit(request, `${device.subscriptionId}/${device.deviceId}`);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import { listEntitledPeers, recordDeviceUse } from '../../server/repositories/devices';
+import { recordDeviceUse } from '../../server/repositories/devices';
+import { listEntitledPeers } from '../../server/repositories/peers';
 import { revokeSubscription } from '../../server/repositories/subscriptions';
 import { matchError, type TestDevice } from './support/api-client';
 import { setUpOperator, type TestApi } from './support/operator-fixture';
