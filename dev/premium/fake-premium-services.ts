@@ -47,7 +47,7 @@ export function createFakePremiumServices({
     billing: new FakeBilling(config, clock, storage),
     secureStorage: new MemoryStorage(),
     random: fakeRandomSource,
-    // The simulated checkout never leaves the app, so a resume has nothing to pick up.
+    // The simulated checkout never leaves the app, so no return link can arrive with a resume.
     subscribeToAppResume: () => {},
   };
 }

@@ -43,7 +43,7 @@ interface StubResponse {
   data: VerifyResponse | ServerListResponse | PeerResponse | ErrorResponse;
 }
 
-/** Answers the production client as the operator API does, for the test purchase tokens. */
+/** Responds to the production client as the operator API does, for the test purchase tokens. */
 export class StubOperator {
   behavior: OperatorBehavior;
   readonly requests: RecordedRequest[] = [];
@@ -154,5 +154,5 @@ function createDefaultBehavior(clock: Clock): OperatorBehavior {
 }
 
 function createErrorResponse(status: number, code: string): StubResponse {
-  return { status, data: { code, message: `The stub operator answered with code ${code}` } };
+  return { status, data: { code, message: `The stub operator responded with code ${code}` } };
 }

@@ -15,7 +15,7 @@ const DEFAULT_MAX_RESPONSE_BYTES = 1024 * 1024;
 
 /**
  * The client for the relay list and the operator API. While traffic is blocked, it sends requests
- * on the engine's protected sockets, because the tunnel cannot come back without their answers.
+ * on the engine's protected sockets, because a reconnect depends on their responses.
  */
 export function createHttpClient(
   engine: VpnEngine,

@@ -11,7 +11,7 @@ export interface IpLookup {
   getPublicIp(): Promise<string>;
 }
 
-/** `httpClient` must not use protected sockets: the answer has to be what websites see. */
+/** `httpClient` must not use protected sockets: the result must be the address that websites see. */
 export function createIpLookup(url: string, httpClient: AxiosInstance = create()): IpLookup {
   return {
     async getPublicIp() {

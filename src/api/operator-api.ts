@@ -15,7 +15,7 @@ import {
 
 const TIMEOUT_MS = 10_000;
 
-/** `unreachable` covers every failure that says nothing about the subscription or the gateway. */
+/** `unreachable` covers every failure that is not specific to the subscription or gateway. */
 export type OperatorFailureReason =
   'unauthorized' | 'forbidden' | 'publicKeyInUse' | 'serverUnavailable' | 'unreachable';
 
@@ -82,7 +82,7 @@ function buildEntitledConfig({
 
 function getFailureReason({ status, data }: AxiosResponse): OperatorFailureReason {
   const errorBody = errorResponseSchema.safeParse(data);
-  // A Wi-Fi sign-in page or a proxy can answer 401 or 403 too, and must not lock out a subscriber.
+  // A Wi-Fi sign-in page or a proxy can return 401 or 403 too, and must not lock out a subscriber.
   if (!errorBody.success) {
     return 'unreachable';
   }

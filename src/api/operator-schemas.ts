@@ -54,7 +54,7 @@ export const peerResponseSchema = z.object({
   dns: z.string().min(1),
 });
 
-export const premiumServerSchema = z.object({
+const premiumServerSchema = z.object({
   id: serverIdSchema,
   countryCode: z.string().regex(/^[A-Z]{2}$/, 'must be an ISO 3166-1 alpha-2 code'),
   city: z.string(),

@@ -2,7 +2,7 @@ import type { AppConfig } from '@/config/app-config';
 
 export type Plan = AppConfig['plan'];
 
-/** Sells the subscription and keeps its purchase token. The operator API says what it is worth. */
+/** Sells the subscription and stores its purchase token, which the operator API verifies. */
 export interface Billing {
   getPlan(): Promise<Plan>;
   /** Resolves to the new token once it is saved, or to null when the user left the checkout. */

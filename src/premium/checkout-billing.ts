@@ -10,7 +10,7 @@ const CHECKOUT_STATE_KEY = 'tern.checkoutState';
 const RETURN_URL = 'tern://premium';
 
 export interface CheckoutBrowser {
-  /** Resolves to the link that ended the checkout, or to null when the user came back without one. */
+  /** Resolves to the link that ended the checkout, or to null when the user returned without one. */
   openCheckout(url: string, returnUrl: string): Promise<string | null>;
   /** The last link that opened the app, even if it arrived before JavaScript started. */
   getLatestLink(): string | null;

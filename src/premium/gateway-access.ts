@@ -27,7 +27,7 @@ export function createGatewayAccess(
 
   async function renewEntitlementToken(): Promise<string> {
     const result = await verifier.verifyCurrentToken().catch((cause: unknown) => {
-      // A purchase token that cannot be read says nothing against the subscription.
+      // An unreadable purchase token does not imply that the subscription has ended.
       throw new PremiumError('unreachable', { cause });
     });
     if (result === 'unreachable') {

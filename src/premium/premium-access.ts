@@ -13,7 +13,7 @@ export interface WireGuardConfig {
 /**
  * `notSubscribed`: no purchase token, or the operator refused it.
  * `unreachable`: a timeout, a network error or a server error. The stored status is unchanged.
- * `serverUnavailable`: the operator answered, but the requested gateway is down or unknown.
+ * `serverUnavailable`: the operator responded, but the requested gateway is down or unknown.
  */
 export type PremiumFailureReason = 'notSubscribed' | 'unreachable' | 'serverUnavailable';
 
@@ -31,6 +31,6 @@ export interface PremiumAccess {
   /** The gateways that are up, in the operator's order of preference. */
   listServers(signal?: AbortSignal): Promise<PremiumServer[]>;
   provisionPeer(serverId: string, signal?: AbortSignal): Promise<WireGuardConfig>;
-  /** Calls `listener` when an active subscription stops being active. Returns the remover. */
+  /** Calls `listener` when the status leaves `active`. Returns a function that unsubscribes. */
   subscribeToExpiry(listener: () => void): () => void;
 }

@@ -33,9 +33,9 @@ export interface PremiumService extends PremiumAccess {
   /** Call once. Never rejects, and waits for no request. */
   load(): Promise<void>;
   getPlan(): Promise<Plan>;
-  /** This and the next two actions never reject. */
+  /** `purchase`, `restore` and `activate` never reject. */
   purchase(): Promise<BillingActionResult>;
-  /** Verifies the stored token. Without one, it gives `none` and sends no request. */
+  /** Verifies the stored token. Without one, it resolves to `none` and sends no request. */
   restore(): Promise<BillingActionResult>;
   activate(activationCode: string): Promise<BillingActionResult>;
 }
@@ -47,7 +47,7 @@ export function createPremiumService(dependencies: Dependencies): PremiumService
   const store = createSubscriptionStore(dependencies);
   const verifier = new SubscriptionVerifier(dependencies, store);
   const actions = new BillingActionRunner();
-  // A later answer from the operator makes the last result obsolete.
+  // A later response from the operator makes the last result obsolete.
   store.subscribe(() => actions.clearResult());
 
   async function purchaseSubscription(): Promise<BillingActionResult> {

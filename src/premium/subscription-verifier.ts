@@ -53,14 +53,14 @@ export class SubscriptionVerifier {
     return verification;
   }
 
-  /** Verifies a typed token first, and saves it only when it is no worse than the current one. */
+  /** Verifies a typed token first, and saves it unless its status ranks below the current one. */
   async activateToken(purchaseToken: string): Promise<VerificationResult> {
     const response = await this.requestVerification(purchaseToken);
     if (response === 'refused' || response === 'unreachable') {
       return response;
     }
     if (response.status !== 'active') {
-      // Rejects while the current token is unreadable, because that one could be worth more.
+      // Rejects while the current token is unreadable, because its status could rank higher.
       await this.syncPurchaseToken();
     }
     if (STATUS_RANKS[response.status] >= STATUS_RANKS[this.store.getState().status]) {
@@ -84,7 +84,7 @@ export class SubscriptionVerifier {
         this.store.update({ ...NO_ENTITLEMENT, status: 'none', purchaseToken });
       }
     } else if (status === 'active' && purchaseToken !== previousToken) {
-      // Only the operator's answer ends an active subscription.
+      // Only the operator's response ends an active subscription.
       this.store.update({ entitlementToken: null, purchaseToken });
     } else if (status === 'none' || purchaseToken !== previousToken) {
       this.store.update({ ...NO_ENTITLEMENT, status: 'pending', purchaseToken });

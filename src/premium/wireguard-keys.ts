@@ -21,7 +21,7 @@ interface Dependencies {
 
 /**
  * The device's key pair, created on first use. The operator accepts a new public key at any time,
- * so while secure storage fails, a key pair that lives only in memory serves as well.
+ * so while secure storage fails, an in-memory key pair is sufficient.
  */
 export class WireGuardKeys {
   private keyPair: Promise<KeyPair> | null = null;

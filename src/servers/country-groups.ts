@@ -5,7 +5,7 @@ import { isMarkedFailed, type Server } from './server';
 
 export interface CountryGroup {
   countryCode: string;
-  /** Leaves out the servers that are marked failed. */
+  /** Excludes the servers that are marked failed. */
   serverCount: number;
   bestPingMs: number | null;
 }

@@ -18,7 +18,7 @@ const FAILURE_DURATION_MS = 30 * 60_000;
 
 export interface RefreshState {
   isRefreshing: boolean;
-  /** The last fetch failed, so any list on show is a cached one. */
+  /** The last fetch failed, so any displayed list comes from the cache. */
   hasRefreshFailed: boolean;
 }
 

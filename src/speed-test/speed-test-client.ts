@@ -4,7 +4,7 @@ import type { AppConfig } from '@/config/app-config';
 export interface SpeedTestClient {
   /** Streams the response, and keeps none of it. */
   download(onChunk: (byteCount: number) => void, signal: AbortSignal): Promise<void>;
-  /** Resolves when the server has answered, and so has received all of `body`. */
+  /** Resolves when the server has responded, and so has received all of `body`. */
   upload(body: Uint8Array<ArrayBuffer>, signal: AbortSignal): Promise<void>;
 }
 

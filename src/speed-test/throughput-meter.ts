@@ -1,4 +1,4 @@
-/** The connection setup and TCP slow start, which the rate leaves out. */
+/** The connection setup and TCP slow start, which the rate excludes. */
 const WARM_UP_MS = 2_000;
 
 interface Sample {

@@ -7,7 +7,7 @@ import { ENTITLEMENT_SECRET, setUpOperator } from './support/operator-fixture';
 const operator = setUpOperator();
 
 describe.each(['listServers', 'requestPeer'] as const)('%s', (requestName) => {
-  test('answers 401 to a missing entitlement token', async () => {
+  test('returns 401 for a missing entitlement token', async () => {
     const api = await operator.startApi();
     const device = await api.createSubscriber();
 
@@ -16,7 +16,7 @@ describe.each(['listServers', 'requestPeer'] as const)('%s', (requestName) => {
     expect(response).toEqual(matchError(401, 'invalidEntitlementToken'));
   });
 
-  test('answers 403 after revocation', async () => {
+  test('returns 403 after revocation', async () => {
     const api = await operator.startApi();
     const device = await api.createSubscriber();
     await revokeSubscription(operator.database, device);
@@ -24,7 +24,7 @@ describe.each(['listServers', 'requestPeer'] as const)('%s', (requestName) => {
     expect(await api[requestName](device)).toEqual(matchError(403, 'subscriptionInactive'));
   });
 
-  test('answers 403 after the subscription has expired', async () => {
+  test('returns 403 after the subscription has expired', async () => {
     const api = await operator.startApi();
     const device = await api.createSubscriber();
     await operator.expireSubscriptions();
@@ -44,7 +44,7 @@ test('issues entitlement tokens that expire within 15 minutes', async () => {
 test.each([
   ['1 minute from now', 200],
   ['1 minute ago', 401],
-])('answers a token that expires %s with %i', async (expirationTime, expectedStatusCode) => {
+])('responds to a token that expires %s with %i', async (expirationTime, expectedStatusCode) => {
   const api = await operator.startApi();
   const device = await api.createSubscriber();
   const entitlementToken = await new SignJWT(decodeJwt(device.entitlementToken))
@@ -55,7 +55,7 @@ test.each([
   expect((await api.listServers({ entitlementToken })).statusCode).toBe(expectedStatusCode);
 });
 
-test('answers 401 to a token signed with another secret', async () => {
+test('returns 401 for a token signed with another secret', async () => {
   const api = await operator.startApi();
   const otherApi = await operator.startApi({ entitlementSecret: 'x'.repeat(32) });
   const device = await otherApi.createSubscriber();
@@ -63,7 +63,7 @@ test('answers 401 to a token signed with another secret', async () => {
   expect(await api.listServers(device)).toEqual(matchError(401, 'invalidEntitlementToken'));
 });
 
-test('answers 401 to an unsigned token', async () => {
+test('returns 401 for an unsigned token', async () => {
   const api = await operator.startApi();
   const device = await api.createSubscriber();
   const entitlementToken = new UnsecuredJWT(decodeJwt(device.entitlementToken)).encode();
@@ -80,7 +80,7 @@ test('accepts a token that another instance issued', async () => {
   expect((await secondApi.listServers(device)).statusCode).toBe(200);
 });
 
-test("answers 403 to a peer request with another device's token", async () => {
+test("returns 403 for a peer request with another device's token", async () => {
   const api = await operator.startApi();
   const { purchaseToken, entitlementToken } = await api.createSubscriber();
   const secondDevice = await api.registerDevice({ purchaseToken });

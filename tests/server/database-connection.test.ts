@@ -24,7 +24,7 @@ describe.each(['refuseConnections', 'discardTraffic'] as const)('after %s', (fai
     return { api, device, proxy };
   }
 
-  test('every route answers 503', async () => {
+  test('every route returns 503', async () => {
     const { api, device } = await startOutage();
 
     const responses = await Promise.all([
@@ -37,7 +37,7 @@ describe.each(['refuseConnections', 'discardTraffic'] as const)('after %s', (fai
     expect(responses).toEqual(Array(4).fill(matchError(503, 'databaseUnavailable')));
   });
 
-  test('the API provisions peers again once the database is back', async () => {
+  test('the API provisions peers again once the database has recovered', async () => {
     const { wireGuard } = await operator.startGateway();
     const { api, device, proxy } = await startOutage();
     await api.requestPeer(device);

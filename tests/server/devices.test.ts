@@ -47,7 +47,7 @@ test('replaces the least recently used device with a sixth', async () => {
   expect(await getStatusCodes([firstDevice, secondDevice, sixthDevice])).toEqual([200, 401, 200]);
 });
 
-test('answers 401 to a peer request of a replaced device', async () => {
+test('returns 401 for a peer request of a replaced device', async () => {
   await runConcurrently(5, addDevice);
 
   expect(await api.requestPeer(firstDevice)).toEqual(matchError(401, 'deviceReplaced'));

@@ -155,7 +155,7 @@ describe('with the database unreachable', () => {
     return { ...gateway, proxy };
   }
 
-  test('applies a missed revocation once the database is back', async () => {
+  test('applies a missed revocation once the database has recovered', async () => {
     const { wireGuard, device, proxy } = await startOutage();
     await revokeSubscription(operator.database, device);
 
@@ -164,7 +164,7 @@ describe('with the database unreachable', () => {
     await expectPeers(wireGuard, {});
   });
 
-  test('confirms a pending peer request once the database is back', async () => {
+  test('confirms a pending peer request once the database has recovered', async () => {
     const { api, proxy } = await startOutage();
     const device = await api.createSubscriber();
     const response = api.requestPeer(device);

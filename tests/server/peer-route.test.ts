@@ -60,7 +60,7 @@ test('selects an online server when serverId is omitted', async () => {
   );
 });
 
-test('answers 404 to an unknown serverId', async () => {
+test('returns 404 for an unknown serverId', async () => {
   await operator.startGateway();
   const api = await operator.startApi();
 
@@ -70,7 +70,7 @@ test('answers 404 to an unknown serverId', async () => {
 });
 
 test.each([SERVER_ID, undefined])(
-  'answers 503 when the gateway is down and serverId is %s',
+  'returns 503 when the gateway is down and serverId is %s',
   async (serverId) => {
     await operator.registerServer();
     const api = await operator.startApi();
@@ -81,7 +81,7 @@ test.each([SERVER_ID, undefined])(
   },
 );
 
-test('answers 503 when the requested gateway does not confirm the peer in time', async () => {
+test('returns 503 when the requested gateway does not confirm the peer in time', async () => {
   await operator.startGateway({ serverId: 'de-fra-2' });
   const { publicKey } = await operator.registerServer();
   await recordHeartbeat(operator.database, SERVER_ID, publicKey);
@@ -92,7 +92,7 @@ test('answers 503 when the requested gateway does not confirm the peer in time',
   expect(response).toEqual(matchError(503, 'gatewayUnavailable', 'did not confirm'));
 });
 
-test("answers 409 to another device's public key", async () => {
+test("returns 409 for another device's public key", async () => {
   await operator.startGateway();
   const api = await operator.startApi();
   const owner = await api.createSubscriber();
@@ -102,7 +102,7 @@ test("answers 409 to another device's public key", async () => {
   expect(await api.requestPeer(otherDevice)).toEqual(matchError(409, 'publicKeyInUse'));
 });
 
-test("answers 409 to a server's public key", async () => {
+test("returns 409 for a server's public key", async () => {
   const { wireGuard } = await operator.startGateway();
   const api = await operator.startApi();
   const device = await api.createSubscriber({ publicKey: wireGuard.publicKey });

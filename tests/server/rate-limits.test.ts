@@ -23,7 +23,7 @@ describe.each(['verifyPurchase', 'listServers'] as const)('%s', (requestName) =>
     return { api, device };
   }
 
-  test('answers 429 with Retry-After to a subscriber over the limit', async () => {
+  test('returns 429 with Retry-After for a subscriber over the limit', async () => {
     const { api, device } = await exhaustLimit();
 
     const response = await api[requestName](device);
@@ -40,7 +40,7 @@ describe.each(['verifyPurchase', 'listServers'] as const)('%s', (requestName) =>
   });
 });
 
-test('answers 429 to an address with too many rejected requests', async () => {
+test('returns 429 for an address with too many rejected requests', async () => {
   const api = await operator.startApi();
   await runConcurrently(MAX_REQUESTS_PER_MINUTE, () => sendUnknownToken(api));
 
@@ -55,7 +55,7 @@ test('serves a subscriber who shares an address that is over its limit', async (
   expect((await api.verifyPurchase(device)).statusCode).toBe(200);
 });
 
-test('answers 401 to any number of stale entitlement tokens from one address', async () => {
+test('returns 401 for any number of stale entitlement tokens from one address', async () => {
   const api = await operator.startApi();
   const sendStaleToken = () => api.listServers({ entitlementToken: 'stale' });
   await runConcurrently(MAX_REQUESTS_PER_MINUTE, sendStaleToken);

@@ -57,13 +57,13 @@ test('rejects a content type other than JSON', async () => {
   expect(response).toEqual(matchError(415, 'unsupportedMediaType'));
 });
 
-test('answers an unknown route with the shared error body', async () => {
+test('responds to an unknown route with the shared error body', async () => {
   const api = await operator.startApi();
 
   expect(await api.sendRequest({ url: '/v2/servers' })).toEqual(matchError(404, 'routeNotFound'));
 });
 
-test('answers a malformed URL with the shared error body', async () => {
+test('responds to a malformed URL with the shared error body', async () => {
   const api = await operator.startApi();
 
   expect(await api.sendRequest({ url: '/v1/%E0' })).toEqual(matchError(400, 'invalidRequest'));

@@ -97,7 +97,7 @@ test('reclaims the address of an expired subscription when no other is left', as
   expect(await api.requestAddress(await api.createSubscriber())).toBe(address);
 });
 
-test('answers 503 when entitled devices hold every address', async () => {
+test('returns 503 when entitled devices hold every address', async () => {
   await api.requestAddress(await api.createSubscriber());
   await setUnusedAddressCount(0);
 

@@ -9,7 +9,7 @@ export interface DatabaseProxy {
   refuseConnections(): void;
   /** Discards every byte without closing, as a network partition does. */
   discardTraffic(): void;
-  /** Forwards new connections again. Those that were cut off stay dead. */
+  /** Forwards new connections again. Interrupted connections are not resumed. */
   restoreTraffic(): void;
   close(): Promise<void>;
 }

@@ -2,7 +2,7 @@ import { create } from 'axios';
 
 import { createIpLookup } from '@/api/ip-lookup';
 
-function lookUpWithReply(data: string) {
+function getPublicIpFromReply(data: string) {
   const httpClient = create({
     adapter: async (config) => ({ status: 200, statusText: 'OK', data, headers: {}, config }),
   });
@@ -10,9 +10,9 @@ function lookUpWithReply(data: string) {
 }
 
 test.each(['203.0.113.7', '203.0.113.7\r\n', ' 203.0.113.7 '])('reads %j', async (reply) => {
-  await expect(lookUpWithReply(reply)).resolves.toBe('203.0.113.7');
+  await expect(getPublicIpFromReply(reply)).resolves.toBe('203.0.113.7');
 });
 
 test.each(['', '<html>Sign in to Wi-Fi</html>', '203.0.113'])('rejects %j', async (reply) => {
-  await expect(lookUpWithReply(reply)).rejects.toThrow('Invalid ip');
+  await expect(getPublicIpFromReply(reply)).rejects.toThrow('Invalid ip');
 });

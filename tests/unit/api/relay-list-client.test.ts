@@ -3,7 +3,7 @@ import { create, type AxiosProgressEvent } from 'axios';
 import { createRelayListClient } from '@/api/relay-list-client';
 import { MAX_RELAY_LIST_BYTES } from '@/servers/relay-list-parser';
 
-function fetchWithProgress(progress: Pick<AxiosProgressEvent, 'loaded' | 'total'>) {
+function fetchListWithProgress(progress: Pick<AxiosProgressEvent, 'loaded' | 'total'>) {
   const httpClient = create({
     async adapter(config) {
       config.onDownloadProgress?.({ ...progress, bytes: 1, lengthComputable: 'total' in progress });
@@ -14,12 +14,12 @@ function fetchWithProgress(progress: Pick<AxiosProgressEvent, 'loaded' | 'total'
 }
 
 test('returns a list of up to 16 MB', async () => {
-  await expect(fetchWithProgress({ loaded: MAX_RELAY_LIST_BYTES })).resolves.toBe('list');
+  await expect(fetchListWithProgress({ loaded: MAX_RELAY_LIST_BYTES })).resolves.toBe('list');
 });
 
 test.each([{ loaded: MAX_RELAY_LIST_BYTES + 1 }, { loaded: 1, total: MAX_RELAY_LIST_BYTES + 1 }])(
   'aborts a download at progress %j',
   async (progress) => {
-    await expect(fetchWithProgress(progress)).rejects.toMatchObject({ code: 'ERR_CANCELED' });
+    await expect(fetchListWithProgress(progress)).rejects.toMatchObject({ code: 'ERR_CANCELED' });
   },
 );

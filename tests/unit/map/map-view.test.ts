@@ -34,7 +34,7 @@ test('projects a visible point to the same position as d3-geo', () => {
   );
 });
 
-test('leaves out a ring behind the globe', () => {
+test('omits a ring behind the globe', () => {
   expect(projectRing(encodePoint(120, 0), EQUATOR_CAMERA)).toBeNull();
 });
 

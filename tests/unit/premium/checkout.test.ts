@@ -72,7 +72,7 @@ test('reports a phone with no browser', async () => {
 });
 
 describe('a paid token', () => {
-  test('is saved before the operator has answered', async () => {
+  test('is saved before the operator has responded', async () => {
     const phone = await startPhone();
 
     void phone.premium.purchase();
@@ -81,7 +81,7 @@ describe('a paid token', () => {
     expect(await phone.secureStorage.getItem(PURCHASE_TOKEN_KEY)).toBe('TERNTESTACTIVE');
   });
 
-  test('is pending while the operator is unreachable, so that nobody pays twice', async () => {
+  test('is pending while the operator is unreachable, to prevent a second payment', async () => {
     const phone = await startPhone();
     phone.operator.behavior.isReachable = false;
 
@@ -135,7 +135,7 @@ describe('the return link', () => {
     expect(phone.subscription.status).toBe('active');
   });
 
-  test('renews an expired subscription when it arrives after the user came back', async () => {
+  test('renews an expired subscription when it arrives after the user has returned', async () => {
     const phone = await startPhoneWithPurchase(TEST_PURCHASE_TOKENS.expired);
     phone.browser.openCheckout.mockClear();
     await leaveCheckout(phone);

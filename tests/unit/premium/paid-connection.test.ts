@@ -89,13 +89,21 @@ describe('failover', () => {
     expect(app.engine.tunnel?.ip).toBe(BERLIN_IP);
   });
 
-  test("moves to the country's other gateway after a drop, on the same interface", async () => {
+  test("moves to the country's other gateway after a drop", async () => {
     const app = await startPaidConnection();
 
     app.engine.dropTunnel();
     await app.advanceUntilStable();
 
     expect(app.engine.tunnel?.ip).toBe(BERLIN_IP);
+  });
+
+  test('keeps the interface', async () => {
+    const app = await startPaidConnection();
+
+    app.engine.dropTunnel();
+    await app.advanceUntil((state) => state.status === 'connected');
+
     expect(app.engine.interfaceCreationCount).toBe(1);
   });
 
@@ -122,7 +130,7 @@ describe('with the operator unreachable', () => {
     expect(app.engine.interfaceCreationCount).toBe(0);
   });
 
-  test('Retry connects once it answers again', async () => {
+  test('Retry connects once it is reachable again', async () => {
     const app = await startSubscribedRuntime();
     app.operator.behavior.isReachable = false;
     await app.connect();

@@ -76,7 +76,7 @@ describe('an active subscription', () => {
     expect(phone.subscription.status).toBe('active');
   });
 
-  test('expires once an unreachable operator answers again', async () => {
+  test('expires once an unreachable operator responds again', async () => {
     const phone = await startPhoneWithPurchase();
     phone.operator.behavior.isReachable = false;
     await advancePastExpiry(phone);

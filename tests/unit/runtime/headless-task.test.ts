@@ -108,7 +108,7 @@ describe('restore', () => {
     expect(app.getState().status).toBe('connected');
   });
 
-  test('keeps traffic blocked when no relay answers', async () => {
+  test('keeps traffic blocked when no relay responds', async () => {
     const app = await startRuntime();
     app.engine.permission = 'granted';
     app.failAllServers();
@@ -118,7 +118,7 @@ describe('restore', () => {
     expect(app.getState()).toMatchObject({ status: 'error', isTrafficBlocked: true });
   });
 
-  test('leaves a running tunnel alone', async () => {
+  test('does not restart a running tunnel', async () => {
     const app = await startConnectedRuntime();
 
     await runTaskToEnd(app, 'restore');

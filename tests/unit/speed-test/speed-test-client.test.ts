@@ -26,12 +26,20 @@ test('reports the size of each downloaded chunk', async () => {
   expect(onChunk.mock.calls).toEqual([[100], [250]]);
 });
 
-test('bounds the download size and keeps the other URL parameters', async () => {
+test('bounds the download size', async () => {
   const { client, fetch } = createClient();
 
   await client.download(jest.fn(), signal);
 
-  expect(fetch.mock.calls[0][0]).toContain('/garbage.php?ckSize=16&key=abc&');
+  expect(fetch.mock.calls[0][0]).toContain('/garbage.php?ckSize=16&');
+});
+
+test('keeps the other parameters of the download URL', async () => {
+  const { client, fetch } = createClient();
+
+  await client.download(jest.fn(), signal);
+
+  expect(fetch.mock.calls[0][0]).toContain('&key=abc&');
 });
 
 test('never requests the same URL twice', async () => {

@@ -13,7 +13,7 @@ import {
 const getStatus = (app: TestRuntime) => app.speedTest.store.getState().status;
 const getResults = (app: TestRuntime) => app.speedTest.history.getState().results;
 
-async function runUntil(app: TestRuntime, status: SpeedTestStatus) {
+async function runTestUntilStatus(app: TestRuntime, status: SpeedTestStatus) {
   void app.speedTest.runTest();
   await app.clock.advanceUntil(() => getStatus(app) === status);
 }
@@ -24,7 +24,7 @@ describe('a finished run', () => {
   test('is saved with the connected server', async () => {
     const app = await startConnectedRuntime();
 
-    await runUntil(app, 'finished');
+    await runTestUntilStatus(app, 'finished');
 
     const { serverId, countryCode } = app.getState();
     expect(getResults(await restartRuntime(app))).toMatchObject([
@@ -35,7 +35,7 @@ describe('a finished run', () => {
   test('has no server when the VPN is off', async () => {
     const app = await startRuntime();
 
-    await runUntil(app, 'finished');
+    await runTestUntilStatus(app, 'finished');
 
     expect(getResults(app)).toMatchObject([{ serverId: null, countryCode: null }]);
   });
@@ -45,7 +45,7 @@ describe('a finished run', () => {
     const results = createSampleResults(50, app.clock.now());
     await app.speedTest.history.update({ results });
 
-    await runUntil(app, 'finished');
+    await runTestUntilStatus(app, 'finished');
 
     expect(getResults(app).slice(1)).toEqual(results.slice(0, 49));
   });
@@ -63,7 +63,7 @@ describe('a finished run', () => {
 describe('nothing is saved', () => {
   test.each(['latency', 'download', 'upload'] as const)('after a cancel in %s', async (phase) => {
     const app = await startRuntime();
-    await runUntil(app, phase);
+    await runTestUntilStatus(app, phase);
 
     app.speedTest.cancelTest();
     await app.clock.advanceBy(MINUTE_MS);
@@ -74,7 +74,7 @@ describe('nothing is saved', () => {
   test('when the server fails during the upload', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await startRuntime();
-    await runUntil(app, 'upload');
+    await runTestUntilStatus(app, 'upload');
 
     app.fakes.speedTestClient.link.isServerReachable = false;
     await app.clock.advanceBy(MINUTE_MS);
@@ -89,7 +89,7 @@ describe('nothing is saved', () => {
     ['the network changes', (app) => app.engine.setNetwork(NETWORKS.mobile)],
   ])('when %s', async (_description, changeRoute) => {
     const app = await startConnectedRuntime();
-    await runUntil(app, 'download');
+    await runTestUntilStatus(app, 'download');
 
     await changeRoute(app);
     await app.clock.advanceBy(MINUTE_MS);
@@ -114,7 +114,7 @@ test.each<[string, (app: TestRuntime) => unknown]>([
 
 test('a second start during a run is ignored', async () => {
   const app = await startRuntime();
-  await runUntil(app, 'download');
+  await runTestUntilStatus(app, 'download');
 
   await Promise.all([app.speedTest.runTest(), app.clock.advanceBy(MINUTE_MS)]);
 
@@ -123,7 +123,7 @@ test('a second start during a run is ignored', async () => {
 
 test('a cancelled run does not affect the next one', async () => {
   const app = await startRuntime();
-  await runUntil(app, 'upload');
+  await runTestUntilStatus(app, 'upload');
 
   app.speedTest.cancelTest();
   await Promise.all([app.speedTest.runTest(), app.clock.advanceBy(MINUTE_MS)]);

@@ -107,25 +107,28 @@ function createReleasedStorage() {
   return storage;
 }
 
-async function startRuntimeWith(storage: MemoryStorage) {
+async function startRuntimeWithStorage(storage: MemoryStorage) {
   const fakes = createFakeServices({ storage, clock: new ManualClock() });
   const runtime = createAppRuntime({ ...fakes, secureStorage: storage });
   await runtime.ready;
   return runtime;
 }
 
-async function startWithCorruptRecord(key: string) {
+async function startRuntimeWithCorruptRecord(key: string) {
   jest.spyOn(console, 'warn').mockImplementation();
   const storage = createReleasedStorage();
   storage.values.set(key, '{"version":1,"data":[');
-  return { storage, runtime: await startRuntimeWith(storage) };
+  return { storage, runtime: await startRuntimeWithStorage(storage) };
 }
 
-test.each(RELEASED_RECORDS)('$key version $version opens whole', async ({ readValue, data }) => {
-  const runtime = await startRuntimeWith(createReleasedStorage());
+test.each(RELEASED_RECORDS)(
+  '$key version $version loads with every field',
+  async ({ readValue, data }) => {
+    const runtime = await startRuntimeWithStorage(createReleasedStorage());
 
-  expect(readValue(runtime)).toMatchObject(data);
-});
+    expect(readValue(runtime)).toMatchObject(data);
+  },
+);
 
 test.each([
   'tern.settings',
@@ -135,7 +138,7 @@ test.each([
   'tern.subscription',
   'tern.tunnel',
 ])('with a corrupt %s, the app starts and every other record is intact', async (corruptKey) => {
-  const { runtime, storage } = await startWithCorruptRecord(corruptKey);
+  const { runtime, storage } = await startRuntimeWithCorruptRecord(corruptKey);
 
   for (const { key, readValue, data } of RELEASED_RECORDS.filter(({ key }) => key !== corruptKey)) {
     expect(readValue(runtime)).toMatchObject(data);
@@ -144,7 +147,7 @@ test.each([
 });
 
 test('with a corrupt tern.subscriptionTokens, the purchase token is kept for verification', async () => {
-  const { runtime } = await startWithCorruptRecord('tern.subscriptionTokens');
+  const { runtime } = await startRuntimeWithCorruptRecord('tern.subscriptionTokens');
 
   expect(runtime.premium.store.getState()).toMatchObject({
     status: 'pending',

@@ -8,12 +8,12 @@ import { ManualClock } from './manual-clock';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
-export type TestRuntime = Awaited<ReturnType<typeof startRuntimeOn>>;
+export type TestRuntime = Awaited<ReturnType<typeof startRuntimeWithFakes>>;
 
 /** The production runtime on the fakes, with a manual clock. */
 export async function startRuntime(settings: Partial<Settings> = {}) {
   const clock = new ManualClock();
-  const app = await startRuntimeOn(createFakeServices({ clock }), clock);
+  const app = await startRuntimeWithFakes(createFakeServices({ clock }), clock);
   await app.settings.update(settings);
   return app;
 }
@@ -29,10 +29,10 @@ export async function startConnectedRuntime(settings: Partial<Settings> = {}) {
 /** A new JavaScript runtime on the same engine and storage. */
 export function restartRuntime({ fakes, clock }: TestRuntime) {
   fakes.engine.removeListeners();
-  return startRuntimeOn(fakes, clock);
+  return startRuntimeWithFakes(fakes, clock);
 }
 
-async function startRuntimeOn(fakes: FakeServices, clock: ManualClock) {
+async function startRuntimeWithFakes(fakes: FakeServices, clock: ManualClock) {
   const runtime = createAppRuntime(fakes);
   await runtime.ready;
   const { getState, subscribe } = runtime.connection.store;

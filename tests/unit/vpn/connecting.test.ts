@@ -3,7 +3,7 @@ import { failCountry } from '../../../dev/fakes/server-behaviors';
 import { SAMPLE_IPS } from '../support/relay-fixtures';
 import { MINUTE_MS, startConnectedRuntime, startRuntime } from '../support/test-runtime';
 
-describe('state moves', () => {
+describe('state transitions', () => {
   test('a first tap passes through every status up to connected', async () => {
     const app = await startRuntime();
 
@@ -91,15 +91,15 @@ describe('public IP', () => {
     });
   });
 
-  test('an answer that arrives after a disconnect is discarded', async () => {
+  test('a response that arrives after a disconnect is discarded', async () => {
     const app = await startRuntime();
-    let answerLookup = (_ip: string) => {};
-    app.fakes.ipLookup.getPublicIp = () => new Promise((resolve) => (answerLookup = resolve));
+    let resolveLookup = (_ip: string) => {};
+    app.fakes.ipLookup.getPublicIp = () => new Promise((resolve) => (resolveLookup = resolve));
     await app.connect();
     app.connection.disconnect();
     await app.advanceUntilStable();
 
-    answerLookup(DEVICE_PUBLIC_IP);
+    resolveLookup(DEVICE_PUBLIC_IP);
     await app.clock.advanceBy(0);
 
     expect(app.getState().publicIp).toBeNull();
@@ -192,7 +192,7 @@ describe('errors', () => {
     expect(app.getState()).toMatchObject({ status: 'error', errorCode: 'serverListUnavailable' });
   });
 
-  test('reports noServersInCountry when no relay of the country answers', async () => {
+  test('reports noServersInCountry when no relay of the country responds', async () => {
     const app = await startRuntime({ selectedCountry: 'TH' });
     app.engine.behavior.getServerBehavior = failCountry('TH');
 
@@ -209,7 +209,7 @@ describe('errors', () => {
     expect(app.getState().errorCode).toBe('noServersInCountry');
   });
 
-  test('reports certificateInvalid when every relay that answers fails verification', async () => {
+  test('reports certificateInvalid when every relay that responds fails verification', async () => {
     const app = await startRuntime();
     app.engine.behavior.getServerBehavior = (ip) => ({
       probeFailure: ip === SAMPLE_IPS[0] ? 'certificateInvalid' : 'timeout',

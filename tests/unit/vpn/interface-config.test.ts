@@ -37,7 +37,7 @@ test('by default claims all of IPv4 and IPv6', () => {
   });
 });
 
-test('leaves IPv6 alone when blockIPv6 is off', () => {
+test('routes no IPv6 when blockIPv6 is off', () => {
   expect(buildConfig({ blockIPv6: false })).toMatchObject({
     routes: ['0.0.0.0/0'],
     ipv6Address: null,

@@ -8,7 +8,7 @@ import { failCountry } from '../../../dev/fakes/server-behaviors';
 import type { TestRuntime } from '../support/test-runtime';
 
 export interface ControllerModel {
-  /** Traffic has been protected under the kill switch, and nobody has asked to release it since. */
+  /** Traffic has been protected under the kill switch, and no later command has released it. */
   mustHoldInterface: boolean;
 }
 

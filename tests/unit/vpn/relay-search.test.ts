@@ -114,7 +114,7 @@ describe('logins', () => {
     expect(app.engine.startedIps).toHaveLength(8);
   });
 
-  test('a drop event that overtakes the start result counts as a failed login', async () => {
+  test('a drop event that precedes the start result counts as a failed login', async () => {
     const app = await startRuntime();
     jest.spyOn(app.engine, 'startSstpTunnel').mockImplementationOnce(async ({ tunnelId }) => {
       app.engine.emitEvent({ type: 'tunnelDropped', tunnelId, reason: 'connectionClosed' });
@@ -128,7 +128,7 @@ describe('logins', () => {
 });
 
 describe('list age', () => {
-  async function startWithListOfAge(ageMs: number) {
+  async function startRuntimeWithListAge(ageMs: number) {
     const app = await startRuntime();
     app.fakes.relayListClient.behavior.delayMs = 0;
     await Promise.all([app.serverList.refresh(), app.clock.advanceBy(ageMs)]);
@@ -142,7 +142,7 @@ describe('list age', () => {
   ])(
     'a list of $ageMinutes minutes causes $expectedRequestCount fetches',
     async ({ ageMinutes, expectedRequestCount }) => {
-      const app = await startWithListOfAge(ageMinutes * MINUTE_MS);
+      const app = await startRuntimeWithListAge(ageMinutes * MINUTE_MS);
 
       await app.connect();
 
@@ -156,7 +156,7 @@ describe('list age', () => {
   ])(
     'a failed fetch with a list of $ageHours hours ends in $expectedStatus',
     async ({ ageHours, expectedStatus }) => {
-      const app = await startWithListOfAge(ageHours * HOUR_MS);
+      const app = await startRuntimeWithListAge(ageHours * HOUR_MS);
       app.fakes.relayListClient.behavior.responseText = 'Server error';
 
       await app.connect();

@@ -20,7 +20,7 @@ describe('a country change', () => {
     },
   );
 
-  test('to a country with no live relay keeps the tunnel and says so', async () => {
+  test('to a country with no live relay keeps the tunnel and reports the failure', async () => {
     const app = await startConnectedRuntime();
     app.engine.behavior.getServerBehavior = failCountry('KR');
 
