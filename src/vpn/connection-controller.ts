@@ -15,7 +15,7 @@ import {
 import { Operation } from './operation';
 import { TunnelDriver } from './tunnel-driver';
 import { watchTunnelSettings } from './tunnel-settings-watcher';
-import type { EngineEvent, NetworkState } from './vpn-engine';
+import type { EngineEvent, EngineSnapshot, NetworkState } from './vpn-engine';
 import { VpnSession, type VpnSessionDependencies } from './vpn-session';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
@@ -58,16 +58,16 @@ export class ConnectionController {
   async initialize(): Promise<void> {
     const { engine, premium } = this.dependencies;
     await this.session.load();
-    engine.subscribe((event) => this.handleEngineEvent(event));
     premium.subscribeToExpiry(() => this.handleSubscriptionExpiry());
     watchTunnelSettings(this.dependencies, this.driver, () => this.scheduleSettingsChange());
 
-    const { network, tunnelId, isInterfaceOpen } = await engine.getSnapshot();
-    this.writableStore.setState({ network });
-    const isAdopted = tunnelId !== null && this.session.adoptTunnel(tunnelId);
-    if (isInterfaceOpen && !isAdopted) {
-      this.restoreSession();
-    }
+    // An event can overtake the snapshot that it outdates.
+    const earlyEvents: EngineEvent[] = [];
+    const stopBuffering = engine.subscribe((event) => earlyEvents.push(event));
+    this.applySnapshot(await engine.getSnapshot());
+    engine.subscribe((event) => this.handleEngineEvent(event));
+    stopBuffering();
+    earlyEvents.forEach((event) => this.handleEngineEvent(event));
   }
 
   /** A tap on the power button, the tile or the widget. A double tap counts once. */
@@ -140,6 +140,14 @@ export class ConnectionController {
       this.writableStore.setState({ errorCode: null, requestedCountry: null });
     } else if (!isSessionActive(this.state)) {
       this.writableStore.setState(IDLE_STATE);
+    }
+  }
+
+  private applySnapshot({ network, tunnelId, isInterfaceOpen }: EngineSnapshot): void {
+    this.writableStore.setState({ network });
+    const isAdopted = tunnelId !== null && this.session.adoptTunnel(tunnelId);
+    if (isInterfaceOpen && !isAdopted) {
+      this.restoreSession();
     }
   }
 

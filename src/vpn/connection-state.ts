@@ -85,7 +85,7 @@ export function getTapCommand(state: ConnectionState): TapCommand {
   return isSessionActive(state) ? 'disconnect' : 'connect';
 }
 
-export function isWaitingForNetwork({ status, errorCode }: ConnectionState): boolean {
+function isWaitingForNetwork({ status, errorCode }: ConnectionState): boolean {
   return status === 'reconnecting' && (errorCode === 'offline' || errorCode === 'captivePortal');
 }
 

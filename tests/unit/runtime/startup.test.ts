@@ -33,6 +33,20 @@ test('a runtime that starts while traffic is blocked reconnects on the same inte
   expect(app.engine.interfaceCreationCount).toBe(1);
 });
 
+test('a drop that overtakes the startup snapshot is not reported as connected', async () => {
+  const previousApp = await startConnectedRuntime();
+  const { engine } = previousApp;
+  const outdatedSnapshot = await engine.getSnapshot();
+  jest.spyOn(engine, 'getSnapshot').mockImplementationOnce(async () => {
+    engine.dropTunnel();
+    return outdatedSnapshot;
+  });
+
+  const app = await restartRuntime(previousApp);
+
+  expect(app.getState().status).toBe('reconnecting');
+});
+
 describe('the startup interface', () => {
   test('equals the interface of a free connection', async () => {
     const app = await startConnectedRuntime({ blockAds: true });
