@@ -32,9 +32,15 @@ export function createPersistentStore<T extends object>(
   const { getState, getInitialState, setState, subscribe } = createStore<T>(() => defaultValue);
   const envelopeSchema = z.object({ version: z.literal(version), data: z.unknown() });
 
+  /** Not null after a failed read, when the record may be intact and must not be overwritten. */
+  let changesSinceFailedRead: Partial<T> | null = null;
+
   async function readRecord(): Promise<T> {
     try {
-      const json = await storage.getItem(key);
+      const json = await storage.getItem(key).catch((error: unknown) => {
+        changesSinceFailedRead ??= {};
+        throw error;
+      });
       return json === null
         ? defaultValue
         : schema.parse(envelopeSchema.parse(JSON.parse(json)).data);
@@ -55,6 +61,12 @@ export function createPersistentStore<T extends object>(
 
     async update(changes) {
       setState(changes);
+      if (changesSinceFailedRead) {
+        const pendingChanges = Object.assign(changesSinceFailedRead, changes);
+        setState({ ...(await readRecord()), ...pendingChanges });
+        // A record that cannot be read twice counts as corrupt.
+        changesSinceFailedRead = null;
+      }
       await storage.setItem(key, JSON.stringify({ version, data: getState() }));
     },
   };

@@ -63,3 +63,26 @@ test('a change whose write failed is saved with the next one', async () => {
 
   expect(await loadValue(storage)).toEqual({ first: 1, second: 2 });
 });
+
+test('a write after a failed read keeps the stored fields', async () => {
+  const storage = new MemoryStorage();
+  await createPersistentStore(storage, DEFINITION).update({ first: 1 });
+  const store = createPersistentStore(storage, DEFINITION);
+  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Database is locked'));
+  await store.load();
+
+  await store.update({ second: 2 });
+
+  expect(await loadValue(storage)).toEqual({ first: 1, second: 2 });
+});
+
+test('a record that can never be read is replaced by the next write', async () => {
+  const storage = new MemoryStorage();
+  const store = createPersistentStore(storage, DEFINITION);
+  jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('Row too big'));
+  await store.load();
+
+  await store.update({ second: 2 });
+
+  expect(storage.values.get('record')).toBe('{"version":1,"data":{"first":0,"second":2}}');
+});
