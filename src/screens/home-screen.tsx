@@ -4,21 +4,15 @@ import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { IdleStats, SessionStats } from '@/components/home/connection-stats';
-import { LocationCard } from '@/components/home/location-card';
 import { PowerButton } from '@/components/home/power-button';
-import { VolunteerNotice } from '@/components/home/volunteer-notice';
-import { ConnectionBanner } from '@/components/shared/connection-banner';
+import { StatusCards } from '@/components/home/status-cards';
 import { MapBackdrop } from '@/components/shared/map-backdrop';
 import { Wordmark } from '@/components/shared/wordmark';
-import { useLanguage } from '@/i18n/use-language';
-import { useIsSubscribed } from '@/premium/use-is-subscribed';
 import { useRuntime } from '@/runtime/runtime-context';
 import { FASTEST } from '@/settings/settings-store';
 import { CONTENT_PADDING_TOP, Screen } from '@/ui/screen';
 import { spacing, type ColorName } from '@/ui/theme';
-import { useCompactWindow } from '@/ui/use-compact-window';
-import { getConnectionNotice } from '@/vpn/connection-notice';
+import { useCompactWindow, useLandscapePhone } from '@/ui/window-size';
 import {
   getConnectionPresentation,
   getDisplayedCountry,
@@ -39,22 +33,18 @@ const TONE_COLORS: Record<ConnectionTone, ColorName> = {
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
   const isCompact = useCompactWindow();
+  const isLandscapePhone = useLandscapePhone();
+  const maxMapHeight = useMaxMapHeight();
   const { connection, settings } = useRuntime();
   const state = useStore(connection.store);
-  const { selectedCountry, selectedSource, volunteerNoticeDismissed } = useStore(settings);
-  const isSubscribed = useIsSubscribed();
+  const selectedCountry = useStore(settings, (current) => current.selectedCountry);
   const [mapArea, setMapArea] = useState<LayoutRectangle | null>(null);
   useConnectionFeedback();
 
   const { tone, title, detail } = getConnectionPresentation(state, t);
-  const notice = getConnectionNotice(state, { t, language, selectedSource, isSubscribed });
   const country = getDisplayedCountry(state, selectedCountry);
-  const hasVolunteerNotice = !notice && !volunteerNoticeDismissed && selectedSource === 'free';
-  const canFitStats = !isCompact || (!notice && !hasVolunteerNotice);
 
   const backdrop = mapArea && (
     <MapBackdrop
@@ -63,6 +53,18 @@ export function HomeScreen(): ReactElement {
       focus={{ top: insets.top + CONTENT_PADDING_TOP + mapArea.y, height: mapArea.height }}
     />
   );
+  const powerButton = (
+    <PowerButton
+      title={title}
+      detail={detail}
+      color={TONE_COLORS[tone]}
+      isFilled={tone === 'connected'}
+      isBusy={!isStable(state)}
+      isCompact={isCompact}
+      onPress={() => connection.handleTap()}
+    />
+  );
+  const cards = <StatusCards country={country} state={state} />;
 
   return (
     <Screen variant="tab" backdrop={backdrop}>
@@ -70,32 +72,29 @@ export function HomeScreen(): ReactElement {
         <Wordmark />
         <View
           testID="map-area"
-          style={[styles.mapArea, { maxHeight: getMaxMapHeight(windowHeight) }]}
+          style={[styles.mapArea, { maxHeight: maxMapHeight }]}
           onLayout={(event) => setMapArea(event.nativeEvent.layout)}
         />
-        <PowerButton
-          title={title}
-          detail={detail}
-          color={TONE_COLORS[tone]}
-          isFilled={tone === 'connected'}
-          isBusy={!isStable(state)}
-          isCompact={isCompact}
-          onPress={() => connection.handleTap()}
-        />
+        {isLandscapePhone ? (
+          <View style={styles.columns}>
+            {powerButton}
+            <View style={styles.cardColumn}>{cards}</View>
+          </View>
+        ) : (
+          powerButton
+        )}
       </View>
-      <View style={styles.cards}>
-        {notice && <ConnectionBanner notice={notice} />}
-        {hasVolunteerNotice && <VolunteerNotice />}
-        {canFitStats && state.status === 'idle' && <IdleStats network={state.network} />}
-        {canFitStats && state.status === 'connected' && <SessionStats state={state} />}
-        <LocationCard country={country} state={state} />
-      </View>
+      {!isLandscapePhone && cards}
     </Screen>
   );
 }
 
 /** Caps the space above the power button, so that the button does not move when the cards change. */
-function getMaxMapHeight(windowHeight: number): number {
+function useMaxMapHeight(): number {
+  const windowHeight = useWindowDimensions().height;
+  if (useLandscapePhone()) {
+    return spacing.xxl;
+  }
   return windowHeight * (windowHeight < TABLET_WINDOW_HEIGHT ? 0.25 : 0.32);
 }
 
@@ -103,5 +102,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: spacing.sm },
   regularContent: { paddingTop: spacing.xl },
   mapArea: { flexGrow: 1, minHeight: spacing.xs },
-  cards: { gap: spacing.xs },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  cardColumn: { flex: 1 },
 });

@@ -51,8 +51,11 @@ export function PremiumScreen(): ReactElement {
     });
   }, [premium]);
 
-  // A refused token has no end date. Its owner needs the code to ask for help.
-  const isCodeShown = purchaseToken !== null && (status !== 'expired' || expiresAt === null);
+  // A refused token has no end date. It may never have been active, so it is not shown as ended.
+  const isRefused = status === 'expired' && expiresAt === null;
+  const displayedStatus = isRefused ? 'none' : status;
+  // The owner of a refused token needs the code to ask for help.
+  const isCodeShown = purchaseToken !== null && (status !== 'expired' || isRefused);
   const details = isCodeShown ? (
     <ActivationCodeCard purchaseToken={purchaseToken} />
   ) : (
@@ -70,13 +73,16 @@ export function PremiumScreen(): ReactElement {
       }
     >
       <View style={{ marginTop: heroMarginTop }}>
-        <PremiumHero status={status} />
+        <PremiumHero status={displayedStatus} />
       </View>
       {!isCompact && details}
       <View style={[styles.controls, !isCompact && styles.bottomAligned]}>
         {isTrafficBlocked && status !== 'active' ? <CheckoutBlockedNotice /> : <BillingNotice />}
         {plan ? <PlanCard plan={plan} subscription={subscription} /> : <PlanCardSkeleton />}
-        <PremiumActions status={status} canPurchase={plan !== undefined && !isTrafficBlocked} />
+        <PremiumActions
+          status={displayedStatus}
+          canPurchase={plan !== undefined && !isTrafficBlocked}
+        />
       </View>
       {isCompact && details}
     </Screen>

@@ -41,7 +41,7 @@ export function SplitTunnelScreen(): ReactElement {
       footer={isRestarting && <RestartNotice />}
     >
       {installedApps && <AppSectionList installedApps={installedApps} query={query} />}
-      {isPending && <SkeletonRows label={t('splitTunnel.loading')} rowCount={8} />}
+      {isPending && <SkeletonRows label={t('splitTunnel.loading')} rowCount={8} isGrouped />}
       {isLoadingError && (
         <EmptyState
           icon={CircleAlert}

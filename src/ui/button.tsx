@@ -21,7 +21,8 @@ interface ButtonProps extends Action {
 
 const BACKGROUND_OPACITIES = {
   primary: { released: 1, pressed: opacity.pressed },
-  secondary: { released: opacity.tint, pressed: 2 * opacity.tint },
+  // Above 0.11 the label's contrast falls below 4.5:1 in the light theme.
+  secondary: { released: 0.1, pressed: 0.24 },
   text: { released: 0, pressed: opacity.tint },
 };
 
@@ -60,6 +61,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 128,
     maxWidth: '100%',
     minHeight: sizes.button,
     flexDirection: 'row',

@@ -6,6 +6,8 @@ import { IconBadge } from './badge';
 import { Button, type Action } from './button';
 import { Text } from './text';
 import { opacity, radius, spacing, useColors, withOpacity, type ColorName } from './theme';
+import { useLargeText } from './use-large-text';
+import { useLandscapePhone } from './window-size';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -27,12 +29,16 @@ export function EmptyState({
   isLarge = false,
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
+  const isLandscapePhone = useLandscapePhone();
+  const isLargeText = useLargeText();
   const haloColor = withOpacity(colors[color], opacity.tint / 3);
   return (
     <View style={styles.container}>
-      <View style={[styles.halo, { backgroundColor: haloColor }]}>
-        <IconBadge icon={icon} color={color} size={isLarge ? 104 : 64} />
-      </View>
+      {!isLandscapePhone && !isLargeText && (
+        <View style={[styles.halo, { backgroundColor: haloColor }]}>
+          <IconBadge icon={icon} color={color} size={isLarge ? 104 : 64} />
+        </View>
+      )}
       <View aria-live="polite" style={styles.texts}>
         <Text
           role="heading"

@@ -13,6 +13,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { opacity, spacing, useColors, withOpacity, type ColorName } from './theme';
 import { useLargeText } from './use-large-text';
+import { useNarrowWindow } from './window-size';
 
 interface NoticeProps {
   color: ColorName;
@@ -35,6 +36,7 @@ export function Notice({
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useLargeText();
+  const isNarrow = useNarrowWindow();
   const hasActions = actions.length > 0;
   return (
     <Card style={[styles.card, { borderColor: withOpacity(colors[color], opacity.outline) }]}>
@@ -44,7 +46,7 @@ export function Notice({
         aria-live="polite"
         style={[styles.body, hasActions && styles.bodyAboveActions]}
       >
-        {!isLargeText && <Icon icon={icon} color={color} />}
+        {!isLargeText && !isNarrow && <Icon icon={icon} color={color} />}
         <View style={styles.texts}>
           <Text variant="rowTitle" style={onDismiss && styles.dismissibleTitle}>
             {title}

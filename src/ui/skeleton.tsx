@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Animated, StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { Card } from './card';
+import { RowGroup } from './row';
 import { opacity, radius, sizes, spacing, useColors } from './theme';
 import { useLoopProgress } from './use-loop-progress';
 
@@ -34,23 +35,28 @@ export function SkeletonBlock(size: { width: DimensionValue; height: number }): 
   return <View style={[styles.block, { ...size, backgroundColor: colors.divider }]} />;
 }
 
+interface SkeletonRowsProps extends SkeletonProps {
+  rowCount: number;
+  /** Draws one `RowGroup` instead of a card per row. */
+  isGrouped?: boolean;
+}
+
 export function SkeletonRows({
   label,
   rowCount,
-}: SkeletonProps & { rowCount: number }): ReactElement {
-  return (
-    <Skeleton label={label}>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index} style={styles.row}>
-          <SkeletonBlock width={sizes.badge} height={sizes.badge} />
-          <View style={[styles.stack, styles.lines]}>
-            <SkeletonBlock width={index % 2 === 0 ? '40%' : '55%'} height={14} />
-            <SkeletonBlock width="30%" height={10} />
-          </View>
-        </Card>
-      ))}
-    </Skeleton>
-  );
+  isGrouped = false,
+}: SkeletonRowsProps): ReactElement {
+  const RowContainer = isGrouped ? View : Card;
+  const rows = Array.from({ length: rowCount }, (_, index) => (
+    <RowContainer key={index} style={styles.row}>
+      <SkeletonBlock width={sizes.badge} height={sizes.badge} />
+      <View style={[styles.stack, styles.lines]}>
+        <SkeletonBlock width={index % 2 === 0 ? '40%' : '55%'} height={14} />
+        <SkeletonBlock width="30%" height={10} />
+      </View>
+    </RowContainer>
+  ));
+  return <Skeleton label={label}>{isGrouped ? <RowGroup>{rows}</RowGroup> : rows}</Skeleton>;
 }
 
 const styles = StyleSheet.create({

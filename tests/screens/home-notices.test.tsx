@@ -154,6 +154,17 @@ test('connects to the fastest free server when the fallback is confirmed', async
   expect(await screen.findByText('JP · Fastest · 9 ms')).toBeVisible();
 });
 
+test.each([
+  [390, 2],
+  [320, 1],
+])('after expiry, a window of width %i has %i Disconnect buttons', async (width, expectedCount) => {
+  const { startScenario } = await renderApp({ window: { width } });
+
+  await startScenario('premium-expired-while-connected', 10_000);
+
+  expect(screen.getAllByRole('button', { name: /^Disconnect/ })).toHaveLength(expectedCount);
+});
+
 test('Renew opens Premium', async () => {
   const { getPathname } = await renderScenario('premium-expired-while-connected');
 

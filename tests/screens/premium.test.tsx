@@ -185,6 +185,13 @@ test('a refused purchase is announced as an alert', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/This purchase wasn't accepted/);
 });
 
+test('a refused purchase is not shown as an ended subscription', async () => {
+  await openPremium('premium-refused');
+
+  expect(screen.getByText('Tern Premium')).toBeOnTheScreen();
+  expect(screen.queryByText('Premium has ended')).toBeNull();
+});
+
 test('Back leads to Home when the return link has started the app', async () => {
   const { getPathname } = await renderApp({ route: '/premium?purchaseToken=ABCDEFGH&state=1' });
 

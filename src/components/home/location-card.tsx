@@ -14,7 +14,7 @@ import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { useColors } from '@/ui/theme';
-import { useCompactWindow } from '@/ui/use-compact-window';
+import { useCompactWindow, useNarrowWindow } from '@/ui/window-size';
 import { getLocationName } from '@/vpn/connection-presentation';
 import type { ConnectionState } from '@/vpn/connection-state';
 
@@ -50,8 +50,11 @@ export function LocationCard({ country, state }: LocationCardProps): ReactElemen
 function useLocationDescription(country: string, state: ConnectionState): string {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useNarrowWindow();
   const { selectedCountry, selectedSource } = useStore(useRuntime().settings);
   const group = useCountryGroups().find(({ countryCode }) => countryCode === country);
+  const isFastestSelected = selectedCountry === FASTEST;
+  const canFitAllDetails = !isNarrow || !isFastestSelected;
 
   function describeServers(): string | null {
     if (state.status === 'error' && state.errorCode === 'noServersInCountry') {
@@ -63,7 +66,9 @@ function useLocationDescription(country: string, state: ConnectionState): string
     if (state.status === 'connected' && state.latencyMs !== null) {
       return t('common.milliseconds', { value: Math.ceil(state.latencyMs) });
     }
-    return group?.serverCount ? t('locations.serverCount', { count: group.serverCount }) : null;
+    return canFitAllDetails && group?.serverCount
+      ? t('locations.serverCount', { count: group.serverCount })
+      : null;
   }
 
   if (state.requestedCountry !== null && state.errorCode === null) {
@@ -75,8 +80,8 @@ function useLocationDescription(country: string, state: ConnectionState): string
     return t('locations.fastestDescription');
   }
   return joinDetails([
-    isCountryCode(country) && country,
-    selectedCountry === FASTEST && t('locations.fastest'),
+    canFitAllDetails && isCountryCode(country) && country,
+    isFastestSelected && t('locations.fastest'),
     describeServers(),
   ]);
 }

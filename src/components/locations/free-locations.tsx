@@ -11,7 +11,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
-import { useCompactWindow } from '@/ui/use-compact-window';
+import { useCompactWindow } from '@/ui/window-size';
 
 import { CountryCard } from './country-card';
 

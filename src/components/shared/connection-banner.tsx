@@ -14,7 +14,11 @@ import type { Action } from '@/ui/button';
 import type { IconProps } from '@/ui/icon';
 import { Notice } from '@/ui/notice';
 import { useSaveFailureToast, useToast } from '@/ui/toast';
+import { useNarrowWindow } from '@/ui/window-size';
 import type { ConnectionNotice, NoticeAction } from '@/vpn/connection-notice';
+
+/** The first of three actions is Disconnect, which the power button offers too. */
+const MAX_NARROW_ACTION_COUNT = 2;
 
 const APPEARANCES = {
   paused: { icon: ShieldBan, color: 'warning' },
@@ -28,12 +32,15 @@ const APPEARANCES = {
 export function ConnectionBanner({ notice }: { notice: ConnectionNotice }): ReactElement {
   const { connection } = useRuntime();
   const actions = useNoticeActions();
+  const actionNames = useNarrowWindow()
+    ? notice.actions.slice(-MAX_NARROW_ACTION_COUNT)
+    : notice.actions;
   return (
     <Notice
       {...APPEARANCES[notice.kind]}
       title={notice.title}
       message={notice.message}
-      actions={notice.actions.map((name) => actions[name])}
+      actions={actionNames.map((name) => actions[name])}
       onDismiss={notice.isDismissible ? () => connection.dismissError() : undefined}
     />
   );

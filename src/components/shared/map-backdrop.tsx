@@ -28,6 +28,8 @@ const MIN_COUNTRY_FOCUS_HEIGHT = 72;
 // Relative to the backdrop's size.
 const GLOBE_RADIUS_RATIO = 0.9;
 const FADE_END_RATIO = 0.84;
+/** The globe grows with the width, up to this multiple of the height. */
+const MAX_GLOBE_ASPECT_RATIO = 2;
 
 interface MapBackdropProps {
   /** Null or an unknown code shows the globe. */
@@ -71,7 +73,8 @@ function MapImage({
     width / (FOCUS_SIZE.width + 2 * FOCUS_MARGIN),
     focus.height / (FOCUS_SIZE.height + 2 * FOCUS_MARGIN),
   );
-  const globeScale = (GLOBE_RADIUS_RATIO * Math.min(width, height)) / globeRadius;
+  const globeScale =
+    (GLOBE_RADIUS_RATIO * Math.min(width, MAX_GLOBE_ASPECT_RATIO * height)) / globeRadius;
   const scale = country ? countryScale : globeScale;
   const centerX = width / 2;
   const centerY = focus.top + (country ? focus.height / 2 : spacing.xl + scale * globeRadius);
