@@ -3,7 +3,7 @@ import { AndroidHaptics, performAndroidHapticsAsync } from 'expo-haptics';
 // These three effects exist on every supported Android version, and they follow the system's
 // touch feedback setting, which the vibrator-based functions of expo-haptics do not.
 
-export function playSelectionHaptic(): void {
+export function playToggleHaptic(): void {
   void performAndroidHapticsAsync(AndroidHaptics.Context_Click);
 }
 

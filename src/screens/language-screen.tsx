@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LANGUAGE_NAMES, LANGUAGES, resolveLanguage, type Language } from '@/i18n/languages';
-import { playSelectionHaptic } from '@/native/haptics';
+import { playToggleHaptic } from '@/native/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { SYSTEM_LANGUAGE } from '@/settings/settings-store';
 import { Icon } from '@/ui/icon';
@@ -55,7 +55,7 @@ function LanguageRow({ value, title, description }: LanguageRowProps): ReactElem
   const reportSaveFailure = useSaveFailureToast();
 
   function selectLanguage(): void {
-    playSelectionHaptic();
+    playToggleHaptic();
     settings.update({ language: value }).catch(reportSaveFailure);
   }
 

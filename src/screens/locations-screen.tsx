@@ -11,7 +11,7 @@ import { ListRefreshButton } from '@/components/locations/list-refresh-button';
 import { PremiumLocations } from '@/components/locations/premium-locations';
 import { normalizeSearchText } from '@/i18n/search-text';
 import { useLanguage } from '@/i18n/use-language';
-import { playSelectionHaptic } from '@/native/haptics';
+import { playToggleHaptic } from '@/native/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { sortFavoritesFirst } from '@/servers/country-groups';
 import { searchCountries } from '@/servers/country-search';
@@ -51,7 +51,7 @@ export function LocationsScreen(): ReactElement {
   const hasMatch = isFastestMatch || freeMatches.length > 0 || premiumMatches.length > 0;
 
   function selectLocation(location: LocationSelection): void {
-    playSelectionHaptic();
+    playToggleHaptic();
     connection.selectLocation(location).catch(reportSaveFailure);
     Keyboard.dismiss();
     setQuery('');

@@ -4,7 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { playSelectionHaptic } from '@/native/haptics';
+import { playToggleHaptic } from '@/native/haptics';
 
 import { Icon } from './icon';
 import { InlineWarning } from './inline-warning';
@@ -92,7 +92,7 @@ interface SwitchRowProps extends Omit<RowProps, 'accessory' | 'onPress'> {
 
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
   function toggleValue(): void {
-    playSelectionHaptic();
+    playToggleHaptic();
     onValueChange(!value);
   }
 

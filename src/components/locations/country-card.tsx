@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useLanguage } from '@/i18n/use-language';
-import { playSelectionHaptic } from '@/native/haptics';
+import { playToggleHaptic } from '@/native/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { isSameLocation, type LocationSelection } from '@/settings/location-selection';
 import { FASTEST } from '@/settings/settings-store';
@@ -82,7 +82,7 @@ function FavoriteButton({ countryCode, countryName }: FavoriteButtonProps): Reac
     const favoriteCountries = isFavorite
       ? favorites.filter((favorite) => favorite !== countryCode)
       : [...favorites, countryCode];
-    playSelectionHaptic();
+    playToggleHaptic();
     settings.update({ favoriteCountries }).catch(reportSaveFailure);
   }
 

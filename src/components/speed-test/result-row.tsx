@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCountryName } from '@/i18n/countries';
 import { joinDetails } from '@/i18n/format';
 import { useLanguage } from '@/i18n/use-language';
-import { playSelectionHaptic } from '@/native/haptics';
+import { playToggleHaptic } from '@/native/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { formatMbps, formatMeasurement, formatResultTime } from '@/speed-test/format-speed';
 import type { SpeedTestResult } from '@/speed-test/speed-test-history';
@@ -42,7 +42,7 @@ export function ResultRow({ result, nowMs }: ResultRowProps): ReactElement {
   );
 
   function deleteResult(): void {
-    playSelectionHaptic();
+    playToggleHaptic();
     history.deleteResult(result.id).catch(reportSaveFailure);
   }
 

@@ -5,7 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { joinDetails } from '@/i18n/format';
-import { playSelectionHaptic } from '@/native/haptics';
+import { playToggleHaptic } from '@/native/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { includesPackage, toggleExcludedApp, type ListedApp } from '@/settings/app-list';
 import { getIsoTime } from '@/time/clock';
@@ -41,7 +41,7 @@ export const AppRow = memo(function AppRow({
   const reportSaveFailure = useSaveFailureToast();
 
   function toggleExclusion(): void {
-    playSelectionHaptic();
+    playToggleHaptic();
     const addedAt = getIsoTime(services.clock);
     const apps = toggleExcludedApp(excludedApps.getState().apps, { packageName, label, addedAt });
     excludedApps.update({ apps }).catch(reportSaveFailure);
