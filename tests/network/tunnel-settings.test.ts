@@ -21,6 +21,14 @@ test('acceptance 8: an excluded browser shows the real IP while other apps use t
   expect(await client.fetchVisibleIp()).toBe(relay.ip);
 });
 
+test('the tunnel starts when an excluded app is no longer installed', async () => {
+  const { app, client, relay } = await connectWithSettings();
+
+  await app.waitForTunnelAfter(() => app.sendCommand('excludePackage', 'org.example.uninstalled'));
+
+  expect(await client.fetchVisibleIp()).toBe(relay.ip);
+});
+
 test('acceptance 9: with blocking on, an ad domain resolves to a blocked answer', async () => {
   const { app, client } = await connectWithSettings();
   expect(await client.resolveHostName(AD_HOST_NAME)).toBe(ECHO_IP);
