@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ExplanationRow } from '@/components/settings/explanation-row';
-import { Wordmark } from '@/components/shared/wordmark';
+import { Wordmark } from '@/components/common/wordmark';
 import { getPrivacyPolicyUrl } from '@/config/help-pages';
 import { getAppVersion } from '@/native/app-version';
 import { useRuntime } from '@/runtime/runtime-context';

@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 
 import { PowerButton } from '@/components/home/power-button';
 import { StatusCards } from '@/components/home/status-cards';
-import { MapBackdrop } from '@/components/shared/map-backdrop';
-import { Wordmark } from '@/components/shared/wordmark';
+import { MapBackdrop } from '@/components/common/map-backdrop';
+import { Wordmark } from '@/components/common/wordmark';
 import { useRuntime } from '@/runtime/runtime-context';
 import { FASTEST } from '@/settings/settings-store';
 import { CONTENT_PADDING_TOP, Screen } from '@/ui/screen';

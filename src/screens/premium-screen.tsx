@@ -12,7 +12,7 @@ import { PlanCard, PlanCardSkeleton } from '@/components/premium/plan-card';
 import { PremiumActions } from '@/components/premium/premium-actions';
 import { PremiumBenefits } from '@/components/premium/premium-benefits';
 import { PremiumHero } from '@/components/premium/premium-hero';
-import { MapBackdrop } from '@/components/shared/map-backdrop';
+import { MapBackdrop } from '@/components/common/map-backdrop';
 import { playResultHaptic } from '@/native/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { Screen } from '@/ui/screen';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
-import * as wordmarkModule from '@/components/shared/wordmark';
+import * as wordmarkModule from '@/components/common/wordmark';
 import { LANGUAGES } from '@/i18n/languages';
 
 import { pressButton } from './support/press-button';

@@ -18,7 +18,7 @@ import { useCompactWindow, useNarrowWindow } from '@/ui/window-size';
 import { getLocationName } from '@/vpn/connection-presentation';
 import type { ConnectionState } from '@/vpn/connection-state';
 
-import { LocationBadge } from '../shared/location-badge';
+import { LocationBadge } from '../common/location-badge';
 
 interface LocationCardProps {
   /** A country code or `FASTEST`. */

@@ -11,7 +11,7 @@ import { useCompactWindow } from '@/ui/window-size';
 import { getConnectionNotice } from '@/vpn/connection-notice';
 import type { ConnectionState } from '@/vpn/connection-state';
 
-import { ConnectionBanner } from '../shared/connection-banner';
+import { ConnectionBanner } from '../common/connection-banner';
 import { IdleStats, SessionStats } from './connection-stats';
 import { LocationCard } from './location-card';
 import { VolunteerNotice } from './volunteer-notice';

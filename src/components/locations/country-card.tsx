@@ -19,7 +19,7 @@ import { useSaveFailureToast } from '@/ui/toast';
 import { useLargeText } from '@/ui/use-large-text';
 import { getLocationName } from '@/vpn/connection-presentation';
 
-import { LocationBadge } from '../shared/location-badge';
+import { LocationBadge } from '../common/location-badge';
 import { SignalBars } from './signal-bars';
 
 interface CountryCardProps {

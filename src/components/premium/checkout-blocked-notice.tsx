@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/runtime/runtime-context';
 
-import { ConnectionBanner } from '../shared/connection-banner';
+import { ConnectionBanner } from '../common/connection-banner';
 
 export function CheckoutBlockedNotice(): ReactElement {
   const { t } = useTranslation();
