@@ -137,7 +137,7 @@ test('fifty failovers keep one interface and flat thread and descriptor counts',
     descriptorCounts.push(readdirSync(`/proc/${corePid}/fd`).length);
   }
 
-  // Pool and compiler threads come and go, so the last ten samples must only reach the first ten.
+  // Pool and compiler threads are transient, so a single high sample does not count as growth.
   const getGrowth = (counts: number[]) =>
     Math.min(...counts.slice(-10)) - Math.max(...counts.slice(0, 10));
   expect(await client.listTunDeviceIndexes()).toEqual([tunDeviceIndex]);

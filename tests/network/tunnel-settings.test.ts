@@ -58,9 +58,14 @@ test('a local device is unreachable by default', async () => {
   expect(await client.isRequestBlocked(LOCAL_DEVICE_IP)).toBe(true);
 });
 
-test('local network access reaches a local device and keeps the rest in the tunnel', async () => {
-  const { client, relay } = await connectWithSettings({ allowLocalNetwork: true });
+test('local network access reaches a local device', async () => {
+  const { client } = await connectWithSettings({ allowLocalNetwork: true });
 
   expect(await client.fetchVisibleIp({ echoHost: LOCAL_DEVICE_IP })).toBe(UPLINKS.wifi.clientIp);
+});
+
+test('local network access keeps public traffic in the tunnel', async () => {
+  const { client, relay } = await connectWithSettings({ allowLocalNetwork: true });
+
   expect(await client.fetchVisibleIp()).toBe(relay.ip);
 });

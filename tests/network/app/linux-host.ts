@@ -16,7 +16,7 @@ const BUILD_SCRIPT = `
   fi
 `;
 
-export interface LinuxHostConfig {
+interface LinuxHostConfig {
   rootCertificatePath: string;
   /** The host writes the interface's DNS servers to this file. */
   resolvConfPath: string;

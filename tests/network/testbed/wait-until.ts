@@ -10,9 +10,9 @@ export async function waitUntil(
   description: string,
   predicate: () => boolean | Promise<boolean>,
 ): Promise<void> {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
+  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
   while (!(await predicate())) {
-    if (Date.now() > deadline) {
+    if (Date.now() > deadlineMs) {
       throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms waiting until ${description}`);
     }
     await sleep(POLL_INTERVAL_MS);
