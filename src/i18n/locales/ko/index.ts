@@ -1,0 +1,15 @@
+import connection from './connection.json';
+import general from './general.json';
+import locations from './locations.json';
+import premium from './premium.json';
+import settings from './settings.json';
+import speedTest from './speed-test.json';
+
+export const ko = {
+  ...connection,
+  ...general,
+  ...locations,
+  ...premium,
+  ...settings,
+  ...speedTest,
+};
