@@ -3,6 +3,62 @@ import { defineConfig } from 'eslint/config';
 
 const hermesMessage = 'Hermes does not implement this.';
 
+/** The directories of src/. Each imports only from later rows, so no two import each other. */
+const FEATURE_LAYERS = [
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['runtime', 'ui'],
+  ['connection-status'],
+  ['vpn'],
+  ['servers', 'speed-test'],
+  ['premium'],
+  ['diagnostics'],
+  ['settings'],
+];
+const BASE_LAYERS = [['api', 'i18n', 'map', 'native'], ['config', 'storage'], ['time']];
+const LAYERS = [...FEATURE_LAYERS, ...BASE_LAYERS];
+const REACT_DIRECTORIES = ['screens', 'components', 'hooks', 'ui'];
+
+function createImportZone(directory, forbiddenDirectories) {
+  return {
+    target: `src/${directory}`,
+    from: ['app', 'modules', 'server'].concat(
+      forbiddenDirectories.filter((name) => name !== directory).map((name) => `src/${name}`),
+    ),
+    message: 'Imports point down the layout table of docs/architecture.md.',
+  };
+}
+
+const importZones = [
+  ...LAYERS.flatMap((layer, index) =>
+    layer.map((directory) => createImportZone(directory, LAYERS.slice(0, index + 1).flat())),
+  ),
+  createImportZone('ui', FEATURE_LAYERS.flat()),
+  {
+    target: ['index.ts', 'app', 'src', 'modules', 'server'],
+    from: ['dev', 'tests', 'bench'],
+    message: 'Production code must work with dev/, tests/ and bench/ deleted.',
+  },
+];
+
+const oversizedImports = [
+  { name: 'zod', message: 'Import zod/v3, which is 490 kB smaller.' },
+  {
+    name: 'lucide-react-native',
+    message: 'Import lucide-react-native/icons/<name>; the root adds 1.9 MB.',
+    allowTypeImports: true,
+  },
+];
+
+const reactImports = [
+  'react',
+  'react-i18next',
+  'zustand',
+  '@tanstack/react-query',
+  'expo-router',
+].map((name) => ({ name, message: `Only ${REACT_DIRECTORIES.join(', ')} may depend on React.` }));
+
 export default defineConfig([
   { ignores: ['android/', '**/dist/', '**/target/', '**/.expo/', 'test-results/'] },
   expoConfig,
@@ -21,6 +77,15 @@ export default defineConfig([
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
       'no-empty': 'error',
     },
   },
@@ -34,25 +99,15 @@ export default defineConfig([
   {
     files: ['index.ts', 'app/**', 'src/**', 'modules/**', 'server/**'],
     rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          paths: [
-            { name: 'zod', message: 'Import zod/v3, which is 490 kB smaller.' },
-            {
-              name: 'lucide-react-native',
-              message: 'Import lucide-react-native/icons/<name>; the root adds 1.9 MB.',
-              allowTypeImports: true,
-            },
-          ],
-          patterns: [
-            {
-              regex: '^(\\.\\.?/)+(dev|tests|bench)/',
-              message: 'Production code must work with dev/, tests/ and bench/ deleted.',
-            },
-          ],
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'no-restricted-imports': ['error', { paths: oversizedImports }],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: REACT_DIRECTORIES.map((directory) => `src/${directory}/**`),
+    rules: {
+      'no-restricted-imports': ['error', { paths: [...oversizedImports, ...reactImports] }],
     },
   },
   {

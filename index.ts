@@ -7,11 +7,11 @@ import { createIpLookup } from '@/api/ip-lookup';
 import { createRelayListClient } from '@/api/relay-list-client';
 import { parseAppConfig } from '@/config/app-config';
 import { getDeviceLanguageTags } from '@/native/device-languages';
+import { HEADLESS_TASK_NAME, type HeadlessTaskData } from '@/native/system-integration';
 import { createDevicePremiumServices } from '@/premium/device-premium-services';
 import { runHeadlessTask } from '@/runtime/headless-task';
-import { registerApp } from '@/runtime/register-app';
+import { registerApp } from '@/screens/register-app';
 import { createDeviceSpeedTestServices } from '@/speed-test/device-speed-test-services';
-import { HEADLESS_TASK_NAME, type HeadlessTaskData } from '@/vpn/system-integration';
 
 import { nativeClock, nativeSystemIntegration, nativeVpnEngine } from './modules/vpn-engine';
 

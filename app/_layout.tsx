@@ -13,8 +13,8 @@ import {
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useRuntime } from '@/runtime/runtime-context';
-import { useAppLifecycle } from '@/runtime/use-app-lifecycle';
+import { useAppLifecycle } from '@/hooks/use-app-lifecycle';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { useReducedMotion } from '@/ui/use-reduced-motion';

@@ -1,11 +1,10 @@
 import '@expo/metro-runtime';
 
+import { getDeviceLanguageTags } from '@/native/device-languages';
+import { registerApp } from '@/screens/register-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getLinkingURL, parse } from 'expo-linking';
-
-import { getDeviceLanguageTags } from '@/native/device-languages';
-import { registerApp } from '@/runtime/register-app';
 
 import { createFakeServices } from './fakes/fake-services';
 import { createScenarioControl } from './scenario-control';

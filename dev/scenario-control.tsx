@@ -1,7 +1,6 @@
+import { useRuntime } from '@/hooks/use-runtime';
 import { useState, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StatusBar, StyleSheet, Text, View } from 'react-native';
-
-import { useRuntime } from '@/runtime/runtime-context';
 
 import type { FakeServices } from './fakes/fake-services';
 import { runScenario, SCENARIO_GROUPS } from './scenarios/run-scenario';

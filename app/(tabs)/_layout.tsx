@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { TabBar } from '@/components/common/tab-bar';
-import { usePermissionRedirect } from '@/vpn/use-permission-redirect';
+import { usePermissionRedirect } from '@/hooks/use-permission-redirect';
 
 export default function TabLayout(): ReactElement {
   usePermissionRedirect();

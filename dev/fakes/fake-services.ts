@@ -1,6 +1,12 @@
 import type { Services } from '@/runtime/services';
 import { runtimeClock } from '@/time/clock';
 
+import { FakeIpLookup } from './fake-ip-lookup';
+import { FakeRelayListClient } from './fake-relay-list-client';
+import { FakeSystemIntegration } from './fake-system-integration';
+import { FakeVpnEngine } from './fake-vpn-engine';
+import { MemoryStorage } from './memory-storage';
+import { SAMPLE_CONFIG } from './sample-config';
 import {
   createFakePremiumServices,
   type FakePremiumServices,
@@ -9,12 +15,6 @@ import {
   createFakeSpeedTestServices,
   type FakeSpeedTestServices,
 } from '../speed-test/fake-speed-test-services';
-import { FakeIpLookup } from './fake-ip-lookup';
-import { FakeRelayListClient } from './fake-relay-list-client';
-import { FakeSystemIntegration } from './fake-system-integration';
-import { FakeVpnEngine } from './fake-vpn-engine';
-import { MemoryStorage } from './memory-storage';
-import { SAMPLE_CONFIG } from './sample-config';
 
 interface ConnectionFakes {
   engine: FakeVpnEngine;

@@ -1,4 +1,3 @@
-import type { Clock } from '@/time/clock';
 import type {
   AddShortcutResult,
   InstalledApp,
@@ -6,7 +5,8 @@ import type {
   SystemLabels,
   SystemOverrides,
   SystemStatus,
-} from '@/vpn/system-integration';
+} from '@/native/system-integration';
+import type { Clock } from '@/time/clock';
 
 import { SAMPLE_APPS } from './sample-apps';
 import { sleep } from './sleep';

@@ -1,3 +1,4 @@
+import type { ProtectedRequest, ProtectedResponse } from '@/api/http-transport';
 import type { Clock } from '@/time/clock';
 import type {
   EngineEvent,
@@ -7,14 +8,12 @@ import type {
   NetworkState,
   PermissionStatus,
   ProbeResult,
-  ProtectedRequest,
-  ProtectedResponse,
   RelayEndpoint,
   SstpTunnelRequest,
   TunnelResult,
   VpnEngine,
   WireGuardTunnelRequest,
-} from '@/vpn/vpn-engine';
+} from '@/vpn/engine/vpn-engine';
 
 import { SAMPLE_RELAYS } from './sample-relays';
 import { sleep } from './sleep';

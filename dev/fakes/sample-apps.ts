@@ -1,4 +1,4 @@
-import type { InstalledApp } from '@/vpn/system-integration';
+import type { InstalledApp } from '@/native/system-integration';
 
 // lucide glyphs as PNG data URIs, because Android's Image decodes no SVG.
 import icons from './sample-app-icons.json';

@@ -3,6 +3,8 @@ import type { AddressInfo } from 'node:net';
 
 import type { FastifyInstance } from 'fastify';
 
+import { InMemoryWireGuardInterface } from './in-memory-wireguard-interface';
+import { TEST_PURCHASE_TOKENS } from './test-purchase-tokens';
 import { parseApiConfig } from '../../server/api/config';
 import { createApi } from '../../server/api/create-api';
 import { withDatabase } from '../../server/database/connection';
@@ -12,8 +14,6 @@ import { startGatewayAgent } from '../../server/gateway/gateway-agent';
 import { addServer, recordHeartbeat } from '../../server/repositories/servers';
 import { issueSubscription } from '../../server/repositories/subscriptions';
 import { SAMPLE_GATEWAYS } from '../premium/sample-gateways';
-import { InMemoryWireGuardInterface } from './in-memory-wireguard-interface';
-import { TEST_PURCHASE_TOKENS } from './test-purchase-tokens';
 
 export interface DevOperator {
   port: number;

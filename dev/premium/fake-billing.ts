@@ -4,9 +4,9 @@ import { createCheckoutBilling, PURCHASE_TOKEN_KEY } from '@/premium/checkout-bi
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
 
+import { fakeRandomSource } from './fake-random-source';
 import { sleep } from '../fakes/sleep';
 import { TEST_PURCHASE_TOKENS } from '../operator/test-purchase-tokens';
-import { fakeRandomSource } from './fake-random-source';
 
 /** The test token that the checkout returns, or `cancelled` for a buyer who leaves it. */
 export type CheckoutOutcome = keyof typeof TEST_PURCHASE_TOKENS | 'cancelled';

@@ -1,17 +1,16 @@
-import { create } from 'axios';
-
 import { createHttpClient } from '@/api/http-client';
 import { createOperatorApi } from '@/api/operator-api';
 import type { AppConfig } from '@/config/app-config';
 import type { PremiumServices } from '@/premium/premium-service';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
+import { create } from 'axios';
 
-import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
-import { MemoryStorage } from '../fakes/memory-storage';
 import { FakeBilling } from './fake-billing';
 import { fakeRandomSource } from './fake-random-source';
 import { StubOperator } from './stub-operator';
+import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
+import { MemoryStorage } from '../fakes/memory-storage';
 
 export interface FakePremiumServices extends PremiumServices {
   billing: FakeBilling;

@@ -1,5 +1,3 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-
 import {
   normalizePurchaseToken,
   peerRequestSchema,
@@ -10,11 +8,12 @@ import {
   type VerifyResponse,
 } from '@/api/operator-schemas';
 import type { Clock } from '@/time/clock';
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
+import { SAMPLE_GATEWAYS, type SampleGateway } from './sample-gateways';
 import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
 import { sleep } from '../fakes/sleep';
 import { TEST_PURCHASE_TOKENS } from '../operator/test-purchase-tokens';
-import { SAMPLE_GATEWAYS, type SampleGateway } from './sample-gateways';
 
 const DAY_MS = 24 * 60 * 60_000;
 const ENTITLEMENT_LIFETIME_MS = 15 * 60_000;

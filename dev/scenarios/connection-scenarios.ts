@@ -2,8 +2,8 @@ import { FASTEST_FREE } from '@/settings/location-selection';
 import { waitForState } from '@/storage/wait-for-state';
 import { isStable } from '@/vpn/connection-state';
 
-import { failCountry } from '../fakes/server-behaviors';
 import { connectAndWait, SLOW_DELAY_MS, type ScenarioGroup } from './scenario';
+import { failCountry } from '../fakes/server-behaviors';
 
 export const connectionScenarios: ScenarioGroup = {
   title: 'Connecting',

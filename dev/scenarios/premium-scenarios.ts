@@ -1,13 +1,13 @@
 import type { LocationSelection } from '@/settings/location-selection';
 import { waitForState } from '@/storage/wait-for-state';
 
-import type { CheckoutOutcome } from '../premium/fake-billing';
 import {
   connectAndWait,
   SLOW_DELAY_MS,
   type ScenarioContext,
   type ScenarioGroup,
 } from './scenario';
+import type { CheckoutOutcome } from '../premium/fake-billing';
 
 const PREMIUM_GERMANY: LocationSelection = { selectedCountry: 'DE', selectedSource: 'premium' };
 

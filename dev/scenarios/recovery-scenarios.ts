@@ -1,11 +1,11 @@
-import { NETWORKS } from '../fakes/fake-vpn-engine';
-import { failCountry } from '../fakes/server-behaviors';
 import {
   connectAndWait,
   SLOW_DELAY_MS,
   type ScenarioContext,
   type ScenarioGroup,
 } from './scenario';
+import { NETWORKS } from '../fakes/fake-vpn-engine';
+import { failCountry } from '../fakes/server-behaviors';
 
 async function dropAllRelays(context: ScenarioContext): Promise<void> {
   await connectAndWait(context);

@@ -1,12 +1,12 @@
 import { createServerListCache } from '@/servers/server-list-cache';
 
-import { NETWORKS } from '../fakes/fake-vpn-engine';
 import {
   connectAndWait,
   SLOW_DELAY_MS,
   type ScenarioContext,
   type ScenarioGroup,
 } from './scenario';
+import { NETWORKS } from '../fakes/fake-vpn-engine';
 
 const HOUR_MS = 60 * 60_000;
 const UNUSABLE_AGE_HOURS = 48;

@@ -1,7 +1,5 @@
 import { getIsoTime } from '@/time/clock';
 
-import type { SystemBehavior } from '../fakes/fake-system-integration';
-import { createSampleApps } from '../fakes/sample-apps';
 import {
   connectAndWait,
   SLOW_DELAY_MS,
@@ -9,6 +7,8 @@ import {
   type ScenarioContext,
   type ScenarioGroup,
 } from './scenario';
+import type { SystemBehavior } from '../fakes/fake-system-integration';
+import { createSampleApps } from '../fakes/sample-apps';
 
 function createSystemScenario(behavior: Partial<SystemBehavior>): Scenario {
   return ({ fakes }) => fakes.system.resetBehavior(behavior);

@@ -1,9 +1,9 @@
 import { waitForState } from '@/storage/wait-for-state';
 
+import { connectAndWait, type ScenarioContext, type ScenarioGroup } from './scenario';
 import { NETWORKS } from '../fakes/fake-vpn-engine';
 import { DEFAULT_LINK } from '../speed-test/fake-speed-test-services';
 import { createSampleResults } from '../speed-test/sample-results';
-import { connectAndWait, type ScenarioContext, type ScenarioGroup } from './scenario';
 
 function saveSampleResults(
   { fakes, runtime }: ScenarioContext,

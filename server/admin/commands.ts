@@ -1,15 +1,5 @@
 import { Argument, type Command, Option } from 'commander';
 
-import type { Database } from '../database/tables';
-import { addServer, listServers, removeServer } from '../repositories/servers';
-import {
-  extendSubscription,
-  getSubscription,
-  issueSubscription,
-  type PaidPeriod,
-  revokeSubscription,
-  type SubscriptionSelector,
-} from '../repositories/subscriptions';
 import {
   parseCity,
   parseCountryCode,
@@ -20,6 +10,16 @@ import {
   parseServerId,
   parseSubscriptionSelector,
 } from './arguments';
+import type { Database } from '../database/tables';
+import { addServer, listServers, removeServer } from '../repositories/servers';
+import {
+  extendSubscription,
+  getSubscription,
+  issueSubscription,
+  type PaidPeriod,
+  revokeSubscription,
+  type SubscriptionSelector,
+} from '../repositories/subscriptions';
 
 /** Runs a command's task on the database and outputs its result. */
 export type TaskRunner = (task: (database: Database) => Promise<unknown>) => Promise<void>;

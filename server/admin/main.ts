@@ -2,10 +2,10 @@ import { Command } from 'commander';
 
 import { parseEnvironment } from '@/config/environment';
 
+import { addAdminCommands, type TaskRunner } from './commands';
 import { databaseUrlSchema, withDatabase } from '../database/connection';
 import { migrateDatabase } from '../database/migrate';
 import { runMain } from '../process/lifecycle';
-import { addAdminCommands, type TaskRunner } from './commands';
 
 const runTask: TaskRunner = async (task) => {
   const { DATABASE_URL } = parseEnvironment({ DATABASE_URL: databaseUrlSchema }, process.env);

@@ -2,13 +2,13 @@ import { fastify, type FastifyInstance, type FastifyReply, LogController } from 
 
 import type { ErrorResponse } from '@/api/operator-schemas';
 
-import { createDatabase } from '../database/connection';
 import { ApiError, toApiError } from './api-error';
 import type { ApiConfig } from './config';
 import { createEntitlementTokens } from './entitlement-tokens';
 import { createGatewayClient } from './gateway-client';
 import { registerRateLimits } from './rate-limits';
 import { registerRoutes } from './routes';
+import { createDatabase } from '../database/connection';
 
 const MAX_BODY_BYTES = 4_096;
 const REQUEST_TIMEOUT_MS = 10_000;

@@ -2,8 +2,8 @@ import { subtle } from 'node:crypto';
 
 import { errors, jwtVerify, SignJWT } from 'jose';
 
-import type { DeviceSelector } from '../repositories/devices';
 import { ApiError } from './api-error';
+import type { DeviceSelector } from '../repositories/devices';
 
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'tern-entitlement';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { ApiError } from './api-error';
 import type { ConnectionOptions } from '../database/connection';
 import { sendNotifications, startNotificationListener } from '../database/notifications';
 import type { Database } from '../database/tables';
-import { ApiError } from './api-error';
 
 // A notification is lost while either side reconnects, so an unanswered request is repeated.
 const RESEND_INTERVAL_MS = 500;

@@ -1,7 +1,7 @@
-import { migrateDatabase } from '../database/migrate';
-import { runMain, waitForShutdownSignal } from '../process/lifecycle';
 import { parseApiConfig } from './config';
 import { createApi } from './create-api';
+import { migrateDatabase } from '../database/migrate';
+import { runMain, waitForShutdownSignal } from '../process/lifecycle';
 
 runMain(async () => {
   const config = parseApiConfig(process.env);

@@ -9,6 +9,11 @@ import {
   type VerifyResponse,
 } from '@/api/operator-schemas';
 
+import { ApiError } from './api-error';
+import type { EntitlementTokens } from './entitlement-tokens';
+import type { GatewayClient } from './gateway-client';
+import type { RateLimits } from './rate-limits';
+import { selectServer } from './select-server';
 import type { Database } from '../database/tables';
 import {
   DeviceReplacedError,
@@ -18,11 +23,6 @@ import {
 } from '../repositories/devices';
 import { provisionPeer } from '../repositories/peers';
 import { listServers } from '../repositories/servers';
-import { ApiError } from './api-error';
-import type { EntitlementTokens } from './entitlement-tokens';
-import type { GatewayClient } from './gateway-client';
-import type { RateLimits } from './rate-limits';
-import { selectServer } from './select-server';
 
 interface RouteDependencies {
   database: Database;

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 
 import type { PeerRequest } from '@/api/operator-schemas';
 
-import type { RegisteredServer } from '../repositories/servers';
 import { ApiError } from './api-error';
+import type { RegisteredServer } from '../repositories/servers';
 
 /** Hashing `deviceId` spreads devices evenly and gives a repeated request the same server. */
 function selectDefaultServer(servers: RegisteredServer[], deviceId: string): RegisteredServer {

@@ -3,8 +3,8 @@ import { type ClientConfig, DatabaseError, Pool, type QueryResult } from 'pg';
 
 import { requiredVariableSchema } from '@/config/environment';
 
-import { getErrorMessage, type Logger } from '../process/logger';
 import type { Database, Tables } from './tables';
+import { getErrorMessage, type Logger } from '../process/logger';
 
 export interface ConnectionOptions {
   databaseUrl: string;

@@ -3,9 +3,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { Client } from 'pg';
 
-import { getErrorMessage } from '../process/logger';
 import { type ConnectionOptions, getClientConfig } from './connection';
 import type { Database } from './tables';
+import { getErrorMessage } from '../process/logger';
 
 /**
  * - `tern_peer_changed`, from triggers to every gateway: "PUBLIC_KEY".

@@ -1,12 +1,12 @@
 import { DatabaseError } from 'pg';
 
+import { PeerSynchronizer } from './peer-synchronizer';
+import { createSerialRunner } from './serial-runner';
+import type { WireGuardInterface } from './wireguard-interface';
 import { createDatabase, DatabaseUnavailableError } from '../database/connection';
 import { sendNotifications, startNotificationListener } from '../database/notifications';
 import { getErrorMessage, type Logger } from '../process/logger';
 import { markServerOffline, recordHeartbeat } from '../repositories/servers';
-import { PeerSynchronizer } from './peer-synchronizer';
-import { createSerialRunner } from './serial-runner';
-import type { WireGuardInterface } from './wireguard-interface';
 
 export interface GatewayAgentOptions {
   databaseUrl: string;

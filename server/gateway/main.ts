@@ -3,10 +3,10 @@ import { z } from 'zod/v3';
 import { serverIdSchema } from '@/api/operator-schemas';
 import { parseEnvironment, requiredVariableSchema } from '@/config/environment';
 
-import { databaseUrlSchema } from '../database/connection';
-import { runMain, waitForShutdownSignal } from '../process/lifecycle';
 import { startGatewayAgent } from './gateway-agent';
 import { createWireGuardInterface } from './wireguard-interface';
+import { databaseUrlSchema } from '../database/connection';
+import { runMain, waitForShutdownSignal } from '../process/lifecycle';
 
 const variableSchemas = {
   DATABASE_URL: databaseUrlSchema,

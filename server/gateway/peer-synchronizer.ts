@@ -1,6 +1,6 @@
+import type { InterfacePeers, PeerChanges, WireGuardInterface } from './wireguard-interface';
 import type { Database } from '../database/tables';
 import { type EntitledPeer, listEntitledPeers } from '../repositories/peers';
-import type { InterfacePeers, PeerChanges, WireGuardInterface } from './wireguard-interface';
 
 /** Copies entitled peers from the database to the interface, through a cache that outlasts outages. */
 export class PeerSynchronizer {

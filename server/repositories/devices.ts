@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../database/tables';
 import { matchSubscription, type Subscription, type SubscriptionSelector } from './subscriptions';
 import { releaseAddresses } from './tunnel-addresses';
+import type { Database } from '../database/tables';
 
 export const MAX_DEVICES_PER_SUBSCRIPTION = 5;
 

@@ -1,9 +1,9 @@
 import { type NotNull, type RawBuilder, sql } from 'kysely';
 import { DatabaseError } from 'pg';
 
-import type { Database } from '../database/tables';
 import { DeviceReplacedError, type DeviceSelector } from './devices';
 import { allocateAddress, releaseAddresses } from './tunnel-addresses';
+import type { Database } from '../database/tables';
 
 export interface EntitledPeer {
   publicKey: string;

@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import type { Database, SubscriptionStatus } from '../database/tables';
 import { generatePurchaseToken, hashPurchaseToken } from './purchase-token';
+import type { Database, SubscriptionStatus } from '../database/tables';
 
 export interface Subscription {
   id: string;

@@ -8,7 +8,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
-import type { VpnEngine } from '@/vpn/vpn-engine';
+import type { HttpTransport } from './http-transport';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const DEFAULT_MAX_RESPONSE_BYTES = 1024 * 1024;
@@ -18,7 +18,7 @@ const DEFAULT_MAX_RESPONSE_BYTES = 1024 * 1024;
  * on the engine's protected sockets, because a reconnect depends on their responses.
  */
 export function createHttpClient(
-  engine: VpnEngine,
+  engine: HttpTransport,
   sendUnprotected: AxiosAdapter = getAdapter(['xhr', 'http']),
 ): AxiosInstance {
   const client: AxiosInstance = create({
@@ -36,7 +36,7 @@ export function createHttpClient(
 }
 
 async function sendProtected(
-  engine: VpnEngine,
+  engine: HttpTransport,
   url: string,
   config: InternalAxiosRequestConfig,
 ): Promise<AxiosResponse> {

@@ -1,7 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { MAX_RELAY_LIST_BYTES } from '@/servers/relay-list-parser';
-
+export const MAX_RELAY_LIST_BYTES = 16 * 1024 * 1024;
 /** Enough for the list's 1.3 MB at 350 kbit/s. */
 const TIMEOUT_MS = 30_000;
 

@@ -3,13 +3,13 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n, type LanguageDetectorModule } from 'i18next';
 
-import { SYSTEM_LANGUAGE, type SettingsStore } from '@/settings/settings-store';
+import type { ReadonlyStore } from '@/storage/persistent-store';
 
-import { FALLBACK_LANGUAGE, resolveLanguage } from './languages';
+import { FALLBACK_LANGUAGE, resolveLanguage, SYSTEM_LANGUAGE } from './languages';
 import { resources } from './resources';
 
 interface Dependencies {
-  settings: SettingsStore;
+  settings: ReadonlyStore<{ language: string }>;
   getDeviceLanguageTags(): string[];
 }
 

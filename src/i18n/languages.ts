@@ -2,6 +2,8 @@ export const LANGUAGES = ['en', 'es', 'pt', 'fr', 'de', 'ru', 'ja', 'ko', 'zh'] 
 
 export type Language = (typeof LANGUAGES)[number];
 
+/** The value of the language setting that follows the phone. */
+export const SYSTEM_LANGUAGE = 'system';
 export const FALLBACK_LANGUAGE = 'en';
 
 /** Each language's name in that language. */

@@ -1,6 +1,6 @@
-import worldMap from '../../assets/world-map.json';
 import { projectRing, type Bounds, type ProjectedRing } from './orthographic-projection';
 import type { Camera, Territory } from './world-map';
+import worldMap from '../../assets/world-map.json';
 
 const TERRITORIES: Territory[] = worldMap;
 const GLOBE_CAMERA: Camera = { longitude: 16, latitude: 14, globeRadius: 340 };

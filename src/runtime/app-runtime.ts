@@ -1,13 +1,15 @@
 import type { i18n as I18n } from 'i18next';
 
+import { startStatusPublisher } from '@/connection-status/status-publisher';
+import { getTrafficPath } from '@/connection-status/traffic-path';
 import { createI18n } from '@/i18n/create-i18n';
 import { createPremiumService, type PremiumService } from '@/premium/premium-service';
 import { createServerList, type ServerList } from '@/servers/server-list';
 import { createExcludedAppsStore, type ExcludedAppsStore } from '@/settings/excluded-apps-store';
 import { createSettingsStore, type SettingsStore } from '@/settings/settings-store';
 import { createSpeedTestService, type SpeedTestService } from '@/speed-test/speed-test-service';
+import { createDerivedStore } from '@/storage/derived-store';
 import { ConnectionController } from '@/vpn/connection-controller';
-import { startStatusPublisher } from '@/vpn/status-publisher';
 
 import type { Services } from './services';
 
@@ -37,7 +39,8 @@ export function createAppRuntime(services: Services): AppRuntime {
     serverList,
     premium,
   });
-  const speedTest = createSpeedTestService({ ...services, connectionStore: connection.store });
+  const trafficPath = createDerivedStore(connection.store, getTrafficPath);
+  const speedTest = createSpeedTestService({ ...services, trafficPath });
   const i18n = createI18n({ ...services, settings });
 
   async function startRuntime(): Promise<void> {

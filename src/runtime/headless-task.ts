@@ -1,6 +1,6 @@
+import type { HeadlessTaskData } from '@/native/system-integration';
 import { waitForState } from '@/storage/wait-for-state';
 import { isSessionActive, isStable } from '@/vpn/connection-state';
-import type { HeadlessTaskData } from '@/vpn/system-integration';
 
 import type { AppRuntime } from './app-runtime';
 

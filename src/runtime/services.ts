@@ -1,12 +1,12 @@
 import type { IpLookup } from '@/api/ip-lookup';
 import type { RelayListClient } from '@/api/relay-list-client';
 import type { AppConfig } from '@/config/app-config';
+import type { SystemIntegration } from '@/native/system-integration';
 import type { PremiumServices } from '@/premium/premium-service';
 import type { SpeedTestServices } from '@/speed-test/speed-test-service';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
-import type { SystemIntegration } from '@/vpn/system-integration';
-import type { VpnEngine } from '@/vpn/vpn-engine';
+import type { VpnEngine } from '@/vpn/engine/vpn-engine';
 
 /** Everything that reaches outside the app. An entry point creates it and hands it in. */
 export interface Services extends PremiumServices, SpeedTestServices {

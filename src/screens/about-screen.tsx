@@ -16,11 +16,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ExplanationRow } from '@/components/settings/explanation-row';
 import { Wordmark } from '@/components/common/wordmark';
+import { ExplanationRow } from '@/components/settings/explanation-row';
 import { getPrivacyPolicyUrl } from '@/config/help-pages';
+import { useRuntime } from '@/hooks/use-runtime';
 import { getAppVersion } from '@/native/app-version';
-import { useRuntime } from '@/runtime/runtime-context';
 import { LinkRow, Row, RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';

@@ -6,8 +6,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRuntime } from '@/hooks/use-runtime';
 import type { BillingActionResult } from '@/premium/billing-actions';
-import { useRuntime } from '@/runtime/runtime-context';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { goBack } from '@/ui/go-back';

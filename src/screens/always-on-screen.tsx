@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExplanationRow } from '@/components/settings/explanation-row';
-import { useOpenVpnSettingsAction } from '@/settings/use-system-settings';
+import { useOpenVpnSettingsAction } from '@/hooks/use-system-settings';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { RowGroup } from '@/ui/row';

@@ -4,22 +4,22 @@ import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { PowerButton } from '@/components/home/power-button';
-import { StatusCards } from '@/components/home/status-cards';
 import { MapBackdrop } from '@/components/common/map-backdrop';
 import { Wordmark } from '@/components/common/wordmark';
-import { useRuntime } from '@/runtime/runtime-context';
-import { FASTEST } from '@/settings/settings-store';
-import { CONTENT_PADDING_TOP, Screen } from '@/ui/screen';
-import { spacing, type ColorName } from '@/ui/theme';
-import { useCompactWindow, useLandscapePhone } from '@/ui/window-size';
+import { PowerButton } from '@/components/home/power-button';
+import { StatusCards } from '@/components/home/status-cards';
 import {
   getConnectionPresentation,
   getDisplayedCountry,
   type ConnectionTone,
-} from '@/vpn/connection-presentation';
+} from '@/connection-status/connection-presentation';
+import { useConnectionFeedback } from '@/hooks/use-connection-feedback';
+import { useRuntime } from '@/hooks/use-runtime';
+import { FASTEST } from '@/settings/settings-store';
+import { CONTENT_PADDING_TOP, Screen } from '@/ui/screen';
+import { spacing, type ColorName } from '@/ui/theme';
+import { useCompactWindow, useLandscapePhone } from '@/ui/window-size';
 import { isStable } from '@/vpn/connection-state';
-import { useConnectionFeedback } from '@/vpn/use-connection-feedback';
 
 const TABLET_WINDOW_HEIGHT = 1_000;
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '@/hooks/use-runtime';
 import { LANGUAGE_NAMES, LANGUAGES, resolveLanguage, type Language } from '@/i18n/languages';
+import { SYSTEM_LANGUAGE } from '@/i18n/languages';
 import { playToggleHaptic } from '@/native/haptics';
-import { useRuntime } from '@/runtime/runtime-context';
-import { SYSTEM_LANGUAGE } from '@/settings/settings-store';
 import { Icon } from '@/ui/icon';
 import { Row, RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';

@@ -4,8 +4,8 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '@/runtime/runtime-context';
-import { useOpenVpnSettingsAction } from '@/settings/use-system-settings';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useOpenVpnSettingsAction } from '@/hooks/use-system-settings';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { goBack } from '@/ui/go-back';

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { MapBackdrop } from '@/components/common/map-backdrop';
 import { ActivationCodeCard } from '@/components/premium/activation-code-card';
 import { BillingNotice } from '@/components/premium/billing-notice';
 import { CheckoutBlockedNotice } from '@/components/premium/checkout-blocked-notice';
@@ -12,9 +13,8 @@ import { PlanCard, PlanCardSkeleton } from '@/components/premium/plan-card';
 import { PremiumActions } from '@/components/premium/premium-actions';
 import { PremiumBenefits } from '@/components/premium/premium-benefits';
 import { PremiumHero } from '@/components/premium/premium-hero';
-import { MapBackdrop } from '@/components/common/map-backdrop';
+import { useRuntime } from '@/hooks/use-runtime';
 import { playResultHaptic } from '@/native/haptics';
-import { useRuntime } from '@/runtime/runtime-context';
 import { Screen } from '@/ui/screen';
 import { spacing } from '@/ui/theme';
 import { useLargeText } from '@/ui/use-large-text';

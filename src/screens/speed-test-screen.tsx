@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SpeedHistory } from '@/components/speed-test/speed-history';
 import { SpeedReadings } from '@/components/speed-test/speed-readings';
 import { SpeedTestControls } from '@/components/speed-test/speed-test-controls';
-import { useRuntime } from '@/runtime/runtime-context';
+import { useRuntime } from '@/hooks/use-runtime';
 import { Screen } from '@/ui/screen';
 import { spacing } from '@/ui/theme';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RestartNotice, useIsTunnelRestarting } from '@/components/settings/restart-notice';
 import { AppSectionList } from '@/components/split-tunnel/app-section-list';
-import { useRuntime } from '@/runtime/runtime-context';
+import { useRuntime } from '@/hooks/use-runtime';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';

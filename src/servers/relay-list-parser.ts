@@ -1,8 +1,9 @@
 import { parse } from 'papaparse';
 
+import { MAX_RELAY_LIST_BYTES } from '@/api/relay-list-client';
+
 import type { Server } from './server';
 
-export const MAX_RELAY_LIST_BYTES = 16 * 1024 * 1024;
 export const HTTPS_PORT = 443;
 
 const COLUMN_NAMES = {

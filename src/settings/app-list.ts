@@ -1,6 +1,6 @@
 import { APPLICATION_ID } from '@/config/application-id';
 import { normalizeSearchText } from '@/i18n/search-text';
-import type { InstalledApp } from '@/vpn/system-integration';
+import type { InstalledApp } from '@/native/system-integration';
 
 import type { ExcludedApp } from './excluded-apps-store';
 

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { SYSTEM_LANGUAGE } from '@/i18n/languages';
 import {
   createPersistentStore,
   type KeyValueStorage,
@@ -7,7 +8,6 @@ import {
 } from '@/storage/persistent-store';
 
 export const FASTEST = 'FASTEST';
-export const SYSTEM_LANGUAGE = 'system';
 
 const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/);
 

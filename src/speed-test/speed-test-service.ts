@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStorage, ReadonlyStore } from '@/storage/persistent-store';
 import { getIsoTime, type Clock } from '@/time/clock';
-import { isStable, type ConnectionState } from '@/vpn/connection-state';
 
 import { measureSpeed, type SpeedMeasurement, type SpeedTestPhase } from './measure-speed';
 import type { SpeedTestClient } from './speed-test-client';
@@ -24,6 +23,15 @@ export interface SpeedTestState {
 
 export type UnavailableReason = 'offline' | 'captivePortal' | 'trafficBlocked' | 'tunnelChanging';
 
+/** The path that traffic takes. */
+export interface TrafficPath {
+  /** Null, as is `countryCode`, without the VPN. */
+  serverId: string | null;
+  countryCode: string | null;
+  networkId: string | null;
+  unavailableReason: UnavailableReason | null;
+}
+
 export interface SpeedTestService {
   store: ReadonlyStore<SpeedTestState>;
   history: SpeedTestHistory;
@@ -41,42 +49,18 @@ export interface SpeedTestService {
 interface Dependencies extends SpeedTestServices {
   clock: Clock;
   storage: KeyValueStorage;
-  connectionStore: ReadonlyStore<ConnectionState>;
+  trafficPath: ReadonlyStore<TrafficPath>;
 }
 
 export function isRunning(status: SpeedTestStatus): status is SpeedTestPhase {
   return status === 'latency' || status === 'download' || status === 'upload';
 }
 
-export function getUnavailableReason(connection: ConnectionState): UnavailableReason | null {
-  if (connection.network.status !== 'online') {
-    return connection.network.status;
-  }
-  if (connection.isTrafficBlocked) {
-    return 'trafficBlocked';
-  }
-  return isStable(connection) ? null : 'tunnelChanging';
-}
-
-/** Identifies the path that traffic takes. */
-function getRouteKey(connection: ConnectionState): string {
-  const { serverId } = getConnectedServer(connection);
-  return JSON.stringify([serverId, connection.network.networkId, getUnavailableReason(connection)]);
-}
-
-function getConnectedServer({
-  status,
-  serverId,
-  countryCode,
-}: ConnectionState): Pick<ConnectionState, 'serverId' | 'countryCode'> {
-  return status === 'connected' ? { serverId, countryCode } : { serverId: null, countryCode: null };
-}
-
 export function createSpeedTestService({
   speedTestClient,
   clock,
   storage,
-  connectionStore,
+  trafficPath,
 }: Dependencies): SpeedTestService {
   const store = createStore<SpeedTestState>(() => ({ status: 'idle', readings: {} }));
   const history = createSpeedTestHistory(storage);
@@ -111,11 +95,7 @@ export function createSpeedTestService({
     }
   }
 
-  connectionStore.subscribe((connection, previousConnection) => {
-    if (getRouteKey(connection) !== getRouteKey(previousConnection)) {
-      stopRun('interrupted');
-    }
-  });
+  trafficPath.subscribe(() => stopRun('interrupted'));
 
   return {
     store,
@@ -123,8 +103,8 @@ export function createSpeedTestService({
     load: history.load,
 
     async runTest() {
-      const connection = connectionStore.getState();
-      if (isRunning(store.getState().status) || getUnavailableReason(connection)) {
+      const { serverId, countryCode, unavailableReason } = trafficPath.getState();
+      if (isRunning(store.getState().status) || unavailableReason) {
         return null;
       }
 
@@ -133,7 +113,7 @@ export function createSpeedTestService({
       if (measurement) {
         store.setState({ status: 'finished', readings: measurement });
         const at = getIsoTime(clock);
-        await history.addResult({ id: at, at, ...measurement, ...getConnectedServer(connection) });
+        await history.addResult({ id: at, at, ...measurement, serverId, countryCode });
       }
       return measurement;
     },

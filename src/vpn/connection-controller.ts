@@ -12,10 +12,10 @@ import {
   type ConnectionState,
   type TapCommand,
 } from './connection-state';
+import type { EngineEvent, EngineSnapshot, NetworkState } from './engine/vpn-engine';
 import { Operation } from './operation';
 import { TunnelDriver } from './tunnel-driver';
 import { watchTunnelSettings } from './tunnel-settings-watcher';
-import type { EngineEvent, EngineSnapshot, NetworkState } from './vpn-engine';
 import { VpnSession, type VpnSessionDependencies } from './vpn-session';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;

@@ -12,13 +12,13 @@ import type { Clock } from '@/time/clock';
 
 import { catchErrorCode } from './connection-error';
 import type { ConnectionErrorCode } from './connection-state';
-import { createGatewaySearch } from './gateway-search';
+import type { VpnEngine } from './engine/vpn-engine';
 import type { Operation } from './operation';
-import { createRelaySearch } from './relay-search';
 import { getMaxListAgeMs, RETRY_DELAYS_MS } from './retry-policy';
-import type { ServerSearch, TunnelTarget } from './server-search';
+import { createGatewaySearch } from './search/gateway-search';
+import { createRelaySearch } from './search/relay-search';
+import type { ServerSearch, TunnelTarget } from './search/server-search';
 import type { TunnelDriver } from './tunnel-driver';
-import type { VpnEngine } from './vpn-engine';
 import { VpnPermission } from './vpn-permission';
 import type { VpnSession } from './vpn-session';
 

@@ -1,4 +1,4 @@
-import type { NetworkState } from './vpn-engine';
+import type { NetworkState } from './engine/vpn-engine';
 
 export type ConnectionStatus =
   | 'idle'

@@ -2,10 +2,10 @@ import type { ExcludedAppsStore } from '@/settings/excluded-apps-store';
 import type { SettingsStore } from '@/settings/settings-store';
 import type { Clock } from '@/time/clock';
 
-import { buildInterfaceConfig, type DnsConfig } from './interface-config';
+import { buildInterfaceConfig, type DnsConfig } from './engine/interface-config';
+import type { InterfaceConfig, TunnelResult, VpnEngine } from './engine/vpn-engine';
 import type { Operation } from './operation';
-import { getWireGuardAddress, type TunnelTarget } from './server-search';
-import type { InterfaceConfig, TunnelResult, VpnEngine } from './vpn-engine';
+import { getWireGuardAddress, type TunnelTarget } from './search/server-search';
 
 /** Covers a relay's 5 s DHCP timeout, and two lost WireGuard handshakes, each retried after 5 s. */
 const START_TIMEOUTS_MS = { free: 8_000, premium: 12_000 };

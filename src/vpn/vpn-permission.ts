@@ -2,8 +2,8 @@ import type { SettingsStore } from '@/settings/settings-store';
 import { saveInBackground } from '@/storage/save-in-background';
 
 import { ConnectionError } from './connection-error';
+import type { PermissionStatus, VpnEngine } from './engine/vpn-engine';
 import type { Operation } from './operation';
-import type { PermissionStatus, VpnEngine } from './vpn-engine';
 
 export class VpnPermission {
   /** Shared, so that a connect that restarts behind the system dialog opens no second one. */

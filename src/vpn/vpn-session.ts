@@ -7,11 +7,11 @@ import { saveInBackground } from '@/storage/save-in-background';
 import { getIsoTime } from '@/time/clock';
 
 import { IDLE_STATE, type ConnectionErrorCode, type ConnectionState } from './connection-state';
+import type { TunnelResult } from './engine/vpn-engine';
 import type { Operation } from './operation';
-import { getWireGuardAddress, type TunnelTarget } from './server-search';
+import { getWireGuardAddress, type TunnelTarget } from './search/server-search';
 import type { TunnelDriver, TunnelDriverDependencies } from './tunnel-driver';
 import { createTunnelRecordStore, type TunnelRecordStore } from './tunnel-record';
-import type { TunnelResult } from './vpn-engine';
 
 export interface VpnSessionDependencies extends TunnelDriverDependencies {
   ipLookup: IpLookup;

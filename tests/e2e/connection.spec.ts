@@ -1,5 +1,5 @@
-import { DEVICE_PUBLIC_IP } from '../../dev/fakes/fake-ip-lookup';
 import { expect, test } from './support/fixtures';
+import { DEVICE_PUBLIC_IP } from '../../dev/fakes/fake-ip-lookup';
 
 test('connects with one tap and shows a different IP address', async ({ page }) => {
   await page.goto('/');

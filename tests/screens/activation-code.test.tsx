@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { TEST_PURCHASE_TOKENS } from '../../dev/operator/test-purchase-tokens';
-import { advanceTime, renderApp } from './support/render-app';
 import { pressButton } from './support/press-button';
+import { advanceTime, renderApp } from './support/render-app';
+import { TEST_PURCHASE_TOKENS } from '../../dev/operator/test-purchase-tokens';
 
 async function openCodeEntry() {
   const app = await renderApp({ route: '/premium' });

@@ -6,9 +6,9 @@ import { Linking } from 'react-native';
 
 import { createDevicePremiumServices } from '@/premium/device-premium-services';
 
-import { buildReturnLink } from '../unit/premium/test-phone';
 import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
+import { buildReturnLink } from '../unit/premium/test-phone';
 
 const mockSecureValues = new Map<string, string>();
 

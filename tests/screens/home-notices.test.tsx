@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
+import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 
 const ALL_RETRIES_MS = 120_000;
 

@@ -5,12 +5,12 @@ import * as mapView from '@/map/map-view';
 import * as textModule from '@/ui/text';
 import * as reducedMotionModule from '@/ui/use-reduced-motion';
 
+import { pressButton } from './support/press-button';
+import { advanceTime, mountScreens, renderApp } from './support/render-app';
 import { DEVICE_PUBLIC_IP } from '../../dev/fakes/fake-ip-lookup';
 import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 import { formatRelayList } from '../../dev/fakes/relay-list-csv';
 import { SAMPLE_RELAYS } from '../../dev/fakes/sample-relays';
-import { pressButton } from './support/press-button';
-import { advanceTime, mountScreens, renderApp } from './support/render-app';
 
 const VOLUNTEER_NOTICE = 'Volunteers run the free servers';
 

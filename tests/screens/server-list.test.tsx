@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import type { FakeServices } from '../../dev/fakes/fake-services';
-import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
 import { renderLocations } from './support/render-locations';
+import type { FakeServices } from '../../dev/fakes/fake-services';
+import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 
 function enableAirplaneMode(fakes: FakeServices) {
   fakes.engine.setNetwork(NETWORKS.none);

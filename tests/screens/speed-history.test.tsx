@@ -4,9 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createSpeedTestHistory } from '@/speed-test/speed-test-history';
 
-import { createSampleResults } from '../../dev/speed-test/sample-results';
 import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
+import { createSampleResults } from '../../dev/speed-test/sample-results';
 
 const RESULTS = createSampleResults(3, Date.parse('2027-01-01T12:00:00Z'));
 

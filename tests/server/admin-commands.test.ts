@@ -1,8 +1,8 @@
 import { Command } from 'commander';
 
-import { addAdminCommands } from '../../server/admin/commands';
 import { generatePublicKey } from './support/api-client';
 import { SERVER_ID, setUpOperator } from './support/operator-fixture';
+import { addAdminCommands } from '../../server/admin/commands';
 
 const DAY_MS = 24 * 60 * 60 * 1_000;
 const PUBLIC_KEY = generatePublicKey();

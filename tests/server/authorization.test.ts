@@ -1,8 +1,8 @@
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 
-import { revokeSubscription } from '../../server/repositories/subscriptions';
 import { matchError } from './support/api-client';
 import { ENTITLEMENT_SECRET, setUpOperator } from './support/operator-fixture';
+import { revokeSubscription } from '../../server/repositories/subscriptions';
 
 const operator = setUpOperator();
 

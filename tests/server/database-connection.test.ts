@@ -4,10 +4,10 @@ import { join } from 'node:path';
 
 import { sql } from 'kysely';
 
-import { DatabaseUnavailableError, createDatabase } from '../../server/database/connection';
-import { waitUntil } from '../network/testbed/wait-until';
 import { matchError } from './support/api-client';
 import { setUpOperator } from './support/operator-fixture';
+import { DatabaseUnavailableError, createDatabase } from '../../server/database/connection';
+import { waitUntil } from '../network/testbed/wait-until';
 
 const operator = setUpOperator();
 

@@ -1,9 +1,9 @@
-import { type DevOperator, startDevOperator } from '../../dev/operator/start-dev-operator';
-import { TEST_PURCHASE_TOKENS } from '../../dev/operator/test-purchase-tokens';
-import { SAMPLE_GATEWAYS } from '../../dev/premium/sample-gateways';
 import { generatePublicKey, matchError } from './support/api-client';
 import { type ApiProcess, startApiProcess } from './support/api-process';
 import { createEmptyDatabase, type TemporaryDatabase } from './support/temporary-database';
+import { type DevOperator, startDevOperator } from '../../dev/operator/start-dev-operator';
+import { TEST_PURCHASE_TOKENS } from '../../dev/operator/test-purchase-tokens';
+import { SAMPLE_GATEWAYS } from '../../dev/premium/sample-gateways';
 
 const deviceId = crypto.randomUUID();
 

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
-import { recordDeviceUse } from '../../server/repositories/devices';
-import { listEntitledPeers } from '../../server/repositories/peers';
-import { revokeSubscription } from '../../server/repositories/subscriptions';
 import { matchError, type TestDevice } from './support/api-client';
 import { setUpOperator, type TestApi } from './support/operator-fixture';
 import { runConcurrently } from './support/run-concurrently';
+import { recordDeviceUse } from '../../server/repositories/devices';
+import { listEntitledPeers } from '../../server/repositories/peers';
+import { revokeSubscription } from '../../server/repositories/subscriptions';
 
 const operator = setUpOperator();
 let api: TestApi;

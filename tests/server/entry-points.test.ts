@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
 
-import { withDatabase } from '../../server/database/connection';
-import { migrateDatabase } from '../../server/database/migrate';
-import { listServers } from '../../server/repositories/servers';
 import { startApiProcess } from './support/api-process';
 import { runConcurrently } from './support/run-concurrently';
 import { createEmptyDatabase, type TemporaryDatabase } from './support/temporary-database';
+import { withDatabase } from '../../server/database/connection';
+import { migrateDatabase } from '../../server/database/migrate';
+import { listServers } from '../../server/repositories/servers';
 
 jest.setTimeout(90_000);
 

@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { generatePublicKey } from './support/api-client';
+import { SERVER_ID, setUpOperator } from './support/operator-fixture';
+import { runConcurrently } from './support/run-concurrently';
 import type { InMemoryWireGuardInterface } from '../../dev/operator/in-memory-wireguard-interface';
 import type { GatewayAgentOptions } from '../../server/gateway/gateway-agent';
 import { removeServer } from '../../server/repositories/servers';
 import { extendSubscription, revokeSubscription } from '../../server/repositories/subscriptions';
 import { waitUntil } from '../network/testbed/wait-until';
-import { generatePublicKey } from './support/api-client';
-import { SERVER_ID, setUpOperator } from './support/operator-fixture';
-import { runConcurrently } from './support/run-concurrently';
 
 const HOUR_MS = 60 * 60_000;
 

@@ -2,10 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { peerResponseSchema } from '@/api/operator-schemas';
 
-import { recordHeartbeat } from '../../server/repositories/servers';
 import { generatePublicKey, matchError } from './support/api-client';
 import { SERVER_ID, setUpOperator } from './support/operator-fixture';
 import { runConcurrently } from './support/run-concurrently';
+import { recordHeartbeat } from '../../server/repositories/servers';
 
 const operator = setUpOperator();
 

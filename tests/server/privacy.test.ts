@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 
 import { normalizePurchaseToken } from '@/api/operator-schemas';
 
-import { issueSubscription } from '../../server/repositories/subscriptions';
 import { setUpOperator } from './support/operator-fixture';
+import { issueSubscription } from '../../server/repositories/subscriptions';
 
 const PROXY_ADDRESS = '192.0.2.77';
 const CLIENT_ADDRESS = '198.51.100.88';

@@ -1,9 +1,9 @@
 import type { InjectOptions } from 'fastify';
 
-import { MAX_REQUESTS_PER_MINUTE } from '../../server/api/rate-limits';
 import { matchError } from './support/api-client';
 import { setUpOperator, type TestApi } from './support/operator-fixture';
 import { runConcurrently } from './support/run-concurrently';
+import { MAX_REQUESTS_PER_MINUTE } from '../../server/api/rate-limits';
 
 const operator = setUpOperator();
 

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
-import { recordHeartbeat, removeServer } from '../../server/repositories/servers';
-import { waitUntil } from '../network/testbed/wait-until';
 import { generatePublicKey } from './support/api-client';
 import { SERVER_ID, setUpOperator } from './support/operator-fixture';
+import { recordHeartbeat, removeServer } from '../../server/repositories/servers';
+import { waitUntil } from '../network/testbed/wait-until';
 
 const operator = setUpOperator();
 

@@ -1,12 +1,12 @@
 import { verifyResponseSchema } from '@/api/operator-schemas';
 
+import { matchError } from './support/api-client';
+import { setUpOperator } from './support/operator-fixture';
 import {
   extendSubscription,
   issueSubscription,
   revokeSubscription,
 } from '../../server/repositories/subscriptions';
-import { matchError } from './support/api-client';
-import { setUpOperator } from './support/operator-fixture';
 
 const operator = setUpOperator();
 

@@ -8,14 +8,14 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '@/runtime/runtime-context';
+import type { ConnectionNotice, NoticeAction } from '@/connection-status/connection-notice';
+import { useRuntime } from '@/hooks/use-runtime';
 import { FASTEST_FREE } from '@/settings/location-selection';
 import type { Action } from '@/ui/button';
 import type { IconProps } from '@/ui/icon';
 import { Notice } from '@/ui/notice';
 import { useSaveFailureToast, useToast } from '@/ui/toast';
 import { useNarrowWindow } from '@/ui/window-size';
-import type { ConnectionNotice, NoticeAction } from '@/vpn/connection-notice';
 
 /** The first of three actions is Disconnect, which the power button offers too. */
 const MAX_NARROW_ACTION_COUNT = 2;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsSubscribed } from '@/premium/use-is-subscribed';
+import { useIsSubscribed } from '@/hooks/use-is-subscribed';
 import { Text } from '@/ui/text';
 import { opacity, radius, spacing, useColors, withOpacity } from '@/ui/theme';
 

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from '@/hooks/use-now';
+import { useRuntime } from '@/hooks/use-runtime';
 import { formatDuration } from '@/i18n/format';
-import { useRuntime } from '@/runtime/runtime-context';
-import { useNow } from '@/time/use-now';
 import { Stat, StatStrip } from '@/ui/stat-strip';
 import type { ConnectionState } from '@/vpn/connection-state';
-import type { NetworkState } from '@/vpn/vpn-engine';
+import type { NetworkState } from '@/vpn/engine/vpn-engine';
 
 /** The address that websites see without the tunnel. Mount it only while idle. */
 export function IdleStats({ network }: { network: NetworkState }): ReactElement {

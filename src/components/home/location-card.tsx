@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { getLocationName } from '@/connection-status/connection-presentation';
+import { useFreeCountries } from '@/hooks/use-free-countries';
+import { useLanguage } from '@/hooks/use-language';
+import { useRuntime } from '@/hooks/use-runtime';
 import { isCountryCode } from '@/i18n/countries';
 import { joinDetails } from '@/i18n/format';
-import { useLanguage } from '@/i18n/use-language';
-import { useRuntime } from '@/runtime/runtime-context';
-import { useCountryGroups } from '@/servers/use-country-groups';
 import { FASTEST } from '@/settings/settings-store';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { useColors } from '@/ui/theme';
 import { useCompactWindow, useNarrowWindow } from '@/ui/window-size';
-import { getLocationName } from '@/vpn/connection-presentation';
 import type { ConnectionState } from '@/vpn/connection-state';
 
 import { LocationBadge } from '../common/location-badge';
@@ -52,7 +52,7 @@ function useLocationDescription(country: string, state: ConnectionState): string
   const language = useLanguage();
   const isNarrow = useNarrowWindow();
   const { selectedCountry, selectedSource } = useStore(useRuntime().settings);
-  const group = useCountryGroups().find(({ countryCode }) => countryCode === country);
+  const group = useFreeCountries().find(({ countryCode }) => countryCode === country);
   const isFastestSelected = selectedCountry === FASTEST;
   const canFitAllDetails = !isNarrow || !isFastestSelected;
 

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useLanguage } from '@/i18n/use-language';
-import { useIsSubscribed } from '@/premium/use-is-subscribed';
-import { useRuntime } from '@/runtime/runtime-context';
+import { getConnectionNotice } from '@/connection-status/connection-notice';
+import { useIsSubscribed } from '@/hooks/use-is-subscribed';
+import { useLanguage } from '@/hooks/use-language';
+import { useRuntime } from '@/hooks/use-runtime';
 import { sizes, spacing } from '@/ui/theme';
 import { useCompactWindow } from '@/ui/window-size';
-import { getConnectionNotice } from '@/vpn/connection-notice';
 import type { ConnectionState } from '@/vpn/connection-state';
 
-import { ConnectionBanner } from '../common/connection-banner';
 import { IdleStats, SessionStats } from './connection-stats';
 import { LocationCard } from './location-card';
 import { VolunteerNotice } from './volunteer-notice';
+import { ConnectionBanner } from '../common/connection-banner';
 
 interface StatusCardsProps {
   /** A country code or `FASTEST`. */

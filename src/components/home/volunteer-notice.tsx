@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '@/runtime/runtime-context';
+import { useRuntime } from '@/hooks/use-runtime';
 import { Notice } from '@/ui/notice';
 import { useSaveFailureToast } from '@/ui/toast';
 

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useLanguage } from '@/i18n/use-language';
+import { getLocationName } from '@/connection-status/connection-presentation';
+import { useLanguage } from '@/hooks/use-language';
+import { useRuntime } from '@/hooks/use-runtime';
 import { playToggleHaptic } from '@/native/haptics';
-import { useRuntime } from '@/runtime/runtime-context';
 import { isSameLocation, type LocationSelection } from '@/settings/location-selection';
 import { FASTEST } from '@/settings/settings-store';
 import { Card } from '@/ui/card';
@@ -17,10 +18,9 @@ import { Row } from '@/ui/row';
 import { sizes, spacing } from '@/ui/theme';
 import { useSaveFailureToast } from '@/ui/toast';
 import { useLargeText } from '@/ui/use-large-text';
-import { getLocationName } from '@/vpn/connection-presentation';
 
-import { LocationBadge } from '../common/location-badge';
 import { SignalBars } from './signal-bars';
+import { LocationBadge } from '../common/location-badge';
 
 interface CountryCardProps {
   location: LocationSelection;

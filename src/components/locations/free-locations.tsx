@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '@/hooks/use-runtime';
 import { joinDetails } from '@/i18n/format';
-import { useRuntime } from '@/runtime/runtime-context';
-import type { CountryGroup } from '@/servers/country-groups';
+import type { CountrySummary } from '@/servers/country-summaries';
 import type { LocationSelection } from '@/settings/location-selection';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
@@ -16,14 +16,14 @@ import { useCompactWindow } from '@/ui/window-size';
 import { CountryCard } from './country-card';
 
 interface FreeLocationsProps {
-  groups: CountryGroup[];
+  groups: CountrySummary[];
   onSelect: (location: LocationSelection) => void;
 }
 
 export function FreeLocations({ groups, onSelect }: FreeLocationsProps): ReactElement {
   const { t } = useTranslation();
 
-  function describeGroup({ serverCount, bestPingMs }: CountryGroup): string {
+  function describeGroup({ serverCount, bestPingMs }: CountrySummary): string {
     if (serverCount === 0) {
       return t('notices.noServersReachable.title');
     }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useLanguage } from '@/hooks/use-language';
+import { useNow } from '@/hooks/use-now';
+import { useRuntime } from '@/hooks/use-runtime';
 import { formatRelativeTime } from '@/i18n/format';
-import { useLanguage } from '@/i18n/use-language';
-import { useRuntime } from '@/runtime/runtime-context';
-import { useNow } from '@/time/use-now';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, sizes, spacing } from '@/ui/theme';

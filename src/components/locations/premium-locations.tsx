@@ -4,9 +4,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PremiumListStatus } from '@/hooks/use-premium-countries';
 import { joinDetails } from '@/i18n/format';
-import type { PremiumCountryGroup } from '@/servers/country-groups';
-import type { PremiumListStatus } from '@/servers/use-premium-countries';
+import type { PremiumCountrySummary } from '@/servers/country-summaries';
 import type { LocationSelection } from '@/settings/location-selection';
 import { IconBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
@@ -20,7 +20,7 @@ import { CountryCard } from './country-card';
 
 interface PremiumLocationsProps {
   status: PremiumListStatus;
-  groups: PremiumCountryGroup[];
+  groups: PremiumCountrySummary[];
   onRetry: () => void;
   onSelect: (location: LocationSelection) => void;
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '@/hooks/use-runtime';
 import type { BillingActionResult } from '@/premium/billing-actions';
-import { useRuntime } from '@/runtime/runtime-context';
 import { Notice } from '@/ui/notice';
 import { useWebPageOpener } from '@/ui/use-web-page-opener';
 

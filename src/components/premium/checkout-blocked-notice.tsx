@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/runtime/runtime-context';
+import { useRuntime } from '@/hooks/use-runtime';
 
 import { ConnectionBanner } from '../common/connection-banner';
 

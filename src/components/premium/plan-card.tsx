@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguage } from '@/hooks/use-language';
 import { formatDate, formatNumber } from '@/i18n/format';
-import { useLanguage } from '@/i18n/use-language';
 import type { Plan } from '@/premium/billing';
 import type { Subscription, SubscriptionStatus } from '@/premium/subscription';
 import { Card } from '@/ui/card';

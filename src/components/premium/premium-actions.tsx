@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '@/hooks/use-runtime';
 import type { BillingAction, BillingActionResult } from '@/premium/billing-actions';
 import type { SubscriptionStatus } from '@/premium/subscription';
-import { useRuntime } from '@/runtime/runtime-context';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { spacing } from '@/ui/theme';

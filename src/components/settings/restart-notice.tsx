@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/runtime/runtime-context';
+import { useRuntime } from '@/hooks/use-runtime';
 import { Notice } from '@/ui/notice';
 
 /** A reconnect with no retry and no error follows a changed setting or network, not a drop. */

@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import type { AddShortcutResult } from '@/native/system-integration';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { useToast } from '@/ui/toast';
-import type { AddShortcutResult } from '@/vpn/system-integration';
 
 interface ShortcutRowProps {
   kind: 'tile' | 'widget';

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguage } from '@/hooks/use-language';
+import { useRuntime } from '@/hooks/use-runtime';
 import { getCountryName } from '@/i18n/countries';
 import { joinDetails } from '@/i18n/format';
-import { useLanguage } from '@/i18n/use-language';
 import { playToggleHaptic } from '@/native/haptics';
-import { useRuntime } from '@/runtime/runtime-context';
 import { formatMbps, formatMeasurement, formatResultTime } from '@/speed-test/format-speed';
 import type { SpeedTestResult } from '@/speed-test/speed-test-history';
 import { FlagBadge, IconBadge } from '@/ui/badge';

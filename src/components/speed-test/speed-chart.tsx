@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Polygon, Polyline, Svg } from 'react-native-svg';
 
+import { useLanguage } from '@/hooks/use-language';
 import { formatNumber } from '@/i18n/format';
-import { useLanguage } from '@/i18n/use-language';
 import { getAxisMaximum } from '@/speed-test/speed-scales';
 import type { SpeedTestResult } from '@/speed-test/speed-test-history';
 import { Text } from '@/ui/text';

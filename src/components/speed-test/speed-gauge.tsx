@@ -2,7 +2,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { useLanguage } from '@/i18n/use-language';
+import { useLanguage } from '@/hooks/use-language';
 import { formatMbps } from '@/speed-test/format-speed';
 import { READING_INTERVAL_MS } from '@/speed-test/measure-speed';
 import { getGaugeFraction } from '@/speed-test/speed-scales';

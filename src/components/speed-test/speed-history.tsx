@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/runtime/runtime-context';
-import { useNow } from '@/time/use-now';
+import { useNow } from '@/hooks/use-now';
+import { useRuntime } from '@/hooks/use-runtime';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { EmptyState } from '@/ui/empty-state';
 import { RowGroup } from '@/ui/row';

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useLanguage } from '@/hooks/use-language';
+import { useNow } from '@/hooks/use-now';
+import { useRuntime } from '@/hooks/use-runtime';
 import { formatNumber } from '@/i18n/format';
-import { useLanguage } from '@/i18n/use-language';
-import { useRuntime } from '@/runtime/runtime-context';
 import { formatMbps, formatResultTime } from '@/speed-test/format-speed';
 import type { SpeedTestResult } from '@/speed-test/speed-test-history';
 import { isRunning, type SpeedTestState } from '@/speed-test/speed-test-service';
-import { useNow } from '@/time/use-now';
 import { MeasuredStat, StatStrip } from '@/ui/stat-strip';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';

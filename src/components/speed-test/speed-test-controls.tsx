@@ -11,12 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useLanguage } from '@/i18n/use-language';
+import { getUnavailableReason } from '@/connection-status/traffic-path';
+import { useLanguage } from '@/hooks/use-language';
+import { useRuntime } from '@/hooks/use-runtime';
 import { playPressHaptic, playResultHaptic } from '@/native/haptics';
-import { useRuntime } from '@/runtime/runtime-context';
 import { formatMeasurement } from '@/speed-test/format-speed';
 import type { SpeedMeasurement } from '@/speed-test/measure-speed';
-import { getUnavailableReason, isRunning } from '@/speed-test/speed-test-service';
+import { isRunning } from '@/speed-test/speed-test-service';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import type { ColorName } from '@/ui/theme';

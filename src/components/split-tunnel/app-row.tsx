@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '@/hooks/use-runtime';
 import { joinDetails } from '@/i18n/format';
 import { playToggleHaptic } from '@/native/haptics';
-import { useRuntime } from '@/runtime/runtime-context';
 import { includesPackage, toggleExcludedApp, type ListedApp } from '@/settings/app-list';
 import { getIsoTime } from '@/time/clock';
 import { IconBadge } from '@/ui/badge';

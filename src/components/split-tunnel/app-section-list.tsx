@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useLanguage } from '@/i18n/use-language';
-import { useRuntime } from '@/runtime/runtime-context';
+import { useLanguage } from '@/hooks/use-language';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useOpenVpnSettingsAction, useSystemOverrides } from '@/hooks/use-system-settings';
+import type { InstalledApp } from '@/native/system-integration';
 import { includesPackage, indexApps, searchApps } from '@/settings/app-list';
-import { useOpenVpnSettingsAction, useSystemOverrides } from '@/settings/use-system-settings';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { scrollContainerProps } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/theme';
-import type { InstalledApp } from '@/vpn/system-integration';
 
 import { AppRow } from './app-row';
 

@@ -7,13 +7,13 @@ import { createRelayListClient } from '@/api/relay-list-client';
 import type { AppConfig } from '@/config/app-config';
 import type { Services } from '@/runtime/services';
 import { type Clock, runtimeClock } from '@/time/clock';
+import type { VpnEngine } from '@/vpn/engine/vpn-engine';
 import { RETRY_DELAYS_MS } from '@/vpn/retry-policy';
-import type { VpnEngine } from '@/vpn/vpn-engine';
 
+import type { AppOptions } from './app-options';
 import { createFakeServices } from '../../../dev/fakes/fake-services';
 import { SAMPLE_CONFIG } from '../../../dev/fakes/sample-config';
 import * as addresses from '../testbed/addresses';
-import type { AppOptions } from './app-options';
 
 const config: AppConfig = {
   ...SAMPLE_CONFIG,

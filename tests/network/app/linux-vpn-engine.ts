@@ -1,10 +1,10 @@
 import type { ChildProcess } from 'node:child_process';
 import { globalAgent } from 'node:https';
 
-import type { EngineEvent, EngineSnapshot, VpnEngine } from '@/vpn/vpn-engine';
+import type { EngineEvent, EngineSnapshot, VpnEngine } from '@/vpn/engine/vpn-engine';
 
-import { JsonLineClient } from '../testbed/json-line-client';
 import { readUplink, watchUplink } from './uplink-monitor';
+import { JsonLineClient } from '../testbed/json-line-client';
 
 /** Drives the production Kotlin core in `hostProcess`, which `spawnLinuxHost` has started. */
 export function createLinuxVpnEngine(hostProcess: ChildProcess): VpnEngine {

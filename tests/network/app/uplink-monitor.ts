@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import type { NetworkState } from '@/vpn/vpn-engine';
+import type { NetworkState } from '@/vpn/engine/vpn-engine';
 
 import { spawnChild } from '../testbed/processes';
 

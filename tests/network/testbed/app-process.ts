@@ -2,12 +2,12 @@ import { EventEmitter, once } from 'node:events';
 
 import type { ConnectionState } from '@/vpn/connection-state';
 
-import type { AppCommands } from '../app/app-commands';
-import { type AppOptions, ROOT_CERTIFICATE_PATH } from '../app/app-options';
 import type { Host } from './host';
 import { JsonLineClient } from './json-line-client';
 import { getNodeCommand } from './processes';
 import { WAIT_TIMEOUT_MS } from './wait-until';
+import type { AppCommands } from '../app/app-commands';
+import { type AppOptions, ROOT_CERTIFICATE_PATH } from '../app/app-options';
 
 /** The production runtime, running on a client host. */
 export class AppProcess {

@@ -1,8 +1,8 @@
-import { ROOT_CERTIFICATE_PATH } from '../app/app-options';
 import { ECHO_HOST_NAME, ECHO_IP, UPLINK_DNS_IP, type UplinkName, UPLINKS } from './addresses';
 import type { Host } from './host';
 import { hasExitCode } from './processes';
 import { CONGESTION_CONTROL, type Router } from './router';
+import { ROOT_CERTIFICATE_PATH } from '../app/app-options';
 
 const CURL_TIMEOUT_EXIT_CODE = 28;
 

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/settings/settings-store';
-import { buildInterfaceConfig } from '@/vpn/interface-config';
-import type { TunnelResult } from '@/vpn/vpn-engine';
+import { buildInterfaceConfig } from '@/vpn/engine/interface-config';
+import type { TunnelResult } from '@/vpn/engine/vpn-engine';
 
 import { FILTERING_DNS_IP, STANDARD_DNS_IP } from './addresses';
 import type { AppProcess } from './app-process';

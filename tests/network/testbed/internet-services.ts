@@ -1,10 +1,10 @@
-import { formatRelayList } from '../../../dev/fakes/relay-list-csv';
 import * as addresses from './addresses';
 import type { CertificateAuthority } from './certificates';
 import type { Host } from './host';
 import { getNodeCommand } from './processes';
 import type { RelayListing } from './relay';
 import type { Router } from './router';
+import { formatRelayList } from '../../../dev/fakes/relay-list-csv';
 
 const DNS_RECORDS = {
   [addresses.ECHO_HOST_NAME]: addresses.ECHO_IP,

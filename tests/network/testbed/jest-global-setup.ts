@@ -1,5 +1,5 @@
-import { buildLinuxHost } from '../app/linux-host';
 import { checkSharedPrerequisites, checkTestbedPrerequisites } from './prerequisites';
+import { buildLinuxHost } from '../app/linux-host';
 
 interface TestFilters {
   testNamePattern?: string;

@@ -1,9 +1,5 @@
 import { randomBytes } from 'node:crypto';
 
-import { withDatabase } from '../../../server/database/connection';
-import { listServers } from '../../../server/repositories/servers';
-import { startDatabaseProxy } from '../../server/support/database-proxy';
-import { createTemporaryDatabase } from '../../server/support/temporary-database';
 import { OPERATOR_API_PORT, STANDARD_DNS_IP } from './addresses';
 import { registerCleanup } from './cleanups';
 import type { Host } from './host';
@@ -11,6 +7,10 @@ import { getNodeCommand, killChild, readOutput, REPOSITORY_ROOT, spawnChild } fr
 import type { Testbed } from './testbed';
 import { waitUntil } from './wait-until';
 import { startWireGuardDevice, WIREGUARD_DEVICE, WIREGUARD_PORT } from './wireguard-device';
+import { withDatabase } from '../../../server/database/connection';
+import { listServers } from '../../../server/repositories/servers';
+import { startDatabaseProxy } from '../../server/support/database-proxy';
+import { createTemporaryDatabase } from '../../server/support/temporary-database';
 
 /** The production API, admin CLI and gateway agents, on a temporary database. */
 export class Operator {

@@ -1,6 +1,5 @@
 import type { Settings } from '@/settings/settings-store';
 
-import type { AppOptions } from '../app/app-options';
 import { getVpnServerIp, RELAY_LIST_HOST_NAME, RELAY_LIST_IP } from './addresses';
 import { AppProcess } from './app-process';
 import { CertificateAuthority, type RelayCertificateKind } from './certificates';
@@ -10,6 +9,7 @@ import { InternetServices } from './internet-services';
 import { Relay, type RelayFault, type RelayListing } from './relay';
 import { Router } from './router';
 import { WAIT_TIMEOUT_MS } from './wait-until';
+import type { AppOptions } from '../app/app-options';
 
 interface TestbedOptions extends AppOptions {
   settings?: Partial<Settings>;

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { peerResponseSchema, verifyResponseSchema } from '@/api/operator-schemas';
 
-import { ROOT_CERTIFICATE_PATH } from '../app/app-options';
 import { OPERATOR_API_HOST_NAME, OPERATOR_API_IP } from './addresses';
 import { CURL_COMMAND } from './client';
 import type { Host } from './host';
 import type { Testbed } from './testbed';
 import { waitUntil } from './wait-until';
 import { startWireGuardDevice, WIREGUARD_DEVICE } from './wireguard-device';
+import { ROOT_CERTIFICATE_PATH } from '../app/app-options';
 
 async function postToApi(host: Host, path: string, body: object, curlOptions: string[] = []) {
   const output = await host.runCommand([

@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
+import { RuntimeContext } from '@/hooks/use-runtime';
 import { createAppRuntime, type AppRuntime } from '@/runtime/app-runtime';
-import { RuntimeContext } from '@/runtime/runtime-context';
 import { createSettingsStore, type Settings } from '@/settings/settings-store';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 

@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 
+import { createApiClient, type TestDevice } from './api-client';
+import { startDatabaseProxy } from './database-proxy';
+import { createTemporaryDatabase, type TemporaryDatabase } from './temporary-database';
 import { InMemoryWireGuardInterface } from '../../../dev/operator/in-memory-wireguard-interface';
 import { type ApiConfig, parseApiConfig } from '../../../server/api/config';
 import { createApi } from '../../../server/api/create-api';
@@ -9,9 +12,6 @@ import { type GatewayAgentOptions, startGatewayAgent } from '../../../server/gat
 import { addServer, listServers } from '../../../server/repositories/servers';
 import { issueSubscription } from '../../../server/repositories/subscriptions';
 import { WAIT_TIMEOUT_MS, waitUntil } from '../../network/testbed/wait-until';
-import { createApiClient, type TestDevice } from './api-client';
-import { startDatabaseProxy } from './database-proxy';
-import { createTemporaryDatabase, type TemporaryDatabase } from './temporary-database';
 
 export const ENTITLEMENT_SECRET = 'entitlement-secret-of-the-server-tests';
 export const SERVER_ID = 'de-fra-1';

@@ -1,7 +1,6 @@
 import { create, type AxiosProgressEvent } from 'axios';
 
-import { createRelayListClient } from '@/api/relay-list-client';
-import { MAX_RELAY_LIST_BYTES } from '@/servers/relay-list-parser';
+import { createRelayListClient, MAX_RELAY_LIST_BYTES } from '@/api/relay-list-client';
 
 function fetchListWithProgress(progress: Pick<AxiosProgressEvent, 'loaded' | 'total'>) {
   const httpClient = create({

@@ -1,5 +1,6 @@
 import { createI18n } from '@/i18n/create-i18n';
-import { createSettingsStore, SYSTEM_LANGUAGE } from '@/settings/settings-store';
+import { SYSTEM_LANGUAGE } from '@/i18n/languages';
+import { createSettingsStore } from '@/settings/settings-store';
 
 import { MemoryStorage } from '../../../dev/fakes/memory-storage';
 

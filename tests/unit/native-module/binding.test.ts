@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo';
 
-import type { SystemStatus } from '@/vpn/system-integration';
+import type { SystemStatus } from '@/native/system-integration';
 
 import { nativeClock, nativeSystemIntegration, nativeVpnEngine } from '../../../modules/vpn-engine';
 

@@ -1,9 +1,9 @@
 // No compiler sees both sides of the bridge, so these tests compare the names in their sources.
-import { HEADLESS_TASK_NAME } from '@/vpn/system-integration';
+import { HEADLESS_TASK_NAME } from '@/native/system-integration';
 
 import { findCaptures, findDeclaration, readKotlin, readSource } from './module-sources';
 
-const contracts = ['src/vpn/vpn-engine.ts', 'src/vpn/system-integration.ts']
+const contracts = ['src/vpn/engine/vpn-engine.ts', 'src/native/system-integration.ts']
   .map(readSource)
   .join('\n');
 

@@ -1,8 +1,8 @@
 import { PURCHASE_TOKEN_KEY } from '@/premium/checkout-billing';
 
+import { startPhone, startPhoneWithPurchase } from './test-phone';
 import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
 import { HOUR_MS } from '../support/test-runtime';
-import { startPhone, startPhoneWithPurchase } from './test-phone';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,9 +1,9 @@
 import { createCheckoutBilling, PURCHASE_TOKEN_KEY } from '@/premium/checkout-billing';
 
+import { buildReturnLink, startPhone, startPhoneWithPurchase, type TestPhone } from './test-phone';
 import { SAMPLE_CONFIG } from '../../../dev/fakes/sample-config';
 import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
 import { fakeRandomSource } from '../../../dev/premium/fake-random-source';
-import { buildReturnLink, startPhone, startPhoneWithPurchase, type TestPhone } from './test-phone';
 
 const FOREIGN_LINK = `tern://premium?purchaseToken=${TEST_PURCHASE_TOKENS.active}&state=foreign`;
 

@@ -1,5 +1,5 @@
-import { HOUR_MS } from '../support/test-runtime';
 import { SERVERS_PATH, startPhone, startPhoneWithPurchase, VERIFY_PATH } from './test-phone';
+import { HOUR_MS } from '../support/test-runtime';
 
 async function startPhoneWithOutdatedEntitlement() {
   const phone = await startPhoneWithPurchase();

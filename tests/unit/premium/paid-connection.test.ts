@@ -2,13 +2,13 @@ import { PRIVATE_KEY_STORAGE_KEY } from '@/premium/wireguard-keys';
 import { runHeadlessTask } from '@/runtime/headless-task';
 import { FASTEST_FREE } from '@/settings/location-selection';
 
-import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
-import { HOUR_MS, MINUTE_MS, restartRuntime } from '../support/test-runtime';
 import {
   startPaidConnection,
   startSubscribedRuntime,
   SUBSCRIPTION_DURATION_MS,
 } from './premium-runtime';
+import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { HOUR_MS, MINUTE_MS, restartRuntime } from '../support/test-runtime';
 
 const FRANKFURT_IP = '192.0.2.12';
 const BERLIN_IP = '192.0.2.13';

@@ -2,10 +2,10 @@ import { inspect } from 'node:util';
 
 import { PRIVATE_KEY_STORAGE_KEY } from '@/premium/wireguard-keys';
 
-import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
-import { HOUR_MS, MINUTE_MS, startRuntime } from '../support/test-runtime';
 import { startSubscribedRuntime } from './premium-runtime';
 import { startPhone } from './test-phone';
+import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
+import { HOUR_MS, MINUTE_MS, startRuntime } from '../support/test-runtime';
 
 afterEach(() => jest.restoreAllMocks());
 

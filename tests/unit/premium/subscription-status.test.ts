@@ -1,6 +1,6 @@
+import { startPhone, startPhoneWithPurchase, type TestPhone } from './test-phone';
 import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
 import { HOUR_MS, MINUTE_MS } from '../support/test-runtime';
-import { startPhone, startPhoneWithPurchase, type TestPhone } from './test-phone';
 
 const DAY_MS = 24 * HOUR_MS;
 

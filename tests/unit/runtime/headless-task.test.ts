@@ -1,5 +1,5 @@
+import type { HeadlessTaskData } from '@/native/system-integration';
 import { runHeadlessTask } from '@/runtime/headless-task';
-import type { HeadlessTaskData } from '@/vpn/system-integration';
 
 import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
 import {

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { MAX_RELAY_LIST_BYTES, parseRelayList } from '@/servers/relay-list-parser';
+import { MAX_RELAY_LIST_BYTES } from '@/api/relay-list-client';
+import { parseRelayList } from '@/servers/relay-list-parser';
 import { serverSchema } from '@/servers/server';
 
 import { formatRelayList, type RelayRow } from '../../../dev/fakes/relay-list-csv';

@@ -1,4 +1,5 @@
-import { getUnavailableReason, type SpeedTestStatus } from '@/speed-test/speed-test-service';
+import { getUnavailableReason } from '@/connection-status/traffic-path';
+import { type SpeedTestStatus } from '@/speed-test/speed-test-service';
 
 import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
 import { createSampleResults } from '../../../dev/speed-test/sample-results';

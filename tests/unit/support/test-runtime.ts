@@ -2,8 +2,8 @@ import { createAppRuntime } from '@/runtime/app-runtime';
 import type { Settings } from '@/settings/settings-store';
 import { isStable, type ConnectionState } from '@/vpn/connection-state';
 
-import { createFakeServices, type FakeServices } from '../../../dev/fakes/fake-services';
 import { ManualClock } from './manual-clock';
+import { createFakeServices, type FakeServices } from '../../../dev/fakes/fake-services';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

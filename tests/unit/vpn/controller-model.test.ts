@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 
 import { matchesCountry } from '@/settings/location-selection';
 import { isSessionActive, isStable } from '@/vpn/connection-state';
-import { buildInterfaceConfig } from '@/vpn/interface-config';
+import { buildInterfaceConfig } from '@/vpn/engine/interface-config';
 
-import { MINUTE_MS, startRuntime, type TestRuntime } from '../support/test-runtime';
 import { commandsArbitrary, type ControllerModel } from './model-commands';
+import { MINUTE_MS, startRuntime, type TestRuntime } from '../support/test-runtime';
 
 type Property = (
   app: TestRuntime,

@@ -2,7 +2,7 @@ import { BlockList, isIPv6 } from 'node:net';
 
 import { APPLICATION_ID } from '@/config/application-id';
 import { DEFAULT_SETTINGS, type Settings } from '@/settings/settings-store';
-import { buildInterfaceConfig } from '@/vpn/interface-config';
+import { buildInterfaceConfig } from '@/vpn/engine/interface-config';
 
 const DEFAULT_INPUTS = {
   settings: DEFAULT_SETTINGS,

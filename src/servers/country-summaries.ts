@@ -3,20 +3,20 @@ import { isCountryCode } from '@/i18n/countries';
 
 import { isMarkedFailed, type Server } from './server';
 
-export interface CountryGroup {
+export interface CountrySummary {
   countryCode: string;
   /** Excludes the servers that are marked failed. */
   serverCount: number;
   bestPingMs: number | null;
 }
 
-export interface PremiumCountryGroup {
+export interface PremiumCountrySummary {
   countryCode: string;
   cities: string[];
 }
 
 /** Returns the countries of `servers`, most servers first. */
-export function groupServersByCountry(servers: Server[], nowMs: number): CountryGroup[] {
+export function summarizeFreeCountries(servers: Server[], nowMs: number): CountrySummary[] {
   const liveServers = servers.filter((server) => !isMarkedFailed(server, nowMs));
   return listCountryCodes(servers)
     .map((countryCode) => {
@@ -27,7 +27,7 @@ export function groupServersByCountry(servers: Server[], nowMs: number): Country
 }
 
 /** Keeps the operator's order. */
-export function groupPremiumServersByCountry(servers: PremiumServer[]): PremiumCountryGroup[] {
+export function summarizePremiumCountries(servers: PremiumServer[]): PremiumCountrySummary[] {
   return listCountryCodes(servers).map((countryCode) => {
     const members = servers.filter((server) => server.countryCode === countryCode);
     return { countryCode, cities: [...new Set(members.map((server) => server.city))] };

@@ -1,3 +1,5 @@
+import type { HttpTransport } from '@/api/http-transport';
+
 /**
  * The tunnel mechanism that the connection controller drives. An engine holds at most one TUN
  * interface and one tunnel. An open interface with no tunnel discards every packet, and an engine
@@ -5,7 +7,7 @@
  *
  * Expected failures are results. A rejected promise means a defect or a platform failure.
  */
-export interface VpnEngine {
+export interface VpnEngine extends HttpTransport {
   getSnapshot(): Promise<EngineSnapshot>;
   /** Returns a function that removes `listener`. */
   subscribe(listener: (event: EngineEvent) => void): () => void;
@@ -46,9 +48,6 @@ export interface VpnEngine {
   startWireGuardTunnel(request: WireGuardTunnelRequest): Promise<TunnelResult>;
   /** Stops the tunnel or the pending start, and keeps the interface. Emits no event. */
   stopTunnel(): Promise<void>;
-
-  /** Sends a request outside the tunnel, host name lookup included. Rejects on a network error. */
-  sendProtectedRequest(request: ProtectedRequest): Promise<ProtectedResponse>;
 }
 
 export interface EngineSnapshot {
@@ -134,19 +133,4 @@ export interface WireGuardTunnelRequest {
   /** Comma-separated CIDR blocks. */
   allowedIps: string;
   timeoutMs: number;
-}
-
-export interface ProtectedRequest {
-  url: string;
-  method: string;
-  headers: Record<string, string>;
-  body: string | null;
-  timeoutMs: number;
-  /** A longer response body rejects the request. */
-  maxResponseBytes: number;
-}
-
-export interface ProtectedResponse {
-  status: number;
-  body: string;
 }

@@ -2,16 +2,16 @@ import type { i18n as I18n } from 'i18next';
 
 import { getFlagEmoji, isCountryCode } from '@/i18n/countries';
 import { resolveLanguage } from '@/i18n/languages';
+import type { SystemIntegration, SystemLabels, SystemStatus } from '@/native/system-integration';
 import type { SettingsStore } from '@/settings/settings-store';
 import type { ReadonlyStore } from '@/storage/persistent-store';
+import { getTapCommand, IDLE_STATE, type ConnectionState } from '@/vpn/connection-state';
 
 import {
   getConnectionPresentation,
   getDisplayedCountry,
   getLocationName,
 } from './connection-presentation';
-import { getTapCommand, IDLE_STATE, type ConnectionState } from './connection-state';
-import type { SystemIntegration, SystemLabels, SystemStatus } from './system-integration';
 
 interface Dependencies {
   system: SystemIntegration;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/runtime/runtime-context';
+import { useRuntime } from './use-runtime';
 
 /** Opens the explanation screen once for each refusal of the VPN permission. */
 export function usePermissionRedirect(): void {

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from './runtime-context';
+import { useRuntime } from './use-runtime';
 
 /** Keeps the runtime current while the screens are mounted. Call it once the runtime is ready. */
 export function useAppLifecycle(): void {

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { AppRuntime } from './app-runtime';
+import type { AppRuntime } from '@/runtime/app-runtime';
 
 export const RuntimeContext = createContext<AppRuntime | null>(null);
 

@@ -4,15 +4,15 @@ import type { ServerList } from '@/servers/server-list';
 import { getUsableServers } from '@/servers/server-list-cache';
 import type { Clock } from '@/time/clock';
 
-import { ConnectionError } from './connection-error';
-import type { Operation } from './operation';
+import { ConnectionError } from '../connection-error';
+import type { Operation } from '../operation';
 import {
   createNoServerError,
   type SearchRequest,
   type ServerSearch,
   type TunnelTarget,
 } from './server-search';
-import type { FailureReason, ProbeResult, RelayEndpoint, VpnEngine } from './vpn-engine';
+import type { FailureReason, ProbeResult, RelayEndpoint, VpnEngine } from '../engine/vpn-engine';
 
 const PROBE_TIMEOUT_MS = 3_000;
 /** Bounds a search on a network that lets TLS through and breaks every tunnel. */

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 
+import { getConnectionPresentation } from '@/connection-status/connection-presentation';
 import { playResultHaptic } from '@/native/haptics';
-import { useRuntime } from '@/runtime/runtime-context';
 
-import { getConnectionPresentation } from './connection-presentation';
+import { useRuntime } from './use-runtime';
 
 /** Announces each state change to TalkBack, and marks the end of an attempt with a haptic. */
 export function useConnectionFeedback(): void {

@@ -1,8 +1,8 @@
 import {
-  groupPremiumServersByCountry,
-  groupServersByCountry,
+  summarizePremiumCountries,
+  summarizeFreeCountries,
   sortFavoritesFirst,
-} from '@/servers/country-groups';
+} from '@/servers/country-summaries';
 import type { Server } from '@/servers/server';
 
 import { createServer } from '../support/relay-fixtures';
@@ -11,7 +11,7 @@ const NOW_MS = Date.parse('2027-01-01T00:00:00Z');
 const FAILED_UNTIL = '2027-01-01T00:30:00Z';
 
 function groupServers(...overrides: Partial<Server>[]) {
-  return groupServersByCountry(overrides.map(createServer), NOW_MS);
+  return summarizeFreeCountries(overrides.map(createServer), NOW_MS);
 }
 
 test('lists the country with the most servers first', () => {
@@ -57,7 +57,7 @@ test('lists each premium country and city once', () => {
   const cities = ['Berlin', 'Frankfurt', 'Berlin'];
   const servers = cities.map((city, index) => ({ id: `de-${index}`, countryCode: 'DE', city }));
 
-  expect(groupPremiumServersByCountry(servers)).toEqual([
+  expect(summarizePremiumCountries(servers)).toEqual([
     { countryCode: 'DE', cities: ['Berlin', 'Frankfurt'] },
   ]);
 });

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useRuntime } from '@/runtime/runtime-context';
+import { useRuntime } from './use-runtime';
 
 /** Returns epoch milliseconds, updated every `intervalMs` while the screen is focused. */
 export function useNow(intervalMs: number): number {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { resolveLanguage, type Language } from './languages';
+import { resolveLanguage, type Language } from '@/i18n/languages';
 
 export function useLanguage(): Language {
   const { i18n } = useTranslation();

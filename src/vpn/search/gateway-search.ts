@@ -3,7 +3,7 @@ import { PremiumError, type PremiumAccess } from '@/premium/premium-access';
 import { matchesCountry } from '@/settings/location-selection';
 import type { Clock } from '@/time/clock';
 
-import { ConnectionError } from './connection-error';
+import { ConnectionError } from '../connection-error';
 import { createNoServerError, type SearchRequest, type ServerSearch } from './server-search';
 
 interface Dependencies {

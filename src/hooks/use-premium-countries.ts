@@ -1,16 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useIsSubscribed } from '@/premium/use-is-subscribed';
-import { useRuntime } from '@/runtime/runtime-context';
+import { summarizePremiumCountries, type PremiumCountrySummary } from '@/servers/country-summaries';
 
-import { groupPremiumServersByCountry, type PremiumCountryGroup } from './country-groups';
+import { useIsSubscribed } from './use-is-subscribed';
+import { useRuntime } from './use-runtime';
 
 export type PremiumListStatus = 'locked' | 'loading' | 'unreachable' | 'empty' | 'loaded';
 
 interface PremiumCountries {
   status: PremiumListStatus;
   /** Empty unless `status` is `loaded`. */
-  groups: PremiumCountryGroup[];
+  groups: PremiumCountrySummary[];
   refresh(): Promise<void>;
 }
 
@@ -21,7 +21,7 @@ export function usePremiumCountries(): PremiumCountries {
   const { data, isSuccess, isFetching, refetch } = useQuery({
     queryKey: ['premiumServers'],
     queryFn: ({ signal }) => premium.listServers(signal),
-    select: groupPremiumServersByCountry,
+    select: summarizePremiumCountries,
     enabled: isSubscribed,
   });
 

@@ -1,9 +1,9 @@
 import type { WireGuardConfig } from '@/premium/premium-access';
 import { FASTEST } from '@/settings/settings-store';
 
-import { ConnectionError } from './connection-error';
-import type { Operation } from './operation';
-import type { FailureReason, RelayEndpoint, TunnelResult } from './vpn-engine';
+import { ConnectionError } from '../connection-error';
+import type { FailureReason, RelayEndpoint, TunnelResult } from '../engine/vpn-engine';
+import type { Operation } from '../operation';
 
 /** A server, with everything that is needed to start a tunnel to it. */
 export type TunnelTarget = { serverId: string; countryCode: string; latencyMs: number | null } & (

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { Language } from '@/i18n/languages';
 import type { Settings } from '@/settings/settings-store';
+import type { ConnectionErrorCode, ConnectionState } from '@/vpn/connection-state';
 
 import { getLocationName } from './connection-presentation';
-import type { ConnectionErrorCode, ConnectionState } from './connection-state';
 
 export type NoticeAction =
   'retry' | 'disconnect' | 'useFastest' | 'useFree' | 'renew' | 'signInToWifi';

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/runtime/runtime-context';
+import { useRuntime } from './use-runtime';
 
 export function useIsSubscribed(): boolean {
   const { premium } = useRuntime();

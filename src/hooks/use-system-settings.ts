@@ -2,10 +2,11 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/runtime/runtime-context';
+import type { SystemOverrides } from '@/native/system-integration';
 import type { Action } from '@/ui/button';
 import { useToast } from '@/ui/toast';
-import type { SystemOverrides } from '@/vpn/system-integration';
+
+import { useRuntime } from './use-runtime';
 
 const NO_OVERRIDES: SystemOverrides = { isPrivateDnsStrict: false, isLockdownEnabled: false };
 

@@ -2,11 +2,10 @@ import type { TFunction } from 'i18next';
 
 import { getCountryName } from '@/i18n/countries';
 import type { Language } from '@/i18n/languages';
+import type { SystemStatus } from '@/native/system-integration';
 import { FASTEST } from '@/settings/settings-store';
-
-import type { ConnectionState } from './connection-state';
-import { MAX_RETRY_COUNT } from './retry-policy';
-import type { SystemStatus } from './system-integration';
+import type { ConnectionState } from '@/vpn/connection-state';
+import { MAX_RETRY_COUNT } from '@/vpn/retry-policy';
 
 export type ConnectionTone = SystemStatus['tone'];
 

@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { Fragment, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
 
-import { createAppRuntime, type AppRuntime } from './app-runtime';
-import { RuntimeContext } from './runtime-context';
-import type { Services } from './services';
+import { RuntimeContext } from '@/hooks/use-runtime';
+import { createAppRuntime, type AppRuntime } from '@/runtime/app-runtime';
+import type { Services } from '@/runtime/services';
 
 const routes = require.context('../../app');
 
