@@ -1,5 +1,6 @@
 // Public addresses come from the benchmarking ranges 198.18.0.0/15 and 2001:2::/48 (RFC 6890).
 
+export const BACKBONE_SUBNET = '198.18.0.0/24';
 export const ROUTER_IP = '198.18.0.1';
 export const ROUTER_IPV6 = '2001:2::1';
 

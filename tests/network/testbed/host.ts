@@ -91,6 +91,10 @@ export class Host {
     return writeFile(this.getExternalPath(hostPath), content);
   }
 
+  async readMacAddress(deviceName: string): Promise<string> {
+    return JSON.parse(await this.runScript(`ip -json link show ${deviceName}`))[0].address;
+  }
+
   waitForListener(port: number, ip = ''): Promise<void> {
     const command = ['ss', '--no-header', '--listening', '--tcp', 'src', `${ip}:${port}`];
     return waitUntil(`${ip}:${port} listens`, async () => (await this.runCommand(command)) !== '');

@@ -15,7 +15,9 @@ const PACKAGES_BY_COMMAND = {
   ping: 'iputils-ping',
   setpriv: 'util-linux',
   sysctl: 'procps',
+  vde_switch: 'vde-switch',
   wg: 'wireguard-tools',
+  wirefilter: 'vde-wirefilter',
   'wireguard-go': 'wireguard-go',
 };
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Credentials } from './certificates';
 import type { Host } from './host';
 import { killChild } from './processes';
-import { createSoftEtherConfig } from './softether-config';
+import { createSoftEtherConfig, type RelayMode } from './softether-config';
 import { waitUntil } from './wait-until';
 
 /** hamcore.se2 must be in the same directory. */
@@ -53,13 +53,14 @@ export class Relay implements RelayListing {
     this.countryCode = listing.countryCode;
   }
 
-  async configure(credentials: Credentials, fault?: RelayFault): Promise<void> {
+  async configure(credentials: Credentials, mode: RelayMode, fault?: RelayFault): Promise<void> {
     const subnetPrefix = `198.19.${this.ip.split('.')[3]}`;
     const serverFiles = [SOFTETHER_SERVER_PATH, SOFTETHER_RESOURCES_PATH];
     await this.host.runCommand(['install', '-D', '-t', '/run/softether', ...serverFiles]);
     await this.host.writeFile(
       '/run/softether/vpn_server.config',
       createSoftEtherConfig({
+        mode,
         port: this.port,
         credentials,
         subnetPrefix,

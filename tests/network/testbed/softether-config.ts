@@ -6,10 +6,17 @@ import type { Credentials } from './certificates';
 const PUBLIC_PASSWORD_HASH = 'H8N7rT8BH44q0nFXC9NlFxetGzQ=';
 const OTHER_PASSWORD_HASH = Buffer.alloc(20, 1).toString('base64');
 
+/**
+ * `bridged`: the hub is bridged to a tap device, and the kernel translates addresses.
+ * `secureNat`: SoftEther's user-mode NAT, whose fixed TCP window caps a flow near 6 Mbit/s at 80 ms.
+ */
+export type RelayMode = 'bridged' | 'secureNat';
+
 interface SoftEtherOptions {
+  mode: RelayMode;
   port: number;
   credentials: Credentials;
-  /** The first three octets of the hub's /24. The tap device is .1 and the DHCP server .2. */
+  /** The first three octets of the hub's /24. The tap device is .1 and SecureNAT's host .2. */
   subnetPrefix: string;
   acceptsLogin: boolean;
   assignsAddress: boolean;
@@ -17,11 +24,11 @@ interface SoftEtherOptions {
 
 /**
  * Returns vpn_server.config. Dynamic DNS, keep-alive, NAT traversal and VPN Azure are off, because
- * each contacts an outside host. The hub is bridged to a tap device and the kernel translates
- * addresses, because SecureNAT caps a flow near 6 Mbit/s at 80 ms.
+ * each contacts an outside host.
  */
 export function createSoftEtherConfig(options: SoftEtherOptions): string {
-  const { port, credentials, subnetPrefix, acceptsLogin, assignsAddress } = options;
+  const { mode, port, credentials, subnetPrefix, acceptsLogin, assignsAddress } = options;
+  const gatewayIp = `${subnetPrefix}.${mode === 'bridged' ? 1 : 2}`;
   const certificateDer = new X509Certificate(credentials.certificate).raw;
   const keyDer = createPrivateKey(credentials.privateKey).export({ type: 'pkcs1', format: 'der' });
 
@@ -83,7 +90,10 @@ export function createSoftEtherConfig(options: SoftEtherOptions): string {
         }
         declare VirtualRouter
         {
-          bool NatEnabled false
+          bool NatEnabled ${mode === 'secureNat'}
+          uint NatMtu 1500
+          uint NatTcpTimeout 1800
+          uint NatUdpTimeout 60
         }
         declare VirtualDhcpServer
         {
@@ -91,8 +101,8 @@ export function createSoftEtherConfig(options: SoftEtherOptions): string {
           string DhcpLeaseIPStart ${subnetPrefix}.10
           string DhcpLeaseIPEnd ${subnetPrefix}.250
           string DhcpSubnetMask 255.255.255.0
-          string DhcpGatewayAddress ${subnetPrefix}.1
-          string DhcpDnsServerAddress ${subnetPrefix}.1
+          string DhcpGatewayAddress ${gatewayIp}
+          string DhcpDnsServerAddress ${gatewayIp}
           uint DhcpExpireTimeSpan 7200
         }
       }

@@ -8,6 +8,7 @@ import { Host } from './host';
 import { InternetServices } from './internet-services';
 import { Relay, type RelayFault, type RelayListing } from './relay';
 import { Router } from './router';
+import type { RelayMode } from './softether-config';
 import { WAIT_TIMEOUT_MS } from './wait-until';
 import type { AppOptions } from '../app/app-options';
 
@@ -19,6 +20,7 @@ interface RelayOptions {
   countryCode?: string;
   port?: number;
   certificate?: RelayCertificateKind;
+  mode?: RelayMode;
   fault?: RelayFault;
 }
 
@@ -66,10 +68,11 @@ export class Testbed {
   }
 
   /** Starts a relay and appends it to the relay list. */
-  async addRelay({ certificate = 'valid', fault, ...options }: RelayOptions = {}): Promise<Relay> {
+  async addRelay(options: RelayOptions = {}): Promise<Relay> {
+    const { certificate = 'valid', mode = 'bridged', fault } = options;
     const { host, ip } = await this.addServerHost();
     const relay = new Relay(host, await this.addListing(ip, options));
-    await relay.configure(await this.authority.issueRelayCredentials(certificate), fault);
+    await relay.configure(await this.authority.issueRelayCredentials(certificate), mode, fault);
     await relay.start();
     return relay;
   }

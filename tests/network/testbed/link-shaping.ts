@@ -1,0 +1,104 @@
+import { existsSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { ECHO_IP, UPLINKS } from './addresses';
+import { LINK_PROFILES, type LinkProfile } from './link-profiles';
+import type { Testbed } from './testbed';
+import { waitUntil } from './wait-until';
+
+const ETHERNET_FRAME_BYTES = 1514;
+const BURST_MS = 3;
+
+function getRateLimitCommand(
+  deviceName: string,
+  { rateMbps, bufferMs }: Pick<LinkProfile, 'rateMbps' | 'bufferMs'>,
+): string {
+  const bytesPerMs = (rateMbps * 1000) / 8;
+  const burstBytes = Math.max(2 * ETHERNET_FRAME_BYTES, Math.round(bytesPerMs * BURST_MS));
+  const limits = `rate ${rateMbps}mbit burst ${burstBytes} latency ${bufferMs}ms`;
+  return `tc qdisc add dev ${deviceName} root tbf ${limits}`;
+}
+
+/** Limits the upload in the router, so that the client's kernel cannot see the queue. */
+export async function limitUploadRate({ router }: Testbed, rateMbps: number): Promise<void> {
+  await router.host.runScript(getRateLimitCommand('backbone', { rateMbps, bufferMs: 50 }));
+}
+
+/**
+ * Applies `profile` to the Wi-Fi link, once per testbed. wirefilter adds the delay and the loss,
+ * because it works on kernels without netem.
+ *
+ *     phone ─ wifi ─ wifi_bridge ─ client_side ─ wirefilter ─ router_side ─ router ─ backbone
+ */
+export async function shapeWifi(testbed: Testbed, profile: LinkProfile): Promise<void> {
+  const { host } = testbed.router;
+  await host.runScript(`
+    ip tuntap add client_side mode tap
+    ip tuntap add router_side mode tap
+    ip link add wifi_bridge up type bridge
+    ip address flush dev wifi
+    ip link set wifi master wifi_bridge
+    ip link set client_side up master wifi_bridge
+    ip link set router_side up
+    ip address add ${UPLINKS.wifi.routerIp}/24 dev router_side
+    ip address add ${UPLINKS.wifi.ipv6Prefix}1/64 dev router_side
+    # Otherwise the bridge answers ARP for the router, and packets skip the delay.
+    sysctl -q net.ipv4.conf.all.arp_ignore=1
+    ${getRateLimitCommand('client_side', LINK_PROFILES.fast)}
+    ${getRateLimitCommand('backbone', profile)}
+    ${getRateLimitCommand('router_side', profile)}
+  `);
+
+  host.spawn(['vde_switch', '--hub', '--tap', 'client_side', '--sock', '/run/vde']);
+  await waitUntil('vde_switch listens', () => existsSync(host.getExternalPath('/run/vde/ctl')));
+  host.spawn([
+    ...['wirefilter', '--vde-plug', '/run/vde:tap://router_side'],
+    ...['--delay', String(profile.roundTripMs / 2), '--loss', String(profile.lossPercent)],
+  ]);
+  await addStaticArpEntries(testbed);
+  await checkRoundTrip(testbed, profile.roundTripMs);
+}
+
+/** Delays the Wi-Fi link, and leaves it as fast as wirefilter allows. */
+export function addRoundTripDelay(testbed: Testbed, roundTripMs: number): Promise<void> {
+  return shapeWifi(testbed, { ...LINK_PROFILES.fast, roundTripMs });
+}
+
+/** Drops every packet beyond the router while Wi-Fi stays joined. Resolves when the outage ends. */
+export async function runOutage(
+  { router }: Testbed,
+  { outageMs }: Pick<LinkProfile, 'outageMs'>,
+): Promise<void> {
+  await router.addBlackHole(UPLINKS.wifi.clientIp, outageMs);
+  await sleep(outageMs);
+}
+
+/** Sends ten pings a second to the echo host, and returns the round-trip time of each reply. */
+export async function measurePingsMs({ client }: Testbed, pingCount: number): Promise<number[]> {
+  return parsePingTimesMs(await client.host.runScript(`ping -i 0.1 -c ${pingCount} ${ECHO_IP}`));
+}
+
+/** A real router answers ARP on the near side of the slow link. */
+async function addStaticArpEntries({ client, router }: Testbed): Promise<void> {
+  const { clientIp, routerIp } = UPLINKS.wifi;
+  const clientMac = await client.host.readMacAddress('wifi');
+  const routerMac = await router.host.readMacAddress('router_side');
+  await router.host.runScript(
+    `ip neighbour replace ${clientIp} lladdr ${clientMac} dev router_side`,
+  );
+  await client.host.runScript(`ip neighbour replace ${routerIp} lladdr ${routerMac} dev wifi`);
+}
+
+async function checkRoundTrip({ client }: Testbed, expectedMs: number): Promise<void> {
+  const output = await client.host.runScript(
+    `ping -I wifi -i 0.2 -c 1 -w 30 ${UPLINKS.wifi.routerIp}`,
+  );
+  const [roundTripMs = 0] = parsePingTimesMs(output);
+  if (roundTripMs < expectedMs * 0.95) {
+    throw new Error(`The round trip takes ${roundTripMs} ms, expected ${expectedMs} ms`);
+  }
+}
+
+function parsePingTimesMs(pingOutput: string): number[] {
+  return [...pingOutput.matchAll(/time=([\d.]+)/g)].map((match) => Number(match[1]));
+}
