@@ -4,11 +4,17 @@ export interface SampleGateway extends PremiumServer {
   endpoint: string;
 }
 
+const WIREGUARD_PORT = 51_820;
+
 /** The endpoints are RFC 5737 documentation addresses. */
 export const SAMPLE_GATEWAYS: SampleGateway[] = [
-  { id: 'ch-zrh-1', countryCode: 'CH', city: 'Zürich', endpoint: '192.0.2.11:51820' },
-  { id: 'de-fra-1', countryCode: 'DE', city: 'Frankfurt', endpoint: '192.0.2.12:51820' },
-  { id: 'de-ber-1', countryCode: 'DE', city: 'Berlin', endpoint: '192.0.2.13:51820' },
-  { id: 'sg-sin-1', countryCode: 'SG', city: 'Singapore', endpoint: '192.0.2.14:51820' },
-  { id: 'us-nyc-1', countryCode: 'US', city: 'New York', endpoint: '192.0.2.15:51820' },
-];
+  { id: 'ch-zrh-1', countryCode: 'CH', city: 'Zürich', address: '192.0.2.11' },
+  { id: 'de-fra-1', countryCode: 'DE', city: 'Frankfurt', address: '192.0.2.12' },
+  { id: 'de-ber-1', countryCode: 'DE', city: 'Berlin', address: '192.0.2.13' },
+  { id: 'sg-sin-1', countryCode: 'SG', city: 'Singapore', address: '192.0.2.14' },
+  { id: 'us-nyc-1', countryCode: 'US', city: 'New York', address: '192.0.2.15' },
+].map((gateway) => ({
+  ...gateway,
+  probePort: WIREGUARD_PORT,
+  endpoint: `${gateway.address}:${WIREGUARD_PORT}`,
+}));

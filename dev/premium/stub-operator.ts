@@ -2,6 +2,7 @@ import {
   normalizePurchaseToken,
   peerRequestSchema,
   verifyRequestSchema,
+  type ErrorCode,
   type ErrorResponse,
   type PeerResponse,
   type ServerListResponse,
@@ -19,6 +20,12 @@ const DAY_MS = 24 * 60 * 60_000;
 const ENTITLEMENT_LIFETIME_MS = 15 * 60_000;
 const RESPONSE_DELAY_MS = 250;
 const GATEWAY_PUBLIC_KEY = btoa('tern-sample-gateway-public-key-1');
+const SUBSCRIPTION_DETAILS = {
+  isDeviceReplaced: false,
+  deviceCount: 1,
+  deviceLimit: 5,
+  renewalReference: '0b0f6c1e-7c0a-4f55-9a55-0d6f3f6f2a11',
+};
 
 export interface RecordedRequest {
   path: string;
@@ -108,18 +115,23 @@ export class StubOperator {
 
   private describeSubscription(expiryTimeMs: number | null): VerifyResponse {
     if (expiryTimeMs === null) {
-      return { status: 'pending', expiresAt: null, entitlementToken: null };
+      return {
+        ...SUBSCRIPTION_DETAILS,
+        status: 'pending',
+        expiresAt: null,
+        entitlementToken: null,
+      };
     }
     const expiresAt = new Date(expiryTimeMs).toISOString();
     if (expiryTimeMs <= this.clock.now()) {
-      return { status: 'expired', expiresAt, entitlementToken: null };
+      return { ...SUBSCRIPTION_DETAILS, status: 'expired', expiresAt, entitlementToken: null };
     }
     const entitlementToken = `stub-entitlement-${this.expiryTimesByAuthorization.size + 1}`;
     this.expiryTimesByAuthorization.set(
       `Bearer ${entitlementToken}`,
       this.clock.now() + ENTITLEMENT_LIFETIME_MS,
     );
-    return { status: 'active', expiresAt, entitlementToken };
+    return { ...SUBSCRIPTION_DETAILS, status: 'active', expiresAt, entitlementToken };
   }
 
   private provisionPeer(serverId: string | undefined): StubResponse {
@@ -152,6 +164,6 @@ function createDefaultBehavior(clock: Clock): OperatorBehavior {
   };
 }
 
-function createErrorResponse(status: number, code: string): StubResponse {
+function createErrorResponse(status: number, code: ErrorCode): StubResponse {
   return { status, data: { code, message: `The stub operator responded with code ${code}` } };
 }

@@ -1,16 +1,20 @@
 import type { FastifyError } from 'fastify';
 import { ZodError } from 'zod/v3';
 
+import type { ErrorCode } from '@/api/operator-schemas';
+
 import { DatabaseUnavailableError } from '../database/connection';
 import { DeviceReplacedError } from '../repositories/devices';
 import { PublicKeyInUseError } from '../repositories/peers';
 import { AddressPoolExhaustedError } from '../repositories/tunnel-addresses';
 
-const STATUS_CODES = {
+// Installed apps of version 1.0.0 read any 401 as "verify again" and any 403 as "not subscribed".
+const STATUS_CODES: Record<ErrorCode, number> = {
   invalidRequest: 400,
   invalidEntitlementToken: 401,
   deviceReplaced: 401,
   purchaseTokenRefused: 403,
+  subscriptionRevoked: 403,
   subscriptionInactive: 403,
   deviceMismatch: 403,
   routeNotFound: 404,
@@ -23,13 +27,14 @@ const STATUS_CODES = {
   addressPoolExhausted: 503,
   databaseUnavailable: 503,
   gatewayUnavailable: 503,
+  overloaded: 503,
 };
 
 export class ApiError extends Error {
   readonly statusCode: number;
 
   constructor(
-    readonly code: keyof typeof STATUS_CODES,
+    readonly code: ErrorCode,
     message: string,
     readonly headers: Record<string, string> = {},
   ) {

@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import {
   peerRequestSchema,
   type PeerResponse,
+  releaseRequestSchema,
+  type ReleaseResponse,
   type ServerListResponse,
   verifyRequestSchema,
   type VerifyResponse,
@@ -18,11 +20,15 @@ import type { Database } from '../database/tables';
 import {
   DeviceReplacedError,
   type DeviceSelector,
+  listDevices,
+  MAX_DEVICES_PER_SUBSCRIPTION,
   recordDeviceUse,
   registerDevice,
+  releaseDevice,
 } from '../repositories/devices';
 import { provisionPeer } from '../repositories/peers';
-import { listServers } from '../repositories/servers';
+import { listServers, toPremiumServer } from '../repositories/servers';
+import { findSubscription } from '../repositories/subscriptions';
 
 interface RouteDependencies {
   database: Database;
@@ -30,6 +36,14 @@ interface RouteDependencies {
   gatewayClient: GatewayClient;
   rateLimits: RateLimits;
   dnsServers: string[];
+}
+
+function createUnknownTokenError(): ApiError {
+  return new ApiError('purchaseTokenRefused', 'No subscription has this purchaseToken');
+}
+
+function createRevokedError(): ApiError {
+  return new ApiError('subscriptionRevoked', 'The subscription is revoked');
 }
 
 export function registerRoutes(api: FastifyInstance, dependencies: RouteDependencies): void {
@@ -46,6 +60,9 @@ export function registerRoutes(api: FastifyInstance, dependencies: RouteDependen
       { id: device.subscriptionId },
       device.deviceId,
     );
+    if (subscription?.status === 'revoked') {
+      throw createRevokedError();
+    }
     if (subscription?.status !== 'active') {
       throw new ApiError('subscriptionInactive', 'The subscription is no longer active');
     }
@@ -61,32 +78,47 @@ export function registerRoutes(api: FastifyInstance, dependencies: RouteDependen
   });
 
   api.post('/v1/subscription/verify', async (request): Promise<VerifyResponse> => {
-    const { deviceId, purchaseToken } = verifyRequestSchema.parse(request.body);
+    const slotRequest = verifyRequestSchema.parse(request.body);
+    await rateLimits.enforceCredentialLimit(request, slotRequest.purchaseToken);
+
+    const subscription = await registerDevice(database, slotRequest);
+    if (!subscription) {
+      throw createUnknownTokenError();
+    }
+    const { id, status, isDeviceRegistered } = subscription;
+    if (status === 'revoked') {
+      throw createRevokedError();
+    }
+    const isActive = status === 'active';
+    const device = { subscriptionId: id, deviceId: slotRequest.deviceId };
+    return {
+      status,
+      expiresAt: subscription.expiresAt?.toISOString() ?? null,
+      entitlementToken:
+        isActive && isDeviceRegistered ? await entitlementTokens.signToken(device) : null,
+      isDeviceReplaced: isActive && !isDeviceRegistered,
+      deviceCount: subscription.deviceCount,
+      deviceLimit: MAX_DEVICES_PER_SUBSCRIPTION,
+      renewalReference: id,
+    };
+  });
+
+  api.post('/v1/subscription/release', async (request): Promise<ReleaseResponse> => {
+    const { deviceId, purchaseToken } = releaseRequestSchema.parse(request.body);
     await rateLimits.enforceCredentialLimit(request, purchaseToken);
 
-    const subscription = await recordDeviceUse(database, { purchaseToken }, deviceId);
-    if (!subscription || subscription.status === 'revoked') {
-      throw new ApiError('purchaseTokenRefused', 'purchaseToken is unknown or revoked');
+    const subscription = await findSubscription(database, { purchaseToken });
+    if (!subscription) {
+      throw createUnknownTokenError();
     }
-    const { status } = subscription;
-    const expiresAt = subscription.expiresAt?.toISOString() ?? null;
-    if (status !== 'active') {
-      return { status, expiresAt, entitlementToken: null };
-    }
-
-    const device = { subscriptionId: subscription.id, deviceId };
-    if (!subscription.isDeviceRegistered) {
-      await registerDevice(database, device);
-    }
-    return { status, expiresAt, entitlementToken: await entitlementTokens.signToken(device) };
+    await releaseDevice(database, { subscriptionId: subscription.id, deviceId });
+    return { deviceCount: (await listDevices(database, subscription.id)).length };
   });
 
   api.get('/v1/servers', async (request): Promise<ServerListResponse> => {
     await authorizeDevice(request);
     const onlineServers = (await listServers(database)).filter(({ isOnline }) => isOnline);
-    return {
-      servers: onlineServers.map(({ id, countryCode, city }) => ({ id, countryCode, city })),
-    };
+    return { servers: onlineServers.map(toPremiumServer) };
   });
 
   api.post('/v1/wireguard/peer', async (request): Promise<PeerResponse> => {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
 import { matchSubscription, type Subscription, type SubscriptionSelector } from './subscriptions';
 import { releaseAddresses } from './tunnel-addresses';
@@ -13,6 +13,20 @@ export interface DeviceSelector {
 
 export interface DeviceSubscription extends Subscription {
   isDeviceRegistered: boolean;
+  deviceCount: number;
+}
+
+export interface SlotRequest {
+  purchaseToken: string;
+  deviceId: string;
+  /** Whether the device replaces the least recently used one when every slot is in use. */
+  claimSlot: boolean;
+}
+
+export interface DeviceSummary {
+  deviceId: string;
+  createdAt: Date;
+  lastUsedAt: Date;
 }
 
 export class DeviceReplacedError extends Error {
@@ -23,7 +37,7 @@ export class DeviceReplacedError extends Error {
 
 /**
  * Updates `last_used_at` and returns the subscription. Every request runs this statement, so its
- * commit does not wait for the disk: a crash can lose only the latest `last_used_at` values.
+ * commit does not wait for the disk: a crash can lose only what the next verify request restores.
  */
 export async function recordDeviceUse(
   database: Database,
@@ -38,42 +52,96 @@ export async function recordDeviceUse(
       where subscription_ref = (select id from subscription) and device_id = ${deviceId}
       returning device_id
     )
-    select id, status, expires_at as "expiresAt", exists (select from device) as "isDeviceRegistered"
+    select id, status, expires_at as "expiresAt", exists (select from device) as "isDeviceRegistered",
+      (select count(*)::int from devices where subscription_ref = id) as "deviceCount"
     from subscription, set_config('synchronous_commit', 'off', true)
   `.execute(database);
   return rows[0];
 }
 
-/** Adds the device if it is new. At the device limit, it replaces the least recently used one. */
-export async function registerDevice(database: Database, device: DeviceSelector): Promise<void> {
+function canTakeSlot(subscription: DeviceSubscription, { claimSlot }: SlotRequest): boolean {
+  const { status, isDeviceRegistered, deviceCount } = subscription;
+  const hasFreeSlot = deviceCount < MAX_DEVICES_PER_SUBSCRIPTION;
+  return status === 'active' && !isDeviceRegistered && (hasFreeSlot || claimSlot);
+}
+
+/** Deletes the subscription's devices that match `condition`, which removes their peers. */
+export async function deleteDevices(
+  transaction: Database,
+  subscriptionId: string,
+  condition: Expression<SqlBool> = sql`true`,
+): Promise<void> {
+  const deletedDevices = await transaction
+    .deleteFrom('devices')
+    .where('subscription_ref', '=', subscriptionId)
+    .where(condition)
+    .returning('tunnel_address')
+    .execute();
+  await releaseAddresses(transaction, deletedDevices);
+}
+
+/** At the device limit, the new device replaces the least recently used one. */
+async function insertDevice(transaction: Database, device: DeviceSelector): Promise<void> {
   const { subscriptionId, deviceId } = device;
-  await database.transaction().execute(async (transaction) => {
-    // Serializes the registrations of one subscription, so that a race cannot exceed the limit.
+  const excessDeviceIds = transaction
+    .selectFrom('devices')
+    .select('device_id')
+    .where('subscription_ref', '=', subscriptionId)
+    .orderBy('last_used_at', 'desc')
+    .offset(MAX_DEVICES_PER_SUBSCRIPTION - 1);
+  await deleteDevices(transaction, subscriptionId, sql`device_id in ${excessDeviceIds}`);
+  await transaction
+    .insertInto('devices')
+    .values({ subscription_ref: subscriptionId, device_id: deviceId })
+    .execute();
+}
+
+/** Gives a new device of an active subscription a slot. Returns undefined for an unknown token. */
+export async function registerDevice(
+  database: Database,
+  request: SlotRequest,
+): Promise<DeviceSubscription | undefined> {
+  const { purchaseToken, deviceId } = request;
+  const selector = { purchaseToken };
+  // Most requests come from a registered device, and need neither a transaction nor a lock.
+  const unlockedSubscription = await recordDeviceUse(database, selector, deviceId);
+  if (!unlockedSubscription || !canTakeSlot(unlockedSubscription, request)) {
+    return unlockedSubscription;
+  }
+
+  return database.transaction().execute(async (transaction) => {
+    // Without the lock, a race could exceed the limit, or admit a token that was just replaced.
     await transaction
       .selectFrom('subscriptions')
       .select('id')
-      .where('id', '=', subscriptionId)
+      .where(matchSubscription(selector))
       .forNoKeyUpdate()
       .execute();
-    await transaction
-      .insertInto('devices')
-      .values({ subscription_ref: subscriptionId, device_id: deviceId })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-
-    const excessDeviceIds = transaction
-      .selectFrom('devices')
-      .select('device_id')
-      .where('subscription_ref', '=', subscriptionId)
-      .where('device_id', '!=', deviceId)
-      .orderBy('last_used_at', 'desc')
-      .offset(MAX_DEVICES_PER_SUBSCRIPTION - 1);
-    const replacedDevices = await transaction
-      .deleteFrom('devices')
-      .where('subscription_ref', '=', subscriptionId)
-      .where('device_id', 'in', excessDeviceIds)
-      .returning('tunnel_address')
-      .execute();
-    await releaseAddresses(transaction, replacedDevices);
+    const subscription = await recordDeviceUse(transaction, selector, deviceId);
+    if (!subscription || !canTakeSlot(subscription, request)) {
+      return subscription;
+    }
+    await insertDevice(transaction, { subscriptionId: subscription.id, deviceId });
+    const deviceCount = Math.min(subscription.deviceCount + 1, MAX_DEVICES_PER_SUBSCRIPTION);
+    return { ...subscription, isDeviceRegistered: true, deviceCount };
   });
+}
+
+/** Frees the device's slot. Does nothing when the device has none. */
+export function releaseDevice(database: Database, device: DeviceSelector): Promise<void> {
+  return database
+    .transaction()
+    .execute((transaction) =>
+      deleteDevices(transaction, device.subscriptionId, sql`device_id = ${device.deviceId}`),
+    );
+}
+
+/** The most recently used device comes first. */
+export function listDevices(database: Database, subscriptionId: string): Promise<DeviceSummary[]> {
+  return database
+    .selectFrom('devices')
+    .select(['device_id as deviceId', 'created_at as createdAt', 'last_used_at as lastUsedAt'])
+    .where('subscription_ref', '=', subscriptionId)
+    .orderBy('last_used_at', 'desc')
+    .execute();
 }

@@ -4,7 +4,7 @@ import type { PremiumServer } from '@/api/operator-schemas';
 
 import type { Database } from '../database/tables';
 
-export interface ServerDefinition extends PremiumServer {
+export interface ServerDefinition extends Pick<PremiumServer, 'id' | 'countryCode' | 'city'> {
   endpoint: string;
   publicKey: string;
 }
@@ -14,6 +14,13 @@ export interface RegisteredServer extends ServerDefinition {
 }
 
 const HEARTBEAT_LIFETIME_SECONDS = 15;
+
+/** The agent answers latency probes on the TCP port that has the number of WireGuard's UDP port. */
+export function toPremiumServer(server: ServerDefinition): PremiumServer {
+  const { id, countryCode, city, endpoint } = server;
+  const [address = '', port] = endpoint.split(':');
+  return { id, countryCode, city, address, probePort: Number(port) };
+}
 
 export async function addServer(database: Database, server: ServerDefinition): Promise<void> {
   const { id, countryCode, city, endpoint, publicKey } = server;

@@ -26,15 +26,22 @@ export function matchSubscription(selector: SubscriptionSelector): RawBuilder<bo
     : sql`purchase_token_hash = ${hashPurchaseToken(selector.purchaseToken)}`;
 }
 
-export async function getSubscription(
+export function findSubscription(
   database: Database,
   selector: SubscriptionSelector,
-): Promise<Subscription> {
-  const subscription = await database
+): Promise<Subscription | undefined> {
+  return database
     .selectFrom('subscription_states')
     .select(['id', 'status', 'expires_at as expiresAt'])
     .where(matchSubscription(selector))
     .executeTakeFirst();
+}
+
+export async function getSubscription(
+  database: Database,
+  selector: SubscriptionSelector,
+): Promise<Subscription> {
+  const subscription = await findSubscription(database, selector);
   if (!subscription) {
     throw new Error(
       `No subscription has ${'id' in selector ? `id ${selector.id}` : 'this purchase token'}`,

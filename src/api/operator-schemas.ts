@@ -1,12 +1,12 @@
 // Request and response bodies of the operator API, shared by the app and the server.
 import { z } from 'zod/v3';
 
-/** Case, spaces and dashes in a typed activation code carry no meaning. */
+/** Only the letters and digits of a typed or pasted activation code carry meaning. */
 export function normalizePurchaseToken(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(/[\s\p{Pd}\p{Cf}\u2212\u30fc]/gu, '')
-    .toUpperCase();
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '');
 }
 
 export const purchaseTokenSchema = z
@@ -28,14 +28,26 @@ export const serverIdSchema = z
 export const verifyRequestSchema = z.object({
   deviceId: deviceIdSchema,
   purchaseToken: purchaseTokenSchema,
+  /** Whether the device may replace another one when every slot is in use. */
+  claimSlot: z.boolean().default(true),
 });
 
 export const verifyResponseSchema = z.object({
   status: z.enum(['active', 'expired', 'pending']),
   expiresAt: z.string().datetime().nullable(),
-  /** Null unless `status` is `active`. */
+  /** Null unless `status` is `active` and `isDeviceReplaced` is false. */
   entitlementToken: z.string().nullable(),
+  /** True when `status` is `active`, other devices hold every slot, and `claimSlot` was false. */
+  isDeviceReplaced: z.boolean(),
+  deviceCount: z.number().int(),
+  deviceLimit: z.number().int(),
+  /** Tells the checkout page which subscription to extend. It grants no access. */
+  renewalReference: z.string(),
 });
+
+export const releaseRequestSchema = verifyRequestSchema.omit({ claimSlot: true });
+
+export const releaseResponseSchema = verifyResponseSchema.pick({ deviceCount: true });
 
 export const peerRequestSchema = z.object({
   deviceId: deviceIdSchema,
@@ -58,16 +70,44 @@ const premiumServerSchema = z.object({
   id: serverIdSchema,
   countryCode: z.string().regex(/^[A-Z]{2}$/, 'must be an ISO 3166-1 alpha-2 code'),
   city: z.string(),
+  address: z.string().ip({ version: 'v4' }),
+  /** The TCP port at `address` on which the gateway accepts and closes a latency probe. */
+  probePort: z.number().int().min(1).max(65_535),
 });
 
 export const serverListResponseSchema = z.object({ servers: z.array(premiumServerSchema) });
 
-export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
+const errorCodeSchema = z.enum([
+  'invalidRequest',
+  'invalidEntitlementToken',
+  'deviceReplaced',
+  'purchaseTokenRefused',
+  'subscriptionRevoked',
+  'subscriptionInactive',
+  'deviceMismatch',
+  'routeNotFound',
+  'serverNotFound',
+  'publicKeyInUse',
+  'bodyTooLarge',
+  'unsupportedMediaType',
+  'tooManyRequests',
+  'internalError',
+  'addressPoolExhausted',
+  'databaseUnavailable',
+  'gatewayUnavailable',
+  'overloaded',
+]);
 
-export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+/** A body with any other `code` comes from a proxy or a captive portal, not from the API. */
+export const errorResponseSchema = z.object({ code: errorCodeSchema, message: z.string() });
+
+export type VerifyRequest = z.input<typeof verifyRequestSchema>;
 export type VerifyResponse = z.infer<typeof verifyResponseSchema>;
+export type ReleaseRequest = z.infer<typeof releaseRequestSchema>;
+export type ReleaseResponse = z.infer<typeof releaseResponseSchema>;
 export type PeerRequest = z.infer<typeof peerRequestSchema>;
 export type PeerResponse = z.infer<typeof peerResponseSchema>;
 export type PremiumServer = z.infer<typeof premiumServerSchema>;
 export type ServerListResponse = z.infer<typeof serverListResponseSchema>;
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

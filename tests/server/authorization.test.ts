@@ -21,7 +21,7 @@ describe.each(['listServers', 'requestPeer'] as const)('%s', (requestName) => {
     const device = await api.createSubscriber();
     await revokeSubscription(operator.database, device);
 
-    expect(await api[requestName](device)).toEqual(matchError(403, 'subscriptionInactive'));
+    expect(await api[requestName](device)).toEqual(matchError(403, 'subscriptionRevoked'));
   });
 
   test('returns 403 after the subscription has expired', async () => {

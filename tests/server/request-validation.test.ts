@@ -20,7 +20,7 @@ test.each(['{"deviceId":', '', 'null', '[]', '{"__proto__":{}}'])(
 test.each([
   ['deviceId', { deviceId: 'phone', purchaseToken: '7K2M-9QXD' }],
   ['purchaseToken', { purchaseToken: undefined }],
-  ['purchaseToken', { purchaseToken: "7K2M'9QXD\u0000" }],
+  ['purchaseToken', { purchaseToken: "7K2M'...\u0000" }],
 ])('names the invalid field %s in %j', async (fieldName, device) => {
   const api = await operator.startApi();
 

@@ -12,11 +12,17 @@ async function fetchOfferedServers() {
   return (await api.listServers(await api.createSubscriber())).body.servers;
 }
 
-test('offers the location of an online server, without its endpoint or key', async () => {
+test('offers the location and probe address of an online server, without its key', async () => {
   await operator.startGateway();
 
   expect(await fetchOfferedServers()).toEqual([
-    { id: SERVER_ID, countryCode: 'DE', city: 'Frankfurt' },
+    {
+      id: SERVER_ID,
+      countryCode: 'DE',
+      city: 'Frankfurt',
+      address: '203.0.113.7',
+      probePort: 51_820,
+    },
   ]);
 });
 

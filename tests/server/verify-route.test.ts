@@ -23,6 +23,10 @@ test('returns the expiry and an entitlement token for an active subscription', a
     status: 'active',
     expiresAt: '2099-01-01T00:00:00.000Z',
     entitlementToken: expect.any(String),
+    isDeviceReplaced: false,
+    deviceCount: 1,
+    deviceLimit: 5,
+    renewalReference: subscription.id,
   });
 });
 
@@ -64,18 +68,22 @@ test('refuses an unknown purchase token', async () => {
   expect(response).toEqual(matchError(403, 'purchaseTokenRefused'));
 });
 
-test('refuses a revoked purchase token', async () => {
+test('distinguishes a revoked subscription from an unknown purchase token', async () => {
   const api = await operator.startApi();
   const device = await api.createSubscriber();
   await revokeSubscription(operator.database, device);
 
-  expect(await api.verifyPurchase(device)).toEqual(matchError(403, 'purchaseTokenRefused'));
+  expect(await api.verifyPurchase(device)).toEqual(matchError(403, 'subscriptionRevoked'));
 });
 
 test.each([
   '7k2m9qxd4htb',
   ' 7K2M 9QXD 4HTB\r\n',
   '7K2M–9QXD—4HTB',
+  '7K2M-9QXD-4HTB.',
+  '“7K2M-9QXD-4HTB”',
+  '「7K2Mー9QXDー4HTB」。',
+  '`7K2M_9QXD_4HTB`',
   '７Ｋ２Ｍ－９ＱＸＤ－４ＨＴＢ',
 ])('accepts the activation code typed as %j', async (purchaseToken) => {
   const api = await operator.startApi();

@@ -2,6 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { FastifyInstance, InjectOptions } from 'fastify';
 
+import type { ReleaseRequest, VerifyRequest } from '@/api/operator-schemas';
+
 export interface TestDevice {
   deviceId: string;
   publicKey: string;
@@ -28,13 +30,13 @@ export function createApiClient(api: FastifyInstance) {
   }
 
   function verifyPurchase(
-    { deviceId = randomUUID(), purchaseToken }: Partial<TestDevice>,
+    { deviceId = randomUUID(), purchaseToken, claimSlot }: Partial<VerifyRequest>,
     options: InjectOptions = {},
   ) {
     return sendRequest({
       method: 'POST',
       url: '/v1/subscription/verify',
-      payload: { deviceId, purchaseToken },
+      payload: { deviceId, purchaseToken, claimSlot },
       ...options,
     });
   }
@@ -46,6 +48,14 @@ export function createApiClient(api: FastifyInstance) {
     const { body } = await verifyPurchase(device);
     expect(body).toMatchObject({ status: 'active' });
     return { ...device, entitlementToken: body.entitlementToken };
+  }
+
+  function releaseSlot({ deviceId, purchaseToken }: ReleaseRequest) {
+    return sendRequest({
+      method: 'POST',
+      url: '/v1/subscription/release',
+      payload: { deviceId, purchaseToken },
+    });
   }
 
   function requestPeer({ deviceId, publicKey, entitlementToken }: TestDevice, serverId?: string) {
@@ -70,5 +80,13 @@ export function createApiClient(api: FastifyInstance) {
     });
   }
 
-  return { sendRequest, verifyPurchase, registerDevice, requestPeer, requestAddress, listServers };
+  return {
+    sendRequest,
+    verifyPurchase,
+    registerDevice,
+    releaseSlot,
+    requestPeer,
+    requestAddress,
+    listServers,
+  };
 }

@@ -40,7 +40,7 @@ test.each([
 test.each([
   ['empty', ' '],
   ['too short', 'AB-12'],
-  ['not alphanumeric', 'TERN_TEST_ACTIVE'],
+  ['only punctuation', '....-....-....'],
   ['oversized', 'A'.repeat(100_000)],
 ])('rejects a code that is %s without a request', async (_description, activationCode) => {
   const phone = await startPhone();
