@@ -59,6 +59,7 @@ test.each([
   'FOREGROUND_SERVICE_SYSTEM_EXEMPTED',
   'INTERNET',
   'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
   'WAKE_LOCK',
 ])('requests permission %s', (name) => {
   expect(getPermissionAttributes(name)).toEqual({ 'android:name': `android.permission.${name}` });
@@ -91,6 +92,7 @@ test.each([
   ['android.minSdkVersion', '26'],
   ['android.enableMinifyInReleaseBuilds', 'true'],
   ['android.enableShrinkResourcesInReleaseBuilds', 'true'],
+  ['org.gradle.jvmargs', '-Xmx4g -XX:MaxMetaspaceSize=1g'],
 ])('sets Gradle property %s to %s', (key, value) => {
   expect(config._internal.modResults.android.gradleProperties).toContainEqual({
     type: 'property',
