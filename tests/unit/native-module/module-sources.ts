@@ -28,12 +28,3 @@ export function findCaptures(text: string, pattern: RegExp) {
   }
   return [...new Set(captures)].sort();
 }
-
-/** Returns the top-level declaration that contains `header`, up to the next one. */
-export function findDeclaration(text: string, header: string) {
-  const declaration = text.split(/\n\n(?=\S)/).find((block) => block.includes(header));
-  if (!declaration) {
-    throw new Error(`No declaration contains header "${header}"`);
-  }
-  return declaration;
-}
