@@ -6,7 +6,7 @@ import {
   type KeyValueStorage,
   type ReadonlyStore,
 } from '@/storage/persistent-store';
-import { saveInBackground } from '@/storage/save-in-background';
+import type { Clock } from '@/time/clock';
 
 import type { RandomSource } from './random-source';
 
@@ -33,6 +33,7 @@ interface Dependencies {
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
   random: RandomSource;
+  clock: Clock;
 }
 
 const TOKEN_FIELDS = { entitlementToken: true, purchaseToken: true } as const;
@@ -42,19 +43,26 @@ export function createSubscriptionStore({
   storage,
   secureStorage,
   random,
+  clock,
 }: Dependencies): SubscriptionStore {
-  const statusRecord = createPersistentStore(storage, {
-    key: 'tern.subscription',
-    version: 1,
-    schema: subscriptionSchema.omit(TOKEN_FIELDS),
-    defaultValue: { deviceId: random.randomUUID(), status: 'none', expiresAt: null },
-  });
-  const tokenRecord = createPersistentStore(secureStorage, {
-    key: 'tern.subscriptionTokens',
-    version: 1,
-    schema: subscriptionSchema.pick(TOKEN_FIELDS),
-    defaultValue: { entitlementToken: null, purchaseToken: null },
-  });
+  const statusRecord = createPersistentStore(
+    { storage, clock },
+    {
+      key: 'tern.subscription',
+      version: 1,
+      schema: subscriptionSchema.omit(TOKEN_FIELDS),
+      defaultValue: { deviceId: random.randomUUID(), status: 'none', expiresAt: null },
+    },
+  );
+  const tokenRecord = createPersistentStore(
+    { storage: secureStorage, clock },
+    {
+      key: 'tern.subscriptionTokens',
+      version: 1,
+      schema: subscriptionSchema.pick(TOKEN_FIELDS),
+      defaultValue: { entitlementToken: null, purchaseToken: null },
+    },
+  );
 
   function mergeRecords(): Subscription {
     return { ...statusRecord.getState(), ...tokenRecord.getState() };
@@ -73,8 +81,8 @@ export function createSubscriptionStore({
 
     update(changes) {
       const { entitlementToken, purchaseToken, ...statusFields } = { ...getState(), ...changes };
-      saveInBackground(statusRecord, statusFields);
-      saveInBackground(tokenRecord, { entitlementToken, purchaseToken });
+      statusRecord.updateInBackground(statusFields);
+      tokenRecord.updateInBackground({ entitlementToken, purchaseToken });
       setState(mergeRecords());
     },
   };

@@ -3,9 +3,10 @@ import { z } from 'zod/v3';
 
 import {
   createPersistentStore,
-  type KeyValueStorage,
   type PersistentStore,
+  type StorageServices,
 } from '@/storage/persistent-store';
+import { createLenientArraySchema } from '@/storage/record-format';
 
 import { serverSchema, type Server } from './server';
 
@@ -16,17 +17,19 @@ export const USABLE_LIST_MAX_AGE_MS = 24 * 60 * 60_000;
 
 const cacheSchema = z.object({
   fetchedAt: z.string().datetime().nullable(),
-  servers: z.array(serverSchema),
+  servers: createLenientArraySchema(serverSchema),
 });
 
 export type ServerListCache = z.infer<typeof cacheSchema>;
 
-export function createServerListCache(storage: KeyValueStorage): PersistentStore<ServerListCache> {
-  return createPersistentStore(storage, {
+export function createServerListCache(services: StorageServices): PersistentStore<ServerListCache> {
+  return createPersistentStore(services, {
     key: 'tern.serverList',
     version: 1,
     schema: cacheSchema,
     defaultValue: { fetchedAt: null, servers: [] },
+    // The probes of one batch finish within a second or two of each other.
+    writeDelayMs: 2_000,
   });
 }
 

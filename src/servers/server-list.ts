@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { RelayListClient } from '@/api/relay-list-client';
 import type { KeyValueStorage, ReadonlyStore } from '@/storage/persistent-store';
-import { saveInBackground } from '@/storage/save-in-background';
 import { getIsoTime, type Clock } from '@/time/clock';
 
 import { parseRelayList } from './relay-list-parser';
@@ -43,7 +42,7 @@ interface Dependencies {
 }
 
 export function createServerList({ relayListClient, storage, clock }: Dependencies): ServerList {
-  const cache = createServerListCache(storage);
+  const cache = createServerListCache({ storage, clock });
   const refreshState = createStore<RefreshState>(() => ({
     isRefreshing: false,
     hasRefreshFailed: false,
@@ -58,7 +57,7 @@ export function createServerList({ relayListClient, storage, clock }: Dependenci
         throw new Error('The relay list holds no usable relay');
       }
       const servers = copyMeasurements(cache.getState().servers, fetchedServers);
-      saveInBackground(cache, { fetchedAt: getIsoTime(clock), servers });
+      cache.updateInBackground({ fetchedAt: getIsoTime(clock), servers });
       refreshState.setState({ isRefreshing: false, hasRefreshFailed: false });
     } catch {
       refreshState.setState({ isRefreshing: false, hasRefreshFailed: true });
@@ -75,7 +74,7 @@ export function createServerList({ relayListClient, storage, clock }: Dependenci
   function updateServers(isAffected: (server: Server) => boolean, changes: Partial<Server>): void {
     const { servers } = cache.getState();
     if (servers.some(isAffected)) {
-      saveInBackground(cache, {
+      cache.updateInBackground({
         servers: servers.map((server) => (isAffected(server) ? { ...server, ...changes } : server)),
       });
     }

@@ -2,9 +2,10 @@ import { z } from 'zod/v3';
 
 import {
   createPersistentStore,
-  type KeyValueStorage,
   type PersistentStore,
+  type StorageServices,
 } from '@/storage/persistent-store';
+import { createLenientArraySchema } from '@/storage/record-format';
 
 const excludedAppSchema = z.object({
   packageName: z.string().min(1),
@@ -15,11 +16,11 @@ const excludedAppSchema = z.object({
 export type ExcludedApp = z.infer<typeof excludedAppSchema>;
 export type ExcludedAppsStore = PersistentStore<{ apps: ExcludedApp[] }>;
 
-export function createExcludedAppsStore(storage: KeyValueStorage): ExcludedAppsStore {
-  return createPersistentStore(storage, {
+export function createExcludedAppsStore(services: StorageServices): ExcludedAppsStore {
+  return createPersistentStore(services, {
     key: 'tern.excludedApps',
     version: 1,
-    schema: z.object({ apps: z.array(excludedAppSchema) }),
+    schema: z.object({ apps: createLenientArraySchema(excludedAppSchema) }),
     defaultValue: { apps: [] },
   });
 }

@@ -3,9 +3,10 @@ import { z } from 'zod/v3';
 import { SYSTEM_LANGUAGE } from '@/i18n/languages';
 import {
   createPersistentStore,
-  type KeyValueStorage,
   type PersistentStore,
+  type StorageServices,
 } from '@/storage/persistent-store';
+import { createLenientArraySchema } from '@/storage/record-format';
 
 export const FASTEST = 'FASTEST';
 
@@ -17,9 +18,12 @@ const settingsSchema = z.object({
   autoReconnect: z.boolean(),
   blockIPv6: z.boolean(),
   allowLocalNetwork: z.boolean(),
+  autoConnect: z.enum(['off', 'publicWifi', 'anyWifi']),
+  /** Set once Home has offered auto-connect and the user has answered. */
+  autoConnectOfferDismissed: z.boolean(),
   selectedCountry: countryCodeSchema.or(z.literal(FASTEST)),
   selectedSource: z.enum(['free', 'premium']),
-  favoriteCountries: z.array(countryCodeSchema),
+  favoriteCountries: createLenientArraySchema(countryCodeSchema),
   /** A language code, or `SYSTEM_LANGUAGE`. */
   language: z.string(),
   vpnPermissionGranted: z.boolean(),
@@ -36,6 +40,8 @@ export const DEFAULT_SETTINGS: Settings = {
   autoReconnect: true,
   blockIPv6: true,
   allowLocalNetwork: false,
+  autoConnect: 'off',
+  autoConnectOfferDismissed: false,
   selectedCountry: FASTEST,
   selectedSource: 'free',
   favoriteCountries: [],
@@ -44,8 +50,8 @@ export const DEFAULT_SETTINGS: Settings = {
   volunteerNoticeDismissed: false,
 };
 
-export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
-  return createPersistentStore(storage, {
+export function createSettingsStore(services: StorageServices): SettingsStore {
+  return createPersistentStore(services, {
     key: 'tern.settings',
     version: 1,
     schema: settingsSchema,

@@ -2,9 +2,10 @@ import { z } from 'zod/v3';
 
 import {
   createPersistentStore,
-  type KeyValueStorage,
   type PersistentStore,
+  type StorageServices,
 } from '@/storage/persistent-store';
+import { createLenientArraySchema } from '@/storage/record-format';
 
 const MAX_RESULT_COUNT = 50;
 
@@ -31,20 +32,20 @@ export interface SpeedTestHistory extends PersistentStore<{ results: SpeedTestRe
   clearResults(): Promise<void>;
 }
 
-export function createSpeedTestHistory(storage: KeyValueStorage): SpeedTestHistory {
-  const store = createPersistentStore(storage, {
+export function createSpeedTestHistory(services: StorageServices): SpeedTestHistory {
+  const store = createPersistentStore(services, {
     key: 'tern.speedTestHistory',
     version: 1,
-    schema: z.object({ results: z.array(resultSchema) }),
+    schema: z.object({ results: createLenientArraySchema(resultSchema) }),
     defaultValue: { results: [] },
   });
 
   return {
     ...store,
     addResult: (result) =>
-      store.update({ results: [result, ...store.getState().results].slice(0, MAX_RESULT_COUNT) }),
+      store.update(({ results }) => ({ results: [result, ...results].slice(0, MAX_RESULT_COUNT) })),
     deleteResult: (id) =>
-      store.update({ results: store.getState().results.filter((result) => result.id !== id) }),
+      store.update(({ results }) => ({ results: results.filter((result) => result.id !== id) })),
     clearResults: () => store.update({ results: [] }),
   };
 }

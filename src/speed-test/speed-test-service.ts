@@ -63,7 +63,7 @@ export function createSpeedTestService({
   trafficPath,
 }: Dependencies): SpeedTestService {
   const store = createStore<SpeedTestState>(() => ({ status: 'idle', readings: {} }));
-  const history = createSpeedTestHistory(storage);
+  const history = createSpeedTestHistory({ storage, clock });
   let abortController: AbortController | null = null;
 
   function stopRun(reason: StopReason): void {

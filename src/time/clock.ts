@@ -2,6 +2,8 @@
 export interface Clock {
   /** Epoch milliseconds. */
   now(): number;
+  /** Milliseconds since an arbitrary origin, device sleep included. A date change does not move it. */
+  getElapsedMs(): number;
   /** Returns a function that cancels the timer. */
   setTimer(callback: () => void, delayMs: number): () => void;
 }
@@ -9,6 +11,7 @@ export interface Clock {
 /** A `Clock` on the JavaScript runtime's own timers. */
 export const runtimeClock: Clock = {
   now: () => Date.now(),
+  getElapsedMs: () => performance.now(),
   setTimer(callback, delayMs) {
     const timerId = setTimeout(callback, delayMs);
     return () => clearTimeout(timerId);

@@ -18,7 +18,7 @@ async function denyPermission() {
 test('acceptance 3: a denied permission is explained, stays idle and is not saved', async () => {
   const { fakes, runtime, getPathname } = await denyPermission();
 
-  const savedSettings = createSettingsStore(fakes.storage);
+  const savedSettings = createSettingsStore(fakes);
   await savedSettings.load();
   expect(getPathname()).toBe('/permission-denied');
   expect(runtime.connection.store.getState().status).toBe('idle');

@@ -13,7 +13,7 @@ const RESULTS = createSampleResults(3, Date.parse('2027-01-01T12:00:00Z'));
 function renderHistory() {
   return renderApp({
     route: '/speed-test',
-    prepare: ({ storage }) => createSpeedTestHistory(storage).update({ results: RESULTS }),
+    prepare: (fakes) => createSpeedTestHistory(fakes).update({ results: RESULTS }),
   });
 }
 
@@ -33,8 +33,8 @@ test('acceptance 10: of three results one is deleted, and two remain after a res
 test('the gauge shows the newest saved result with its time before a run', async () => {
   await renderApp({
     route: '/speed-test',
-    prepare: ({ storage }) =>
-      createSpeedTestHistory(storage).update({
+    prepare: (fakes) =>
+      createSpeedTestHistory(fakes).update({
         results: [{ ...RESULTS[0]!, at: '2020-06-15T12:00:00.000Z' }],
       }),
   });

@@ -55,7 +55,7 @@ export async function renderApp({
   Dimensions.set({ window: { ...DEFAULT_WINDOW, ...window } });
   const fakes = createFakeServices({ storage, getDeviceLanguageTags: () => languageTags });
   if (settings) {
-    await createSettingsStore(fakes.storage).update(settings);
+    await createSettingsStore(fakes).update(settings);
   }
   await prepare?.(fakes);
 

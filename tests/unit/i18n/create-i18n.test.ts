@@ -1,3 +1,4 @@
+import { runtimeClock } from '@/time/clock';
 import { createI18n } from '@/i18n/create-i18n';
 import { SYSTEM_LANGUAGE } from '@/i18n/languages';
 import { createSettingsStore } from '@/settings/settings-store';
@@ -5,7 +6,7 @@ import { createSettingsStore } from '@/settings/settings-store';
 import { MemoryStorage } from '../../../dev/fakes/memory-storage';
 
 function startI18n(languageTags: string[]) {
-  const settings = createSettingsStore(new MemoryStorage());
+  const settings = createSettingsStore({ storage: new MemoryStorage(), clock: runtimeClock });
   return { settings, i18n: createI18n({ settings, getDeviceLanguageTags: () => languageTags }) };
 }
 

@@ -9,7 +9,8 @@ interface Timer {
 
 /** A `Clock` whose time moves only in `advanceBy` and `advanceUntil`. */
 export class ManualClock implements Clock {
-  private nowMs = Date.parse('2027-01-01T00:00:00Z');
+  private startTimeMs = Date.parse('2027-01-01T00:00:00Z');
+  private elapsedMs = 0;
   private timers: Timer[] = [];
 
   get pendingTimerCount() {
@@ -17,11 +18,20 @@ export class ManualClock implements Clock {
   }
 
   now() {
-    return this.nowMs;
+    return this.startTimeMs + this.elapsedMs;
+  }
+
+  getElapsedMs() {
+    return this.elapsedMs;
+  }
+
+  /** Changes the phone's date, which moves no timer. */
+  shiftDate(offsetMs: number) {
+    this.startTimeMs += offsetMs;
   }
 
   setTimer(callback: () => void, delayMs: number) {
-    const timer = { dueTimeMs: this.nowMs + delayMs, callback };
+    const timer = { dueTimeMs: this.elapsedMs + delayMs, callback };
     this.timers = [...this.timers, timer].sort(
       (first, second) => first.dueTimeMs - second.dueTimeMs,
     );
@@ -35,12 +45,12 @@ export class ManualClock implements Clock {
   }
 
   async advanceBy(durationMs: number) {
-    const endTimeMs = this.nowMs + durationMs;
+    const endTimeMs = this.elapsedMs + durationMs;
     await flushMicrotasks();
     while (this.timers[0] && this.timers[0].dueTimeMs <= endTimeMs) {
       await this.runNextTimer();
     }
-    this.nowMs = endTimeMs;
+    this.elapsedMs = endTimeMs;
   }
 
   async advanceUntil(predicate: () => boolean) {
@@ -55,7 +65,7 @@ export class ManualClock implements Clock {
     if (!timer) {
       throw new Error('No timer is pending, so the predicate can never hold');
     }
-    this.nowMs = timer.dueTimeMs;
+    this.elapsedMs = timer.dueTimeMs;
     timer.callback();
     await flushMicrotasks();
   }
