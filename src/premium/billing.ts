@@ -1,6 +1,6 @@
-import type { AppConfig } from '@/config/app-config';
+import type { PremiumConfig } from '@/config/app-config';
 
-export type Plan = AppConfig['plan'];
+export type Plan = PremiumConfig['plan'];
 
 /** Sells the subscription and stores its purchase token, which the operator API verifies. */
 export interface Billing {

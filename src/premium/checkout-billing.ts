@@ -1,5 +1,5 @@
 import { purchaseTokenSchema } from '@/api/operator-schemas';
-import type { AppConfig } from '@/config/app-config';
+import type { PremiumConfig } from '@/config/app-config';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 
 import { CheckoutUnavailableError, type Billing } from './billing';
@@ -17,7 +17,7 @@ export interface CheckoutBrowser {
 }
 
 interface Dependencies {
-  config: Pick<AppConfig, 'checkoutUrl' | 'plan'>;
+  config: Pick<PremiumConfig, 'checkoutUrl' | 'plan'>;
   browser: CheckoutBrowser;
   secureStorage: KeyValueStorage;
   random: RandomSource;

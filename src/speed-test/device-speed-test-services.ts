@@ -1,6 +1,8 @@
 import { fetch } from 'expo/fetch';
 
-import { createSpeedTestClient, type SpeedTestConfig } from './speed-test-client';
+import type { SpeedTestConfig } from '@/config/app-config';
+
+import { createSpeedTestClient } from './speed-test-client';
 import type { SpeedTestServices } from './speed-test-service';
 
 /** Uses `expo/fetch`, because axios buffers whole bodies. */

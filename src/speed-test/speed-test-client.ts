@@ -1,4 +1,4 @@
-import type { AppConfig } from '@/config/app-config';
+import type { SpeedTestConfig } from '@/config/app-config';
 
 /** Each method sends one request, and rejects when it fails or `signal` aborts. */
 export interface SpeedTestClient {
@@ -23,8 +23,6 @@ export type StreamingFetch = (
   options: RequestOptions & { credentials: 'omit' },
 ) => Promise<StreamingResponse>;
 
-export type SpeedTestConfig = Pick<AppConfig, 'speedTestDownloadUrl' | 'speedTestUploadUrl'>;
-
 /** `expo/fetch` has no backpressure, so the response size is what bounds its queue of chunks. */
 const DOWNLOAD_RESPONSE_MEBIBYTES = 16;
 
@@ -48,7 +46,7 @@ export function createSpeedTestClient(
 
   return {
     async download(onChunk, signal) {
-      const url = new URL(config.speedTestDownloadUrl);
+      const url = new URL(config.downloadUrl);
       // LibreSpeed's size parameter. Other servers ignore it.
       url.searchParams.set('ckSize', String(DOWNLOAD_RESPONSE_MEBIBYTES));
       const headers = { 'Accept-Encoding': 'identity' };
@@ -59,7 +57,7 @@ export function createSpeedTestClient(
     },
 
     async upload(body, signal) {
-      const url = new URL(config.speedTestUploadUrl);
+      const url = new URL(config.uploadUrl);
       const headers = { 'Content-Type': 'application/octet-stream' };
       await drainBody(await sendRequest(url, { method: 'POST', headers, body, signal }));
     },

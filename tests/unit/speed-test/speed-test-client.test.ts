@@ -3,8 +3,8 @@ import { ReadableStream } from 'node:stream/web';
 import { createSpeedTestClient } from '@/speed-test/speed-test-client';
 
 const CONFIG = {
-  speedTestDownloadUrl: 'https://speed.example/garbage.php?ckSize=1024&key=abc',
-  speedTestUploadUrl: 'https://speed.example/empty.php',
+  downloadUrl: 'https://speed.example/garbage.php?ckSize=1024&key=abc',
+  uploadUrl: 'https://speed.example/empty.php',
 };
 const { signal } = new AbortController();
 
@@ -69,7 +69,7 @@ test('posts the body to the upload URL', async () => {
   await client.upload(body, signal);
 
   expect(fetch).toHaveBeenCalledWith(
-    expect.stringContaining(CONFIG.speedTestUploadUrl),
+    expect.stringContaining(CONFIG.uploadUrl),
     expect.objectContaining({ method: 'POST', body, signal }),
   );
 });
