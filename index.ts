@@ -6,6 +6,7 @@ import { createHttpClient } from '@/api/http-client';
 import { createIpLookup } from '@/api/ip-lookup';
 import { createRelayListClient } from '@/api/relay-list-client';
 import { parseAppConfig } from '@/config/app-config';
+import { createForegroundStore } from '@/native/app-foreground';
 import { getDeviceLanguageTags } from '@/native/device-languages';
 import { HEADLESS_TASK_NAME, type HeadlessTaskData } from '@/native/system-integration';
 import { createDevicePremiumServices } from '@/premium/device-premium-services';
@@ -24,11 +25,12 @@ const runtime = registerApp({
   system: nativeSystemIntegration,
   clock: nativeClock,
   storage: AsyncStorage,
-  relayListClient: createRelayListClient(httpClient, config.relayListUrl),
+  relayListClient: createRelayListClient(httpClient, config.relayListUrls[0]!),
   ipLookup: createIpLookup(config.ipLookupUrl),
+  isInForeground: createForegroundStore(),
   getDeviceLanguageTags,
-  ...createDevicePremiumServices(config, httpClient),
-  ...createDeviceSpeedTestServices(config),
+  ...createDevicePremiumServices(config.premium!, httpClient),
+  ...createDeviceSpeedTestServices(config.speedTest!),
 });
 
 AppRegistry.registerHeadlessTask(

@@ -2,7 +2,7 @@ import type { IpLookup } from '@/api/ip-lookup';
 import type { Clock } from '@/time/clock';
 
 import type { FakeVpnEngine } from './fake-vpn-engine';
-import { sleep } from './sleep';
+import { sleep } from '@/time/sleep';
 
 export const DEVICE_PUBLIC_IP = '198.51.100.23';
 

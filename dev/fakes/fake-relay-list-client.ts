@@ -4,7 +4,7 @@ import type { Clock } from '@/time/clock';
 import type { FakeVpnEngine } from './fake-vpn-engine';
 import { formatRelayList } from './relay-list-csv';
 import { SAMPLE_RELAYS } from './sample-relays';
-import { sleep } from './sleep';
+import { sleep } from '@/time/sleep';
 
 const DEFAULT_BEHAVIOR = { responseText: formatRelayList(SAMPLE_RELAYS), delayMs: 500 };
 

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { Services } from '@/runtime/services';
 import { runtimeClock } from '@/time/clock';
 
@@ -21,6 +23,7 @@ interface ConnectionFakes {
   system: FakeSystemIntegration;
   relayListClient: FakeRelayListClient;
   ipLookup: FakeIpLookup;
+  isInForeground: StoreApi<boolean>;
 }
 
 export type FakeServices = Services & ConnectionFakes & FakePremiumServices & FakeSpeedTestServices;
@@ -39,7 +42,8 @@ export function createFakeServices({
   operatorApiUrl,
 }: FakeServiceOptions = {}): FakeServices {
   const config = SAMPLE_CONFIG;
-  const engine = new FakeVpnEngine(clock);
+  const isInForeground = createStore(() => true);
+  const engine = new FakeVpnEngine(clock, isInForeground);
   return {
     config,
     engine,
@@ -48,8 +52,15 @@ export function createFakeServices({
     storage,
     relayListClient: new FakeRelayListClient(clock, engine),
     ipLookup: new FakeIpLookup(clock, engine),
+    isInForeground,
     getDeviceLanguageTags,
-    ...createFakePremiumServices({ config, engine, clock, storage, operatorApiUrl }),
+    ...createFakePremiumServices({
+      config: config.premium,
+      engine,
+      clock,
+      storage,
+      operatorApiUrl,
+    }),
     ...createFakeSpeedTestServices({ engine, clock }),
   };
 }

@@ -1,6 +1,8 @@
 import type {
   AddShortcutResult,
+  CrashRecord,
   InstalledApp,
+  SystemAlert,
   SystemIntegration,
   SystemLabels,
   SystemOverrides,
@@ -9,10 +11,10 @@ import type {
 import type { Clock } from '@/time/clock';
 
 import { SAMPLE_APPS } from './sample-apps';
-import { sleep } from './sleep';
+import { sleep } from '@/time/sleep';
 
 export interface SystemBehavior {
-  overrides: SystemOverrides;
+  overrides: Partial<SystemOverrides>;
   installedApps: InstalledApp[];
   appListDelayMs: number;
   canListApps: boolean;
@@ -21,8 +23,16 @@ export interface SystemBehavior {
   widgetResult: AddShortcutResult;
 }
 
+const DEFAULT_OVERRIDES: SystemOverrides = {
+  isPrivateDnsStrict: false,
+  isLockdownEnabled: false,
+  isAlwaysOnEnabled: false,
+  areNotificationsEnabled: true,
+  canDetectOpenWifi: true,
+};
+
 const DEFAULT_BEHAVIOR: SystemBehavior = {
-  overrides: { isPrivateDnsStrict: false, isLockdownEnabled: false },
+  overrides: {},
   installedApps: SAMPLE_APPS,
   appListDelayMs: 300,
   canListApps: true,
@@ -35,7 +45,14 @@ export class FakeSystemIntegration implements SystemIntegration {
   behavior: SystemBehavior = { ...DEFAULT_BEHAVIOR };
   publishedStatus: SystemStatus | null = null;
   publishedLabels: SystemLabels | null = null;
-  readonly openedScreens: ('vpnSettings' | 'wifiSignIn')[] = [];
+  readonly openedScreens: (
+    'vpnSettings' | 'wifiSignIn' | 'dateSettings' | 'notificationSettings'
+  )[] = [];
+  alert: SystemAlert | null = null;
+  /** Replacing a posted alert makes no sound. */
+  alertSoundCount = 0;
+  readonly crashRecords: CrashRecord[] = [];
+  wasNotificationPermissionRequested = false;
 
   constructor(private readonly clock: Clock) {}
 
@@ -48,8 +65,21 @@ export class FakeSystemIntegration implements SystemIntegration {
     this.publishedLabels = labels;
   }
 
+  async showAlert(alert: SystemAlert): Promise<void> {
+    this.alertSoundCount += this.alert ? 0 : 1;
+    this.alert = alert;
+  }
+
+  async clearAlert(): Promise<void> {
+    this.alert = null;
+  }
+
+  async takeCrashRecords(): Promise<CrashRecord[]> {
+    return this.crashRecords.splice(0);
+  }
+
   async getOverrides(): Promise<SystemOverrides> {
-    return this.behavior.overrides;
+    return { ...DEFAULT_OVERRIDES, ...this.behavior.overrides };
   }
 
   async listInstalledApps(): Promise<InstalledApp[]> {
@@ -69,6 +99,18 @@ export class FakeSystemIntegration implements SystemIntegration {
 
   async openWifiSignIn(): Promise<void> {
     this.openedScreens.push('wifiSignIn');
+  }
+
+  async openDateSettings(): Promise<void> {
+    this.openedScreens.push('dateSettings');
+  }
+
+  async openNotificationSettings(): Promise<void> {
+    this.openedScreens.push('notificationSettings');
+  }
+
+  async requestNotificationPermission(): Promise<void> {
+    this.wasNotificationPermissionRequested = true;
   }
 
   async requestAddTile(): Promise<AddShortcutResult> {

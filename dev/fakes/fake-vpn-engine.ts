@@ -1,37 +1,38 @@
-import type { ProtectedRequest, ProtectedResponse } from '@/api/http-transport';
+import type { ReadonlyStore } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
-import type {
-  EngineEvent,
-  EngineSnapshot,
-  FailureReason,
-  InterfaceConfig,
-  NetworkState,
-  PermissionStatus,
-  ProbeResult,
-  RelayEndpoint,
-  SstpTunnelRequest,
-  TunnelResult,
-  VpnEngine,
-  WireGuardTunnelRequest,
+import { sleep } from '@/time/sleep';
+import { isSameInterface } from '@/vpn/engine/interface-config';
+import {
+  EMPTY_STARTUP_PLAN,
+  type EngineEvent,
+  type EngineSnapshot,
+  type FailureReason,
+  type InterfaceConfig,
+  type NetworkState,
+  type PermissionStatus,
+  type ProbeResult,
+  type RelayEndpoint,
+  type SocketAddress,
+  type SstpTunnelRequest,
+  type StartupPlan,
+  type TrafficCounters,
+  type TunnelResult,
+  type VpnEngine,
+  type WireGuardTunnelRequest,
 } from '@/vpn/engine/vpn-engine';
 
-import { SAMPLE_RELAYS } from './sample-relays';
-import { sleep } from './sleep';
+import { FakeHttpTransport } from './fake-http-transport';
+import { FakeTraffic } from './fake-traffic';
+import { NETWORKS } from './sample-networks';
+import {
+  planProbe,
+  planSstpLogin,
+  planWireGuardLogin,
+  type Outcome,
+  type ServerBehavior,
+} from './server-behaviors';
 
-export const NETWORKS = {
-  wifi: { status: 'online', networkId: 'wifi', isMetered: false },
-  mobile: { status: 'online', networkId: 'mobile', isMetered: true },
-  captiveWifi: { status: 'captivePortal', networkId: 'cafe-wifi', isMetered: false },
-  signedInWifi: { status: 'online', networkId: 'cafe-wifi', isMetered: false },
-  none: { status: 'offline', networkId: null, isMetered: false },
-} satisfies Record<string, NetworkState>;
-
-export interface ServerBehavior {
-  latencyMs?: number;
-  /** Fails the probe, and a tunnel start too. */
-  probeFailure?: FailureReason;
-  tunnelFailure?: FailureReason;
-}
+export { NETWORKS };
 
 interface EngineBehavior {
   /** The user's answer to the system dialog. */
@@ -52,58 +53,98 @@ const DEFAULT_BEHAVIOR: EngineBehavior = {
   getServerBehavior: () => ({}),
 };
 
-/** TCP takes one round trip and TLS two. */
-const PROBE_ROUND_TRIP_COUNT = 3;
-const UNLISTED_LATENCY_MS = 250;
+/** The silence after which the core reports a stall on a near link. */
+const STALL_SILENCE_MS = 2_000;
 
 /** Keeps the `VpnEngine` contract in memory. It carries no traffic. */
-export class FakeVpnEngine implements VpnEngine {
+export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
   behavior: EngineBehavior = { ...DEFAULT_BEHAVIOR };
   permission: PermissionStatus = 'notGranted';
+  hasOtherVpn = false;
   network: NetworkState = NETWORKS.wifi;
-  isServiceRunning = false;
+  isSessionRunning = false;
   interfaceConfig: InterfaceConfig | null = null;
-  startupInterface: InterfaceConfig | null = null;
-  tunnel: { tunnelId: string; ip: string } | null = null;
+  startupPlan: StartupPlan = EMPTY_STARTUP_PLAN;
+  tunnel: { tunnelId: string; ip: string; isStalled: boolean } | null = null;
 
   interfaceCreationCount = 0;
   readonly probedIps: string[] = [];
+  readonly probedGatewayIps: string[] = [];
   readonly startedIps: string[] = [];
+  readonly traffic: FakeTraffic;
 
   private pendingTunnelId: string | null = null;
+  private wakeLockExpiryMs = -Infinity;
   private readonly listeners = new Set<(event: EngineEvent) => void>();
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly isInForeground: ReadonlyStore<boolean>,
+  ) {
+    super();
+    this.traffic = new FakeTraffic(clock);
+  }
+
+  get isServiceRunning(): boolean {
+    const { resumeAtMs, isWatchingNetworks } = this.startupPlan;
+    const isOnStandby =
+      this.permission === 'granted' && (resumeAtMs !== null || isWatchingNetworks);
+    return this.isSessionRunning || isOnStandby;
+  }
 
   get isTrafficBlocked(): boolean {
-    return this.interfaceConfig !== null && this.tunnel === null;
+    return this.interfaceConfig?.scope === 'allApps' && this.tunnel === null;
   }
 
   get isTunnelStarting(): boolean {
     return this.pendingTunnelId !== null;
   }
 
+  get isWakeLockHeld(): boolean {
+    return this.clock.getElapsedMs() < this.wakeLockExpiryMs;
+  }
+
   resetBehavior(): void {
     this.behavior = { ...DEFAULT_BEHAVIOR };
     this.permission = 'notGranted';
+    this.hasOtherVpn = false;
+    this.traffic.isIdle = false;
     this.setNetwork(NETWORKS.wifi);
   }
 
+  /** A network that stops carrying packets also stalls the tunnel, and its return resumes it. */
   setNetwork(network: NetworkState): void {
+    const hasStatusChanged = network.status !== this.network.status;
     this.network = network;
     this.emitEvent({ type: 'networkChanged', network });
+    if (hasStatusChanged) {
+      this.setTunnelStalled(network.status !== 'online');
+    }
   }
 
-  dropTunnel(): void {
+  setTunnelStalled(isStalled: boolean): void {
+    if (this.tunnel && this.tunnel.isStalled !== isStalled) {
+      const { tunnelId } = this.tunnel;
+      this.setTunnel({ ...this.tunnel, isStalled });
+      this.emitEvent(
+        isStalled
+          ? { type: 'tunnelStalled', tunnelId, silenceMs: STALL_SILENCE_MS }
+          : { type: 'tunnelResumed', tunnelId },
+      );
+    }
+  }
+
+  dropTunnel(reason: FailureReason = 'timeout'): void {
     if (this.tunnel) {
       const { tunnelId } = this.tunnel;
-      this.tunnel = null;
-      this.emitEvent({ type: 'tunnelDropped', tunnelId, reason: 'timeout' });
+      this.setTunnel(null);
+      this.emitEvent({ type: 'tunnelDropped', tunnelId, reason });
     }
   }
 
   revokePermission(): void {
     this.permission = 'notGranted';
+    this.startupPlan = { ...this.startupPlan, isSessionRequested: false, resumeAtMs: null };
     void this.endSession();
     this.emitEvent({ type: 'revoked' });
   }
@@ -118,10 +159,14 @@ export class FakeVpnEngine implements VpnEngine {
   }
 
   async getSnapshot(): Promise<EngineSnapshot> {
+    const { interfaceConfig, tunnel, network, startupPlan } = this;
+    const tunnelId = tunnel?.tunnelId ?? null;
     return {
-      isInterfaceOpen: this.interfaceConfig !== null,
-      tunnelId: this.tunnel?.tunnelId ?? null,
-      network: this.network,
+      interfaceConfig,
+      tunnelId,
+      isTunnelStalled: tunnel?.isStalled ?? false,
+      network,
+      startupPlan,
     };
   }
 
@@ -130,39 +175,52 @@ export class FakeVpnEngine implements VpnEngine {
     return () => this.listeners.delete(listener);
   }
 
+  async isOtherVpnActive(): Promise<boolean> {
+    return this.hasOtherVpn;
+  }
+
   async checkPermission(): Promise<PermissionStatus> {
+    this.hasOtherVpn &&= this.permission !== 'granted';
     return this.permission;
   }
 
-  async requestPermission(): Promise<PermissionStatus> {
-    await sleep(this.clock, this.behavior.permissionDelayMs);
-    this.permission = this.behavior.permissionAnswer;
-    return this.permission;
+  async requestPermission(): Promise<PermissionStatus | 'notShown'> {
+    if (this.permission === 'notGranted') {
+      if (!this.isInForeground.getState()) {
+        return 'notShown';
+      }
+      await sleep(this.clock, this.behavior.permissionDelayMs);
+      this.permission = this.behavior.permissionAnswer;
+    }
+    return this.checkPermission();
   }
 
-  async probeRelay({ ip }: RelayEndpoint, timeoutMs: number): Promise<ProbeResult> {
+  probeRelay({ ip }: RelayEndpoint, timeoutMs: number): Promise<ProbeResult> {
     this.probedIps.push(ip);
-    const listedPingMs = SAMPLE_RELAYS.find((relay) => relay.ip === ip)?.pingMs;
-    const { probeFailure, latencyMs = listedPingMs ?? UNLISTED_LATENCY_MS } = this.getBehavior(ip);
-    const durationMs = probeFailure === 'timeout' ? timeoutMs : PROBE_ROUND_TRIP_COUNT * latencyMs;
-    await sleep(this.clock, durationMs);
-    return probeFailure ? { ok: false, reason: probeFailure } : { ok: true, latencyMs };
+    return this.awaitOutcome(planProbe(ip, this.getBehavior(ip), 'tls', timeoutMs));
+  }
+
+  probeGateway({ ip }: SocketAddress, timeoutMs: number): Promise<ProbeResult> {
+    this.probedGatewayIps.push(ip);
+    return this.awaitOutcome(planProbe(ip, this.getBehavior(ip), 'tcp', timeoutMs));
   }
 
   async startSession(): Promise<void> {
-    this.isServiceRunning ||= this.permission === 'granted';
+    this.isSessionRunning ||= this.permission === 'granted';
+    await this.checkPermission();
   }
 
   async openInterface(config: InterfaceConfig): Promise<void> {
+    if (isSameInterface(config, this.interfaceConfig)) {
+      return;
+    }
+    void this.stopTunnel();
     if (this.permission !== 'granted' || !this.behavior.canOpenInterface) {
       throw new Error(`Cannot open the interface with permission ${this.permission}`);
     }
-    this.isServiceRunning = true;
-    if (JSON.stringify(config) !== JSON.stringify(this.interfaceConfig)) {
-      this.interfaceConfig = config;
-      this.interfaceCreationCount += 1;
-      await this.stopTunnel();
-    }
+    this.isSessionRunning = true;
+    this.interfaceConfig = config;
+    this.interfaceCreationCount += 1;
   }
 
   async closeInterface(): Promise<void> {
@@ -171,55 +229,79 @@ export class FakeVpnEngine implements VpnEngine {
   }
 
   async endSession(): Promise<void> {
-    const delayMs = this.isServiceRunning ? this.behavior.endSessionDelayMs : 0;
-    this.isServiceRunning = false;
-    await this.closeInterface();
-    await sleep(this.clock, delayMs);
+    const wasRunning = this.isSessionRunning;
+    this.isSessionRunning = false;
+    void this.closeInterface();
+    this.traffic.resetCounters();
+    if (wasRunning) {
+      await sleep(this.clock, this.behavior.endSessionDelayMs);
+    }
   }
 
-  async saveStartupInterface(config: InterfaceConfig | null): Promise<void> {
-    this.startupInterface = config;
+  async saveStartupPlan(plan: StartupPlan): Promise<void> {
+    this.startupPlan = plan;
   }
 
-  startSstpTunnel({ tunnelId, relay }: SstpTunnelRequest): Promise<TunnelResult> {
-    return this.startTunnel(tunnelId, relay.ip);
+  async acquireWakeLock(timeoutMs: number): Promise<void> {
+    this.wakeLockExpiryMs = this.clock.getElapsedMs() + timeoutMs;
   }
 
-  startWireGuardTunnel({ tunnelId, endpoint }: WireGuardTunnelRequest): Promise<TunnelResult> {
-    return this.startTunnel(tunnelId, endpoint.replace(/:\d+$/, ''));
+  async releaseWakeLock(): Promise<void> {
+    this.wakeLockExpiryMs = -Infinity;
+  }
+
+  startSstpTunnel(request: SstpTunnelRequest): Promise<TunnelResult> {
+    const { ip } = request.relay;
+    const outcome = planSstpLogin(request, this.getBehavior(ip), this.behavior.tunnelStartDelayMs);
+    return this.startTunnel(request.tunnelId, ip, outcome);
+  }
+
+  startWireGuardTunnel(request: WireGuardTunnelRequest): Promise<TunnelResult> {
+    const ip = request.endpoint.replace(/:\d+$/, '');
+    const outcome = planWireGuardLogin(
+      request,
+      this.getBehavior(ip),
+      this.behavior.tunnelStartDelayMs,
+    );
+    return this.startTunnel(request.tunnelId, ip, outcome);
   }
 
   async stopTunnel(): Promise<void> {
-    this.tunnel = null;
-    this.pendingTunnelId = null;
+    this.setTunnel(null);
   }
 
-  async sendProtectedRequest(request: ProtectedRequest): Promise<ProtectedResponse> {
-    const { url, method, headers, body } = request;
-    const response = await fetch(url, { method, headers, body });
-    return { status: response.status, body: await response.text() };
+  async getTrafficCounters(): Promise<TrafficCounters> {
+    return this.traffic.readCounters();
   }
 
-  private async startTunnel(tunnelId: string, ip: string): Promise<TunnelResult> {
+  private async startTunnel(
+    tunnelId: string,
+    ip: string,
+    outcome: Outcome<TunnelResult>,
+  ): Promise<TunnelResult> {
     if (!this.interfaceConfig) {
-      throw new Error(`Cannot start tunnel ${tunnelId} without an open interface`);
+      return { ok: false, reason: 'cancelled' };
     }
     this.startedIps.push(ip);
-    this.tunnel = null;
+    this.setTunnel(null);
     this.pendingTunnelId = tunnelId;
-    await sleep(this.clock, this.behavior.tunnelStartDelayMs);
+    const result = await this.awaitOutcome(outcome);
     if (this.pendingTunnelId !== tunnelId) {
       return { ok: false, reason: 'cancelled' };
     }
+    this.setTunnel(result.ok ? { tunnelId, ip, isStalled: false } : null);
+    return result;
+  }
 
+  private setTunnel(tunnel: FakeVpnEngine['tunnel']): void {
+    this.tunnel = tunnel;
     this.pendingTunnelId = null;
-    const { probeFailure, tunnelFailure } = this.getBehavior(ip);
-    const reason = probeFailure ?? tunnelFailure;
-    if (reason) {
-      return { ok: false, reason };
-    }
-    this.tunnel = { tunnelId, ip };
-    return { ok: true };
+    this.traffic.setFlowing(tunnel !== null && !tunnel.isStalled);
+  }
+
+  private async awaitOutcome<Result>({ result, durationMs }: Outcome<Result>): Promise<Result> {
+    await sleep(this.clock, durationMs);
+    return result;
   }
 
   private getBehavior(ip: string): ServerBehavior {

@@ -1,11 +1,11 @@
-import type { AppConfig } from '@/config/app-config';
+import type { PremiumConfig } from '@/config/app-config';
 import type { Billing, Plan } from '@/premium/billing';
 import { createCheckoutBilling, PURCHASE_TOKEN_KEY } from '@/premium/checkout-billing';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
 
 import { fakeRandomSource } from './fake-random-source';
-import { sleep } from '../fakes/sleep';
+import { sleep } from '@/time/sleep';
 import { TEST_PURCHASE_TOKENS } from '../operator/test-purchase-tokens';
 
 /** The test token that the checkout returns, or `cancelled` for a buyer who leaves it. */
@@ -30,7 +30,7 @@ export class FakeBilling implements Billing {
   private cancelCheckout: (() => void) | null = null;
 
   constructor(
-    config: AppConfig,
+    config: PremiumConfig,
     private readonly clock: Clock,
     private readonly tokenStorage: KeyValueStorage,
   ) {

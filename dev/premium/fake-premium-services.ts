@@ -1,6 +1,6 @@
 import { createHttpClient } from '@/api/http-client';
 import { createOperatorApi } from '@/api/operator-api';
-import type { AppConfig } from '@/config/app-config';
+import type { PremiumConfig } from '@/config/app-config';
 import type { PremiumServices } from '@/premium/premium-service';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
@@ -20,7 +20,7 @@ export interface FakePremiumServices extends PremiumServices {
 }
 
 interface Dependencies {
-  config: AppConfig;
+  config: PremiumConfig;
   engine: FakeVpnEngine;
   clock: Clock;
   storage: KeyValueStorage;
@@ -46,7 +46,5 @@ export function createFakePremiumServices({
     billing: new FakeBilling(config, clock, storage),
     secureStorage: new MemoryStorage(),
     random: fakeRandomSource,
-    // The simulated checkout never leaves the app, so no return link can arrive with a resume.
-    subscribeToAppResume: () => {},
   };
 }

@@ -13,7 +13,7 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 
 import { SAMPLE_GATEWAYS, type SampleGateway } from './sample-gateways';
 import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
-import { sleep } from '../fakes/sleep';
+import { sleep } from '@/time/sleep';
 import { TEST_PURCHASE_TOKENS } from '../operator/test-purchase-tokens';
 
 const DAY_MS = 24 * 60 * 60_000;

@@ -13,7 +13,7 @@ const UNUSABLE_AGE_HOURS = 48;
 
 async function setCacheAge({ fakes, runtime }: ScenarioContext, ageHours: number): Promise<void> {
   await runtime.serverList.refresh();
-  await createServerListCache(fakes.storage).update({
+  await createServerListCache(fakes).update({
     servers: runtime.serverList.cache.getState().servers,
     fetchedAt: new Date(fakes.clock.now() - ageHours * HOUR_MS).toISOString(),
   });

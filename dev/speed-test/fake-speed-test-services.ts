@@ -2,7 +2,7 @@ import type { SpeedTestClient } from '@/speed-test/speed-test-client';
 import type { Clock } from '@/time/clock';
 
 import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
-import { sleep } from '../fakes/sleep';
+import { sleep } from '@/time/sleep';
 
 interface SimulatedLink {
   latencyMs: number;

@@ -25,8 +25,8 @@ export function createHttpClient(
     timeout: DEFAULT_TIMEOUT_MS,
     maxContentLength: DEFAULT_MAX_RESPONSE_BYTES,
     async adapter(config) {
-      const { isInterfaceOpen, tunnelId } = await engine.getSnapshot();
-      const isTrafficBlocked = isInterfaceOpen && tunnelId === null;
+      const { interfaceConfig, tunnelId } = await engine.getSnapshot();
+      const isTrafficBlocked = interfaceConfig !== null && tunnelId === null;
       return isTrafficBlocked
         ? sendProtected(engine, client.getUri(config), config)
         : sendUnprotected(config);

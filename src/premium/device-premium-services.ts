@@ -2,10 +2,9 @@ import type { AxiosInstance } from 'axios';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { AppState } from 'react-native';
 
 import { createOperatorApi } from '@/api/operator-api';
-import type { AppConfig } from '@/config/app-config';
+import type { PremiumConfig } from '@/config/app-config';
 import { secureStorage } from '@/native/secure-storage';
 
 import { createCheckoutBilling, type CheckoutBrowser } from './checkout-billing';
@@ -25,16 +24,8 @@ const browser: CheckoutBrowser = {
   getLatestLink: getLinkingURL,
 };
 
-function subscribeToAppResume(listener: () => void): void {
-  AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      listener();
-    }
-  });
-}
-
 export function createDevicePremiumServices(
-  config: AppConfig,
+  config: PremiumConfig,
   httpClient: AxiosInstance,
 ): PremiumServices {
   return {
@@ -42,6 +33,5 @@ export function createDevicePremiumServices(
     operatorApi: createOperatorApi(httpClient, config.operatorApiUrl),
     secureStorage,
     random,
-    subscribeToAppResume,
   };
 }

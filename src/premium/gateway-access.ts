@@ -1,6 +1,9 @@
 import type { OperatorApi, OperatorResult } from '@/api/operator-api';
 import type { PeerResponse } from '@/api/operator-schemas';
+import { createDerivedStore } from '@/storage/derived-store';
 import type { KeyValueStorage, ReadonlyStore } from '@/storage/persistent-store';
+import type { Clock } from '@/time/clock';
+import { sleep } from '@/time/sleep';
 
 import { PremiumError, type PremiumAccess } from './premium-access';
 import type { RandomSource } from './random-source';
@@ -8,7 +11,11 @@ import type { Subscription } from './subscription';
 import type { SubscriptionVerifier } from './subscription-verifier';
 import { WireGuardKeys } from './wireguard-keys';
 
+const FIRST_VERIFY_DELAY_MS = 5_000;
+const MAX_VERIFY_DELAY_MS = 5 * 60_000;
+
 interface Dependencies {
+  clock: Clock;
   operatorApi: OperatorApi;
   secureStorage: KeyValueStorage;
   random: RandomSource;
@@ -85,12 +92,19 @@ export function createGatewayAccess(
       return { ...requireBody(result), ...keyPair };
     },
 
-    subscribeToExpiry: (listener) =>
-      store.subscribe(({ status }, previous) => {
-        if (previous.status === 'active' && status !== 'active') {
-          listener();
+    subscribeToAccess(listener) {
+      createDerivedStore(store, ({ status }) => status === 'active').subscribe(listener);
+    },
+
+    async verifyUntilActive(signal) {
+      for (let delayMs = FIRST_VERIFY_DELAY_MS; !signal.aborted; delayMs *= 2) {
+        const result = await verifier.verifyCurrentToken().catch(() => 'unreachable');
+        if (result === 'active') {
+          return;
         }
-      }),
+        await sleep(dependencies.clock, Math.min(delayMs, MAX_VERIFY_DELAY_MS), signal);
+      }
+    },
   };
 }
 

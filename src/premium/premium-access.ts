@@ -31,6 +31,8 @@ export interface PremiumAccess {
   /** The gateways that are up, in the operator's order of preference. */
   listServers(signal?: AbortSignal): Promise<PremiumServer[]>;
   provisionPeer(serverId: string, signal?: AbortSignal): Promise<WireGuardConfig>;
-  /** Calls `listener` when the status leaves `active`. Returns a function that unsubscribes. */
-  subscribeToExpiry(listener: () => void): () => void;
+  /** Calls `listener` when the status becomes `active` or leaves it. */
+  subscribeToAccess(listener: (isActive: boolean) => void): void;
+  /** Verifies once, and again with backoff while the subscription is not active. Never rejects. */
+  verifyUntilActive(signal: AbortSignal): Promise<void>;
 }

@@ -22,8 +22,6 @@ export interface PremiumServices {
   operatorApi: OperatorApi;
   secureStorage: KeyValueStorage;
   random: RandomSource;
-  /** Calls `listener` each time the app comes to the foreground. */
-  subscribeToAppResume(listener: () => void): void;
 }
 
 export interface PremiumService extends PremiumAccess {
@@ -40,7 +38,11 @@ export interface PremiumService extends PremiumAccess {
   activate(activationCode: string): Promise<BillingActionResult>;
 }
 
-type Dependencies = PremiumServices & { storage: KeyValueStorage; clock: Clock };
+type Dependencies = PremiumServices & {
+  storage: KeyValueStorage;
+  clock: Clock;
+  isInForeground: ReadonlyStore<boolean>;
+};
 
 export function createPremiumService(dependencies: Dependencies): PremiumService {
   const { billing } = dependencies;

@@ -11,7 +11,7 @@ const MAX_RETRY_DELAY_MS = 60 * 60_000;
 
 interface Dependencies {
   clock: Clock;
-  subscribeToAppResume(listener: () => void): void;
+  isInForeground: ReadonlyStore<boolean>;
 }
 
 /**
@@ -20,7 +20,7 @@ interface Dependencies {
  * subscription causes no request: its owner is a free user again.
  */
 export function startSubscriptionMonitor(
-  { clock, subscribeToAppResume }: Dependencies,
+  { clock, isInForeground }: Dependencies,
   store: ReadonlyStore<Subscription>,
   verifier: SubscriptionVerifier,
 ): void {
@@ -56,9 +56,11 @@ export function startSubscriptionMonitor(
   }
 
   store.subscribe(scheduleCheck);
-  subscribeToAppResume(() => {
-    checkCount = 0;
-    runCheck();
+  isInForeground.subscribe((hasResumed) => {
+    if (hasResumed) {
+      checkCount = 0;
+      runCheck();
+    }
   });
   runCheck();
 }

@@ -2,6 +2,9 @@ import type { i18n as I18n } from 'i18next';
 
 import { startStatusPublisher } from '@/connection-status/status-publisher';
 import { getTrafficPath } from '@/connection-status/traffic-path';
+import { logCrashes } from '@/diagnostics/crash-log';
+import { createEventLog, type EventLog } from '@/diagnostics/event-log';
+import { createLoggedStorage } from '@/diagnostics/logged-storage';
 import { createI18n } from '@/i18n/create-i18n';
 import { createPremiumService, type PremiumService } from '@/premium/premium-service';
 import { createServerList, type ServerList } from '@/servers/server-list';
@@ -10,12 +13,17 @@ import { createSettingsStore, type SettingsStore } from '@/settings/settings-sto
 import { createSpeedTestService, type SpeedTestService } from '@/speed-test/speed-test-service';
 import { createDerivedStore } from '@/storage/derived-store';
 import { ConnectionController } from '@/vpn/connection-controller';
+import { createNetworkStore } from '@/vpn/engine/network-store';
+import { AvoidedServers } from '@/vpn/search/avoided-servers';
+import { createGatewaySearch } from '@/vpn/search/gateway-search';
+import { createRelaySearch } from '@/vpn/search/relay-search';
 
 import type { Services } from './services';
 
 /** The app's state and logic. One per JavaScript runtime, shared by screens and headless tasks. */
 export interface AppRuntime {
   services: Services;
+  eventLog: EventLog;
   settings: SettingsStore;
   excludedApps: ExcludedAppsStore;
   serverList: ServerList;
@@ -23,36 +31,49 @@ export interface AppRuntime {
   premium: PremiumService;
   speedTest: SpeedTestService;
   i18n: I18n;
-  /** Resolves when stored data has loaded and `connection` holds the engine's true state. */
+  /** Resolves when each record has been read once and `connection` holds the engine's true state. */
   ready: Promise<void>;
 }
 
 export function createAppRuntime(services: Services): AppRuntime {
-  const settings = createSettingsStore(services.storage);
-  const excludedApps = createExcludedAppsStore(services.storage);
-  const serverList = createServerList(services);
-  const premium = createPremiumService(services);
-  const connection = new ConnectionController({
+  const eventLog = createEventLog(services);
+  const dependencies = {
     ...services,
+    eventLog,
+    storage: createLoggedStorage(services.storage, eventLog),
+    secureStorage: createLoggedStorage(services.secureStorage, eventLog),
+    network: createNetworkStore(),
+  };
+
+  const settings = createSettingsStore(dependencies);
+  const excludedApps = createExcludedAppsStore(dependencies);
+  const serverList = createServerList(dependencies);
+  const premium = createPremiumService(dependencies);
+  const connection = new ConnectionController({
+    ...dependencies,
     settings,
     excludedApps,
-    serverList,
     premium,
+    avoidedServers: new AvoidedServers(services.clock),
+    searches: {
+      free: createRelaySearch({ ...dependencies, serverList }),
+      premium: createGatewaySearch({ ...dependencies, premium }),
+    },
   });
   const trafficPath = createDerivedStore(connection.store, getTrafficPath);
-  const speedTest = createSpeedTestService({ ...services, trafficPath });
-  const i18n = createI18n({ ...services, settings });
+  const speedTest = createSpeedTestService({ ...dependencies, trafficPath });
+  const i18n = createI18n({ ...dependencies, settings });
 
   async function startRuntime(): Promise<void> {
-    await Promise.all(
-      [settings, excludedApps, serverList, premium, speedTest].map((store) => store.load()),
-    );
+    const stores = [eventLog, settings, excludedApps, serverList, premium, speedTest];
+    await Promise.all([...stores.map((store) => store.load()), logCrashes(dependencies)]);
     await connection.initialize();
-    startStatusPublisher({ ...services, connectionStore: connection.store, settings, i18n });
+    startStatusPublisher({ ...dependencies, connectionStore: connection.store, settings, i18n });
   }
 
   return {
     services,
+    eventLog,
     settings,
     excludedApps,
     serverList,

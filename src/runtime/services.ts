@@ -4,7 +4,7 @@ import type { AppConfig } from '@/config/app-config';
 import type { SystemIntegration } from '@/native/system-integration';
 import type { PremiumServices } from '@/premium/premium-service';
 import type { SpeedTestServices } from '@/speed-test/speed-test-service';
-import type { KeyValueStorage } from '@/storage/persistent-store';
+import type { KeyValueStorage, ReadonlyStore } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
 import type { VpnEngine } from '@/vpn/engine/vpn-engine';
 
@@ -17,6 +17,7 @@ export interface Services extends PremiumServices, SpeedTestServices {
   storage: KeyValueStorage;
   relayListClient: RelayListClient;
   ipLookup: IpLookup;
+  isInForeground: ReadonlyStore<boolean>;
   /** BCP 47 tags, most preferred first. */
   getDeviceLanguageTags(): string[];
 }

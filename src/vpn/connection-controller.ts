@@ -1,261 +1,258 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isSameLocation, type LocationSelection } from '@/settings/location-selection';
-import type { ReadonlyStore } from '@/storage/persistent-store';
-import { saveInBackground } from '@/storage/save-in-background';
-
-import { ConnectionFlows, type ConnectionFlowDependencies } from './connection-flows';
 import {
-  getTapCommand,
-  IDLE_STATE,
-  isSessionActive,
-  type ConnectionState,
-  type TapCommand,
-} from './connection-state';
-import type { EngineEvent, EngineSnapshot, NetworkState } from './engine/vpn-engine';
-import { Operation } from './operation';
-import { TunnelDriver } from './tunnel-driver';
-import { watchTunnelSettings } from './tunnel-settings-watcher';
-import { VpnSession, type VpnSessionDependencies } from './vpn-session';
+  getLocationSelection,
+  isSameLocation,
+  type LocationSelection,
+} from '@/settings/location-selection';
+import { createDerivedStore } from '@/storage/derived-store';
+import {
+  combineReadStatuses,
+  type KeyValueStorage,
+  type PersistentStore,
+  type ReadonlyStore,
+} from '@/storage/persistent-store';
+
+import { getTapCommand, type ConnectionState, type TapCommand } from './connection-state';
+import { EffectRunner } from './effect-runner';
+import type { DnsConfig } from './engine/interface-config';
+import {
+  EMPTY_STARTUP_PLAN,
+  type EngineEvent,
+  type EngineSnapshot,
+  type NetworkState,
+  type StartupPlan,
+} from './engine/vpn-engine';
+import { convertEngineEvent } from './engine-events';
+import { handleEvent } from './state-machine/handle-event';
+import { enterInitialState } from './state-machine/initial-state';
+import { getConnectionState } from './state-machine/public-state';
+import { INITIAL_IDLE_STATE } from './state-machine/transitions/session-lifecycle';
+import type { Context, Transition } from './state-machine/transition';
+import type { ConsentResult, TunnelEvent } from './state-machine/tunnel-event';
+import type { TunnelState } from './state-machine/tunnel-state';
+import { requestConsent } from './tasks/consent';
+import type { TaskServices } from './tasks/task-context';
+import { describeEvent, describeTransition, getEventName } from './transition-log';
+import { createTunnelRecordStore, getTunnelRecord, type TunnelRecord } from './tunnel-record';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
-const SETTINGS_DEBOUNCE_MS = 600;
-/** Android takes seconds to report a lost network or a sign-in page, and relays fail meanwhile. */
-const NETWORK_DETECTION_DELAY_MS = 15_000;
 
-type Dependencies = ConnectionFlowDependencies & VpnSessionDependencies;
-type Flow = (operation: Operation) => Promise<void>;
+interface Dependencies extends TaskServices {
+  config: DnsConfig;
+  storage: KeyValueStorage;
+  network: StoreApi<NetworkState>;
+  isInForeground: ReadonlyStore<boolean>;
+}
+
+/** The state machine's state, with the context of its last transition. */
+interface Machine {
+  state: TunnelState;
+  context: Context;
+}
 
 /**
- * Turns commands, engine events and setting changes into flows. One flow runs at a time, and
- * starting one cancels the previous. It runs without React, so the tile and the widget use it too.
+ * Turns commands and outside changes into events for the state machine, and is the only writer of
+ * its state. It runs without React, so the tile and the widget use it too.
  */
 export class ConnectionController {
-  private readonly writableStore: StoreApi<ConnectionState> = createStore(() => ({
-    ...IDLE_STATE,
-    network: { status: 'offline', networkId: null, isMetered: false },
-  }));
-  readonly store: ReadonlyStore<ConnectionState> = this.writableStore;
+  readonly machine: ReadonlyStore<Machine>;
+  readonly store: ReadonlyStore<ConnectionState>;
 
-  private readonly driver: TunnelDriver;
-  private readonly session: VpnSession;
-  private readonly flows: ConnectionFlows;
-  private operation: Operation | null = null;
-  private cancelSettingsTimer: (() => void) | null = null;
+  private readonly setMachine: (machine: Machine) => void;
+  private readonly tunnelRecord: PersistentStore<TunnelRecord>;
+  private readonly queuedEvents: TunnelEvent[] = [];
+  private effectRunner: EffectRunner | null = null;
+  private initialPlan: StartupPlan = EMPTY_STARTUP_PLAN;
+  private contextCount = 0;
   private lastTapTimeMs = -Infinity;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.driver = new TunnelDriver(dependencies);
-    this.session = new VpnSession(dependencies, this.writableStore, this.driver);
-    this.flows = new ConnectionFlows(dependencies, this.session, this.driver);
+    this.tunnelRecord = createTunnelRecordStore(dependencies);
+    const machine = createStore<Machine>(() => ({
+      state: INITIAL_IDLE_STATE,
+      context: this.createContext(),
+    }));
+    this.machine = machine;
+    this.setMachine = machine.setState;
+    this.store = createDerivedStore(machine, ({ state, context }) =>
+      getConnectionState(state, context),
+    );
   }
 
-  private get state(): ConnectionState {
-    return this.store.getState();
-  }
-
-  /** Call once, after the settings have loaded. Continues a session that the engine already has. */
+  /** Call once, before any command. Continues what an earlier runtime or process was doing. */
   async initialize(): Promise<void> {
-    const { engine, premium } = this.dependencies;
-    await this.session.load();
-    premium.subscribeToExpiry(() => this.handleSubscriptionExpiry());
-    watchTunnelSettings(this.dependencies, this.driver, () => this.scheduleSettingsChange());
+    const { engine } = this.dependencies;
+    await this.tunnelRecord.load();
 
     // An event can overtake the snapshot that it outdates.
     const earlyEvents: EngineEvent[] = [];
     const stopBuffering = engine.subscribe((event) => earlyEvents.push(event));
     this.applySnapshot(await engine.getSnapshot());
-    engine.subscribe((event) => this.handleEngineEvent(event));
+    this.subscribeToChanges();
     stopBuffering();
     earlyEvents.forEach((event) => this.handleEngineEvent(event));
   }
 
   /** A tap on the power button, the tile or the widget. A double tap counts once. */
   handleTap(
-    command: TapCommand = getTapCommand(this.state),
+    command: TapCommand = getTapCommand(this.store.getState()),
     tapTimeMs: number = this.dependencies.clock.now(),
   ): void {
-    if (Math.abs(tapTimeMs - this.lastTapTimeMs) < DOUBLE_TAP_INTERVAL_MS) {
-      return;
-    }
-    this.lastTapTimeMs = tapTimeMs;
-    if (command === 'connect') {
-      this.connect();
-    } else {
-      this.disconnect();
+    if (Math.abs(tapTimeMs - this.lastTapTimeMs) >= DOUBLE_TAP_INTERVAL_MS) {
+      this.lastTapTimeMs = tapTimeMs;
+      this.dispatchEvent({ type: command });
     }
   }
 
-  /** Also serves as Retry, which keeps blocked traffic blocked. */
+  /** Also serves as Retry, which keeps blocked traffic blocked, and ends a snooze early. */
   connect(): void {
-    if (['idle', 'error', 'disconnecting'].includes(this.state.status)) {
-      this.restartAttempt();
-    }
+    this.dispatchEvent({ type: 'connect' });
   }
 
+  /** During a snooze, stays off. */
   disconnect(): void {
-    this.startFlow(async (operation) => {
-      operation.setState({ status: 'disconnecting', errorCode: null, requestedCountry: null });
-      await this.session.enterIdle(operation, null);
-    });
+    this.dispatchEvent({ type: 'disconnect' });
   }
 
-  /** An always-on start or a restart after process death: blocks first, then connects. */
+  /** An always-on start: blocks first, then connects. */
   restoreSession(): void {
-    if (this.session.isFirstConnect || this.state.status === 'error') {
-      this.startFlow((operation) => this.flows.reconnectAtOnce(operation));
-    }
+    this.dispatchEvent({ type: 'restore' });
   }
 
-  /** Moves an active session to `location`. Rejects when the choice could not be saved. */
-  selectLocation(location: LocationSelection): Promise<void> {
+  /** Releases traffic for `minuteCount` minutes. During a snooze, adds them to it. */
+  snooze(minuteCount: number): void {
+    this.dispatchEvent({ type: 'snooze', durationMs: minuteCount * 60_000 });
+  }
+
+  /** Moves a connected session to another server of the same location. */
+  changeServer(): void {
+    this.dispatchEvent({ type: 'changeServer' });
+  }
+
+  /** Moves an active session to `location`. A choice that cannot be saved is undone, and rejects. */
+  async selectLocation(location: LocationSelection): Promise<void> {
     const { settings } = this.dependencies;
     const isUnchanged = isSameLocation(settings.getState(), location);
     const save = settings.update(location);
     if (isUnchanged) {
       return save;
     }
-
-    this.dismissError();
-    if (this.state.status === 'connected') {
-      this.operation?.cancel();
-      this.writableStore.setState({ requestedCountry: location.selectedCountry });
-      this.scheduleSettingsChange();
-    } else if (isSessionActive(this.state) && this.state.status !== 'disconnecting') {
-      this.restartAttempt();
-    }
-    return save;
-  }
-
-  /** Lifts the block so that a Wi-Fi sign-in page can load. The next network change restores it. */
-  allowWifiSignIn(): void {
-    if (this.state.errorCode === 'captivePortal') {
-      this.startFlow((operation) => this.session.releaseTraffic(operation));
+    this.dispatchEvent({ type: 'locationSelected', location });
+    try {
+      await save;
+    } catch (error) {
+      this.dispatchEvent({
+        type: 'locationSelected',
+        location: getLocationSelection(settings.getState()),
+      });
+      throw error;
     }
   }
 
   /** Clears a message that needs no action. An error that blocks traffic stays. */
   dismissError(): void {
-    if (this.state.status === 'connected' && this.state.errorCode !== null) {
-      this.writableStore.setState({ errorCode: null, requestedCountry: null });
-    } else if (!isSessionActive(this.state)) {
-      this.writableStore.setState(IDLE_STATE);
+    this.dispatchEvent({ type: 'dismissError' });
+  }
+
+  /** Asks for VPN consent without connecting. Auto-connect needs it to watch networks. */
+  requestConsent(): Promise<ConsentResult> {
+    return requestConsent(this.dependencies);
+  }
+
+  private applySnapshot(snapshot: EngineSnapshot): void {
+    const { network, startupPlan, tunnelId, isTunnelStalled } = snapshot;
+    this.dependencies.network.setState(network, true);
+    this.initialPlan = startupPlan;
+    this.effectRunner = new EffectRunner(this.dependencies, snapshot, (event) =>
+      this.dispatchEvent(event),
+    );
+
+    const context = this.createContext();
+    const transition = enterInitialState(snapshot, this.tunnelRecord.getState(), context);
+    this.commitTransition(transition, context, 'runtimeStarted');
+    if (tunnelId !== null && isTunnelStalled) {
+      this.handleEngineEvent({ type: 'tunnelStalled', tunnelId, silenceMs: 0 });
     }
   }
 
-  private applySnapshot({ network, tunnelId, isInterfaceOpen }: EngineSnapshot): void {
-    this.writableStore.setState({ network });
-    const isAdopted = tunnelId !== null && this.session.adoptTunnel(tunnelId);
-    if (isInterfaceOpen && !isAdopted) {
-      this.restoreSession();
+  private subscribeToChanges(): void {
+    const { engine, settings, excludedApps, premium, isInForeground } = this.dependencies;
+    engine.subscribe((event) => this.handleEngineEvent(event));
+    for (const store of [settings, excludedApps, settings.readStatus, excludedApps.readStatus]) {
+      store.subscribe(() => this.dispatchEvent({ type: 'contextChanged' }));
     }
+    premium.subscribeToAccess((isActive) =>
+      this.dispatchEvent({ type: isActive ? 'subscriptionRenewed' : 'subscriptionEnded' }),
+    );
+    isInForeground.subscribe((hasOpened) => hasOpened && this.dispatchEvent({ type: 'wokeUp' }));
   }
 
   private handleEngineEvent(event: EngineEvent): void {
-    switch (event.type) {
-      case 'tunnelDropped':
-        if (this.driver.recordDrop(event.tunnelId) && this.state.status === 'connected') {
-          this.startFlow((operation) => this.flows.recoverFromDrop(operation));
-        }
-        return;
-      case 'networkChanged':
-        return this.handleNetworkChange(event.network);
-      case 'revoked':
-        saveInBackground(this.dependencies.settings, { vpnPermissionGranted: false });
-        return this.startFlow(async (operation) => {
-          operation.setState({ status: 'disconnecting', isTrafficBlocked: false });
-          await this.session.enterIdle(operation, 'revoked');
-        });
+    const { network } = this.dependencies;
+    const tunnelEvent = convertEngineEvent(event, network.getState());
+    if (event.type === 'networkChanged') {
+      network.setState(event.network, true);
     }
+    this.dispatchEvent(tunnelEvent);
   }
 
-  private handleNetworkChange(network: NetworkState): void {
-    const { status, errorCode, isTrafficBlocked, network: previousNetwork } = this.state;
-    const isSameNetwork = network.networkId === previousNetwork.networkId;
-    this.writableStore.setState({ network });
-    if (isSameNetwork && network.status === previousNetwork.status) {
+  /** An event that an effect or a subscriber causes waits until the current one has been handled. */
+  private dispatchEvent(event: TunnelEvent): void {
+    if (this.queuedEvents.push(event) > 1) {
       return;
     }
-    this.dependencies.serverList.clearRecentFailures(NETWORK_DETECTION_DELAY_MS);
-
-    const { autoReconnect } = this.dependencies.settings.getState();
-    switch (status) {
-      case 'idle':
-      case 'disconnecting':
-        return;
-      case 'connected':
-        // On the same network the tunnel may still work. If it does not, it drops by itself.
-        if (!isSameNetwork) {
-          this.restartAttempt();
-        }
-        return;
-      case 'error':
-        if (isTrafficBlocked && autoReconnect && errorCode !== 'subscriptionExpired') {
-          this.restartAttempt();
-        }
-        return;
-      default:
-        return this.restartAttempt();
-    }
-  }
-
-  private handleSubscriptionExpiry(): void {
-    if (this.state.status === 'connected' && this.state.serverSource === 'premium') {
-      this.startFlow((operation) => this.session.enterError(operation, 'subscriptionExpired'));
-    }
-  }
-
-  private scheduleSettingsChange(): void {
-    this.cancelSettingsTimer?.();
-    this.cancelSettingsTimer = this.dependencies.clock.setTimer(
-      () => this.applySettingsChange(),
-      SETTINGS_DEBOUNCE_MS,
-    );
-  }
-
-  private applySettingsChange(): void {
-    const { status, errorCode } = this.state;
-    if (!isSessionActive(this.state) || status === 'disconnecting') {
-      return;
-    }
-    if (status === 'connected') {
-      this.startFlow((operation) => this.flows.applySettingsWhileConnected(operation));
-    } else if (status === 'error' && errorCode) {
-      this.startFlow(async (operation) => {
-        await this.session.applyKillSwitch(operation);
-        await this.session.enterError(operation, errorCode);
-      });
-    } else {
-      this.restartAttempt();
-    }
-  }
-
-  private restartAttempt(): void {
-    this.startFlow((operation) =>
-      this.session.isFirstConnect
-        ? this.flows.connect(operation)
-        : this.flows.reconnectAtOnce(operation),
-    );
-  }
-
-  private startFlow(flow: Flow): void {
-    // Every flow reads the current settings, so a pending change needs no restart of its own.
-    this.cancelSettingsTimer?.();
-    this.operation?.cancel();
-    const operation = new Operation(this.writableStore, this.dependencies.clock);
-    this.operation = operation;
-    flow(operation).catch((error: unknown) => this.handleFlowError(operation, error));
-  }
-
-  private async handleFlowError(operation: Operation, error: unknown): Promise<void> {
-    if (operation.signal.aborted) {
-      return;
-    }
-    console.warn(`The engine failed in status ${this.state.status}`, error);
-    await this.session.enterError(operation, 'engineFailure').catch(() => {
-      if (!operation.signal.aborted) {
-        operation.setState({ status: 'error', errorCode: 'engineFailure' });
+    try {
+      for (const queuedEvent of this.queuedEvents) {
+        this.processEvent(queuedEvent);
       }
-    });
+    } finally {
+      this.queuedEvents.length = 0;
+    }
+  }
+
+  private processEvent(event: TunnelEvent): void {
+    const context = this.createContext();
+    const logEvent = describeEvent(event, context.network);
+    if (logEvent) {
+      this.dependencies.eventLog.recordEvent(logEvent);
+    }
+    const transition = handleEvent(this.machine.getState().state, event, context);
+    this.commitTransition(transition, context, getEventName(event));
+  }
+
+  private commitTransition(transition: Transition, context: Context, cause: string): void {
+    const { state } = transition;
+    const previousName = this.machine.getState().state.name;
+    const previousErrorCode = this.store.getState().errorCode;
+    this.effectRunner?.runTransition(transition, context);
+    this.setMachine({ state, context });
+
+    const connection = this.store.getState();
+    const hasNewError = connection.errorCode !== null && connection.errorCode !== previousErrorCode;
+    if (state.name !== previousName || hasNewError) {
+      this.dependencies.eventLog.recordEvent(describeTransition(state, cause, connection));
+    }
+    const record = getTunnelRecord(state, this.tunnelRecord.getState());
+    if (JSON.stringify(record) !== JSON.stringify(this.tunnelRecord.getState())) {
+      this.tunnelRecord.updateInBackground(record);
+    }
+  }
+
+  private createContext(): Context {
+    const { settings, excludedApps, config, network, clock } = this.dependencies;
+    this.contextCount += 1;
+    return {
+      settings: settings.getState(),
+      excludedApps: excludedApps.getState().apps,
+      settingsStatus: combineReadStatuses([settings, excludedApps]),
+      initialPlan: this.initialPlan,
+      config,
+      network: network.getState(),
+      wireGuardAddress: this.tunnelRecord.getState().wireGuardAddress,
+      newTunnelId: `${clock.now()}-${this.contextCount}`,
+      nowMs: clock.now(),
+      elapsedMs: clock.getElapsedMs(),
+    };
   }
 }

@@ -1,4 +1,5 @@
 import type { NetworkState } from './engine/vpn-engine';
+import type { SearchFailureCause } from './search/server-search';
 
 export type ConnectionStatus =
   | 'idle'
@@ -11,28 +12,32 @@ export type ConnectionStatus =
   | 'disconnecting'
   | 'error';
 
-export type ConnectionErrorCode =
-  // With status `idle`.
-  | 'permissionDenied'
-  | 'otherVpnAlwaysOn'
-  | 'revoked'
-  // With status `reconnecting`, after a first tap too. The controller resumes by itself.
-  | 'offline'
-  | 'captivePortal'
-  // With status `error`, or with `connected` when a location change failed and was reverted.
-  | 'serverListUnavailable'
-  | 'noServersInCountry'
-  | 'noServersReachable'
-  | 'certificateInvalid'
-  | 'operatorUnreachable'
-  | 'subscriptionExpired'
-  // With status `error`.
+/** Why the status is `idle`. The last two follow a start without a tap. */
+export type StopReason =
+  'permissionDenied' | 'otherVpnAlwaysOn' | 'revoked' | 'consentMissing' | 'otherVpnActive';
+
+/** What a session with status `reconnecting` waits for. It resumes by itself. */
+type WaitReason = 'offline' | 'captivePortal' | 'storageUnavailable';
+
+/** With status `error`, or with `connected` when a switch failed and was reverted. */
+export type FailureCode =
+  | SearchFailureCause
+  | 'noInternet'
+  | 'dnsUnreachable'
+  /** Change server found no other server that works. */
+  | 'noOtherServer'
+  /** A drop with auto-reconnect off. */
   | 'connectionLost'
+  /** `noServersReachable`, in every retry after a drop. */
   | 'reconnectFailed'
   | 'engineFailure';
 
+export type ConnectionErrorCode = StopReason | WaitReason | FailureCode;
+
+/** What screens and native surfaces show. It is derived from the state machine's `TunnelState`. */
 export interface ConnectionState {
   status: ConnectionStatus;
+  /** `consentMissing` with status `awaitingPermission`: the dialog waits for the app to open. */
   errorCode: ConnectionErrorCode | null;
   /** The server in use or being connected to. The next three fields describe it. */
   serverId: string | null;
@@ -41,20 +46,29 @@ export interface ConnectionState {
   latencyMs: number | null;
   /** ISO time at which the session first connected. Reconnects keep it. */
   since: string | null;
+  /** Auto-connect started the session. */
+  isAutoConnected: boolean;
   /** While connected: null with `isPublicIpPending` false means that the lookup failed. */
   publicIp: string | null;
   isPublicIpPending: boolean;
-  /** The reconnect attempt in progress, 1 to 5. Zero for a restart or a handover. */
+  /** The reconnect attempt in progress, 1 to 5. Zero for a switch or a handover. */
   retryCount: number;
-  /** The number of relays in the current probe batch. */
+  /** The number of servers in the current probe batch. */
   candidateCount: number;
-  /** The interface is open with no tunnel, while `reconnecting` or in `error`. */
+  /** The interface is open with no tunnel, so apps have no internet. */
   isTrafficBlocked: boolean;
+  /** While `connected`: the tunnel has fallen silent, and may recover. */
+  isWeak: boolean;
+  /** A change of country, server or setting is being applied, so `reconnecting` is no fault. */
+  isSwitching: boolean;
   /**
-   * While `connected`: the newly selected country (or `FASTEST`) that is being probed or, together
-   * with `errorCode`, that could not be reached.
+   * The newly selected country (or `FASTEST`) that is being switched to or, together with
+   * `errorCode`, that could not be reached.
    */
   requestedCountry: string | null;
+  /** With status `idle`: the ISO times at which the snooze began and will end. */
+  snoozedAt: string | null;
+  resumeAt: string | null;
   network: NetworkState;
 }
 
@@ -66,12 +80,17 @@ export const IDLE_STATE: Omit<ConnectionState, 'network'> = {
   countryCode: null,
   latencyMs: null,
   since: null,
+  isAutoConnected: false,
   publicIp: null,
   isPublicIpPending: false,
   retryCount: 0,
   candidateCount: 0,
   isTrafficBlocked: false,
+  isWeak: false,
+  isSwitching: false,
   requestedCountry: null,
+  snoozedAt: null,
+  resumeAt: null,
 };
 
 export function isSessionActive({ status, isTrafficBlocked }: ConnectionState): boolean {
@@ -85,11 +104,7 @@ export function getTapCommand(state: ConnectionState): TapCommand {
   return isSessionActive(state) ? 'disconnect' : 'connect';
 }
 
-function isWaitingForNetwork({ status, errorCode }: ConnectionState): boolean {
-  return status === 'reconnecting' && (errorCode === 'offline' || errorCode === 'captivePortal');
-}
-
-/** True when nothing changes until the user or the system acts. */
-export function isStable(state: ConnectionState): boolean {
-  return ['idle', 'connected', 'error'].includes(state.status) || isWaitingForNetwork(state);
+/** True when the status stays until the user, the system or a server acts. */
+export function isStable({ status, errorCode }: ConnectionState): boolean {
+  return status === 'idle' || status === 'connected' || errorCode !== null;
 }

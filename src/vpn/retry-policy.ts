@@ -1,15 +1,27 @@
-import { USABLE_LIST_MAX_AGE_MS } from '@/servers/server-list-cache';
-
 /** The backoff before each reconnect attempt. */
-export const RETRY_DELAYS_MS = [2_000, 4_000, 8_000, 16_000, 30_000];
+export const RETRY_DELAYS_MS = [2_000, 4_000, 8_000, 16_000, 30_000] as const;
 export const MAX_RETRY_COUNT = RETRY_DELAYS_MS.length;
 
-const LATER_RETRY_LIST_MAX_AGE_MS = 5 * 60_000;
+export const PROBE_INTERVAL_MS = 2_000;
+const FREQUENT_PROBING_DURATION_MS = 4 * 60_000;
+const FIRST_RECHECK_DELAY_MS = 30_000;
+const MAX_BACKOFF_MS = 5 * 60_000;
+
+/** The backoff before an attempt that follows an error, after `recheckCount` such attempts. */
+export function getRecheckDelayMs(recheckCount: number): number {
+  return Math.min(FIRST_RECHECK_DELAY_MS * 2 ** recheckCount, MAX_BACKOFF_MS);
+}
 
 /**
- * The first attempt does not wait for a list download. Later ones fetch a new list, because
- * consecutive lists share few relays.
+ * The delay until the next probe, once no server has answered for `waitedMs`. `randomFraction`, from
+ * 0 to 1, keeps the phones behind one failed link from probing in step.
  */
-export function getMaxListAgeMs(retryCount: number): number {
-  return retryCount <= 1 ? USABLE_LIST_MAX_AGE_MS : LATER_RETRY_LIST_MAX_AGE_MS;
+export function getProbeIntervalMs(waitedMs: number, randomFraction: number): number {
+  const overtimeMs = waitedMs - FREQUENT_PROBING_DURATION_MS;
+  if (overtimeMs < 0) {
+    return PROBE_INTERVAL_MS;
+  }
+  // Waiting as long again as the backoff has lasted doubles the interval each time.
+  const intervalMs = Math.min(2 * PROBE_INTERVAL_MS + overtimeMs, MAX_BACKOFF_MS);
+  return Math.round(intervalMs * (1 - randomFraction / 4));
 }

@@ -2,36 +2,69 @@ import { z } from 'zod/v3';
 
 import {
   createPersistentStore,
-  type KeyValueStorage,
   type PersistentStore,
+  type StorageServices,
 } from '@/storage/persistent-store';
 
-const tunnelRecordSchema = z.object({
-  tunnelId: z.string().nullable(),
-  wireGuardAddress: z.string().nullable(),
-  serverId: z.string().nullable(),
-  serverSource: z.enum(['free', 'premium']).nullable(),
-  countryCode: z.string().nullable(),
+import type { TunnelState } from './state-machine/tunnel-state';
+
+const serverSchema = z.object({
+  source: z.enum(['free', 'premium']),
+  serverId: z.string(),
+  countryCode: z.string(),
   latencyMs: z.number().nullable(),
-  since: z.string().datetime().nullable(),
 });
 
-/** Describes the last established tunnel, for a JavaScript runtime that starts while it runs. */
-export type TunnelRecordStore = PersistentStore<z.infer<typeof tunnelRecordSchema>>;
+const tunnelRecordSchema = z.object({
+  tunnel: z.object({ tunnelId: z.string(), server: serverSchema }).nullable(),
+  since: z.string().datetime().nullable(),
+  isAutoConnected: z.boolean(),
+  snoozedAtMs: z.number().nullable(),
+  dismissedWifiId: z.string().nullable(),
+  /** Outlasts the session, so that a blocking interface needs no replacement for the next tunnel. */
+  wireGuardAddress: z.string().nullable(),
+});
 
-export function createTunnelRecordStore(storage: KeyValueStorage): TunnelRecordStore {
-  return createPersistentStore(storage, {
+/** The details of `TunnelState` that a new runtime needs, beside the engine's startup plan. */
+export type TunnelRecord = z.infer<typeof tunnelRecordSchema>;
+
+export function createTunnelRecordStore(services: StorageServices): PersistentStore<TunnelRecord> {
+  return createPersistentStore(services, {
     key: 'tern.tunnel',
-    version: 1,
+    version: 2,
+    migrations: {
+      // Version 1 kept `since` after a disconnect, and no tunnel outlasts an app update.
+      1: ({ wireGuardAddress }) => ({ wireGuardAddress }),
+    },
     schema: tunnelRecordSchema,
     defaultValue: {
-      tunnelId: null,
-      wireGuardAddress: null,
-      serverId: null,
-      serverSource: null,
-      countryCode: null,
-      latencyMs: null,
+      tunnel: null,
       since: null,
+      isAutoConnected: false,
+      snoozedAtMs: null,
+      dismissedWifiId: null,
+      wireGuardAddress: null,
     },
   });
+}
+
+export function getTunnelRecord(state: TunnelState, previous: TunnelRecord): TunnelRecord {
+  if (state.name === 'checkingConsent') {
+    return previous;
+  }
+  if (state.name === 'disconnecting') {
+    return getTunnelRecord(state.next, previous);
+  }
+  const session = 'session' in state ? state.session : null;
+  const snooze = state.name === 'snoozed' ? state : null;
+  const target = state.name === 'loggingIn' ? state.login.target : null;
+  return {
+    tunnel: state.name === 'connected' ? { tunnelId: state.tunnelId, server: state.server } : null,
+    since: session?.since ?? null,
+    isAutoConnected: (session ?? snooze)?.isAutoConnected ?? false,
+    snoozedAtMs: snooze?.snoozedAtMs ?? null,
+    dismissedWifiId: state.name === 'idle' ? state.dismissedWifiId : null,
+    wireGuardAddress:
+      target?.source === 'premium' ? target.wireGuard.address : previous.wireGuardAddress,
+  };
 }

@@ -58,7 +58,6 @@ function useNoticeActions(): Record<NoticeAction, Action> {
   }
 
   function signInToWifi(): void {
-    connection.allowWifiSignIn();
     services.system
       .openWifiSignIn()
       .catch(() => showToast(t('common.openSettingsFailed'), 'error'));

@@ -6,13 +6,22 @@ import type { Settings } from '@/settings/settings-store';
 import { getIpv4Routes, getIpv6Routes } from './routes';
 import type { InterfaceConfig } from './vpn-engine';
 
-/** Fixed, so that the interface outlives the relay. The core translates it to the relay's. */
-const SSTP_IPV4_ADDRESS = '10.254.83.2';
+/**
+ * Fixed, so that the interface outlives the relay. The core translates it to the relay's. It is in
+ * the block that RFC 6890 reserves for protocols, so no Wi-Fi's subnet or router collides with it.
+ */
+const SSTP_IPV4_ADDRESS = '192.0.0.83';
 /** On Android, IPv6 routes leak unless the interface has an IPv6 address. */
 const BLOCKING_IPV6_ADDRESS = 'fd74:6572:6e00::2';
 const SSTP_MTU = 1400;
 /** Leaves room for WireGuard's headers on mobile networks, and is the minimum for IPv6. */
 const WIREGUARD_MTU = 1280;
+
+/** Android's Wi-Fi sign-in app. It must reach the sign-in page while other apps are blocked. */
+const SIGN_IN_PACKAGES = [
+  'com.android.captiveportallogin',
+  'com.google.android.captiveportallogin',
+];
 
 export type DnsConfig = Pick<AppConfig, 'standardDnsServers' | 'filteringDnsServers'>;
 
@@ -39,10 +48,18 @@ export function buildInterfaceConfig({
     ipv6Address: settings.blockIPv6 ? BLOCKING_IPV6_ADDRESS : null,
     routes: [...getIpv4Routes(settings.allowLocalNetwork, dnsServers), ...ipv6Routes],
     dnsServers,
+    scope: 'allApps',
     excludedPackages: excludedApps
       .map((app) => app.packageName)
       .filter((packageName) => packageName !== APPLICATION_ID)
       .sort(),
+    excludedSystemPackages: SIGN_IN_PACKAGES,
     mtu: wireGuardAddress === null ? SSTP_MTU : WIREGUARD_MTU,
   };
+}
+
+/** Ignores the order of fields, which differs in a config that native code has returned. */
+export function isSameInterface(first: InterfaceConfig, second: InterfaceConfig | null): boolean {
+  const fieldNames = Object.keys(first);
+  return JSON.stringify(first, fieldNames) === JSON.stringify(second, fieldNames);
 }

@@ -91,6 +91,13 @@ export interface StartupPlan {
   interfaceConfig: InterfaceConfig | null;
 }
 
+export const EMPTY_STARTUP_PLAN: StartupPlan = {
+  isSessionRequested: false,
+  resumeAtMs: null,
+  isWatchingNetworks: false,
+  interfaceConfig: null,
+};
+
 export type EngineEvent =
   /** An established tunnel has left echoes unanswered. Silence alone never ends a tunnel. */
   | { type: 'tunnelStalled'; tunnelId: string; silenceMs: number }

@@ -3,8 +3,13 @@ import { PremiumError, type PremiumAccess } from '@/premium/premium-access';
 import { matchesCountry } from '@/settings/location-selection';
 import type { Clock } from '@/time/clock';
 
-import { ConnectionError } from '../connection-error';
-import { createNoServerError, type SearchRequest, type ServerSearch } from './server-search';
+import {
+  getNoServerCause,
+  type SearchRequest,
+  type SearchResult,
+  type ServerSearch,
+  type TunnelTarget,
+} from './server-search';
 
 interface Dependencies {
   premium: PremiumAccess;
@@ -14,63 +19,61 @@ interface Dependencies {
 export function createGatewaySearch({ premium, clock }: Dependencies): ServerSearch {
   const failureTimesMs = new Map<string, number>();
 
-  function recordFailure(serverId: string): void {
-    failureTimesMs.set(serverId, clock.now());
-  }
-
   /** Gateways are few, so one that failed is tried last rather than skipped. */
   async function listCandidates(request: SearchRequest): Promise<PremiumServer[]> {
-    const { operation, selectedCountry } = request;
-    const getFailureTimeMs = (server: PremiumServer): number => failureTimesMs.get(server.id) ?? 0;
-    const servers = await operation.runStep(() => premium.listServers(operation.signal));
-    return servers
-      .filter((server) => matchesCountry(selectedCountry, server))
+    const { selectedCountry, excludedServerIds, avoidedServerIds, signal } = request;
+    const getFailureTimeMs = ({ id }: PremiumServer): number =>
+      avoidedServerIds.includes(id) ? clock.now() : (failureTimesMs.get(id) ?? 0);
+    return (await premium.listServers(signal))
+      .filter(
+        (server) =>
+          matchesCountry(selectedCountry, server) && !excludedServerIds.includes(server.id),
+      )
       .sort((first, second) => getFailureTimeMs(first) - getFailureTimeMs(second));
   }
 
-  async function tryGateway(server: PremiumServer, request: SearchRequest): Promise<boolean> {
-    const { operation } = request;
+  async function provisionTarget(
+    { id, countryCode }: PremiumServer,
+    signal: AbortSignal,
+  ): Promise<TunnelTarget | null> {
     try {
-      const result = await request.startTunnel({
-        source: 'premium',
-        serverId: server.id,
-        countryCode: server.countryCode,
-        latencyMs: null,
-        wireGuard: await operation.runStep(() =>
-          premium.provisionPeer(server.id, operation.signal),
-        ),
-      });
-      return result.ok;
+      const wireGuard = await premium.provisionPeer(id, signal);
+      return { source: 'premium', serverId: id, countryCode, latencyMs: null, wireGuard };
     } catch (error) {
       if (error instanceof PremiumError && error.reason === 'serverUnavailable') {
-        return false;
+        return null;
       }
       throw error;
     }
   }
 
-  async function tryCandidates(request: SearchRequest): Promise<void> {
+  async function findTarget(request: SearchRequest): Promise<SearchResult> {
     const candidates = await listCandidates(request);
     request.onBatchStart(candidates.length);
     for (const server of candidates) {
-      if (await tryGateway(server, request)) {
-        return;
+      const target = await provisionTarget(server, request.signal);
+      if (target) {
+        return { ok: true, target };
       }
-      recordFailure(server.id);
     }
-    throw createNoServerError(request.selectedCountry);
+    return { ok: false, cause: getNoServerCause(request.selectedCountry) };
   }
 
   return {
-    connectToBest: (request) => tryCandidates(request).catch(throwAsConnectionError),
-    recordFailure,
+    findTarget: (request) => findTarget(request).catch(convertPremiumError),
+    markFailed: (serverId) => void failureTimesMs.set(serverId, clock.now()),
+    // Gateways answer no probe, and each search requests their list.
+    probeTarget: async () => false,
+    probeReference: async () => false,
+    refreshStaleServers: () => {},
+    maintainSession: async () => {},
   };
 }
 
-function throwAsConnectionError(error: unknown): never {
-  if (error instanceof PremiumError) {
-    const isRefused = error.reason === 'notSubscribed';
-    throw new ConnectionError(isRefused ? 'subscriptionExpired' : 'operatorUnreachable');
+function convertPremiumError(error: unknown): SearchResult {
+  if (!(error instanceof PremiumError)) {
+    throw error;
   }
-  throw error;
+  const isRefused = error.reason === 'notSubscribed';
+  return { ok: false, cause: isRefused ? 'subscriptionExpired' : 'operatorUnreachable' };
 }

@@ -1,22 +1,24 @@
 import { selectCandidateBatches } from '@/servers/candidate-selection';
 import type { Server } from '@/servers/server';
 import type { ServerList } from '@/servers/server-list';
-import { getUsableServers } from '@/servers/server-list-cache';
-import type { Clock } from '@/time/clock';
-
-import { ConnectionError } from '../connection-error';
-import type { Operation } from '../operation';
 import {
-  createNoServerError,
+  FRESH_LIST_MAX_AGE_MS,
+  getUsableServers,
+  USABLE_LIST_MAX_AGE_MS,
+} from '@/servers/server-list-cache';
+import type { Clock } from '@/time/clock';
+import { sleep } from '@/time/sleep';
+
+import {
+  getNoServerCause,
   type SearchRequest,
+  type SearchResult,
   type ServerSearch,
   type TunnelTarget,
 } from './server-search';
 import type { FailureReason, ProbeResult, RelayEndpoint, VpnEngine } from '../engine/vpn-engine';
 
 const PROBE_TIMEOUT_MS = 3_000;
-/** Bounds a search on a network that lets TLS through and breaks every tunnel. */
-const MAX_LOGIN_COUNT = 8;
 
 interface Dependencies {
   engine: VpnEngine;
@@ -30,66 +32,87 @@ interface FinishedProbe {
 }
 
 export function createRelaySearch({ engine, serverList, clock }: Dependencies): ServerSearch {
-  async function loadBatches(request: SearchRequest): Promise<Server[][]> {
-    await request.operation.runStep(() => serverList.refreshIfStale(request.maxListAgeMs));
+  let referenceIndex = 0;
+
+  function listServers(excludedServerIds: (string | null)[]): Server[] {
     const servers = getUsableServers(serverList.cache.getState(), clock.now());
-    if (servers.length === 0) {
-      throw new ConnectionError('serverListUnavailable');
-    }
-    return selectCandidateBatches(servers, request.selectedCountry, clock.now());
+    return servers.filter((server) => !excludedServerIds.includes(server.id));
   }
 
-  /** Probes that finish after the tunnel is up still record their result, to rank the fallbacks. */
-  async function probeServer(server: Server, operation: Operation): Promise<FinishedProbe> {
+  /** Probes that finish after the tunnel is up still record their latency, to rank the fallbacks. */
+  async function probeServer(server: Server): Promise<FinishedProbe> {
     const result = await engine.probeRelay(getRelayEndpoint(server), PROBE_TIMEOUT_MS);
-    if (!operation.signal.aborted) {
-      if (result.ok) {
-        serverList.recordProbe(server.id, result.latencyMs);
-      } else {
-        serverList.recordFailure(server.id);
-      }
+    if (result.ok) {
+      serverList.recordProbe(server.id, result.latencyMs);
     }
     return { server, result };
   }
 
-  async function connectToBest(request: SearchRequest): Promise<void> {
-    const { operation, selectedCountry } = request;
-    const failureReasons: FailureReason[] = [];
-    let loginCount = 0;
+  async function findTarget(request: SearchRequest): Promise<SearchResult> {
+    const { selectedCountry, excludedServerIds, avoidedServerIds, signal } = request;
+    await serverList.refreshIfStale(
+      request.isFirstSearch ? FRESH_LIST_MAX_AGE_MS : USABLE_LIST_MAX_AGE_MS,
+    );
+    if (listServers([]).length === 0) {
+      return { ok: false, cause: 'serverListUnavailable' };
+    }
+    const batches = [
+      listServers([...excludedServerIds, ...avoidedServerIds]),
+      listServers(excludedServerIds).filter((server) => avoidedServerIds.includes(server.id)),
+    ].flatMap((servers) => selectCandidateBatches(servers, selectedCountry, clock.now()));
 
-    for (const batch of await loadBatches(request)) {
+    const failureReasons = new Map<string, FailureReason>();
+    for (const batch of batches) {
+      if (signal.aborted) {
+        break;
+      }
       request.onBatchStart(batch.length);
-      const pendingProbes = new Map(
-        batch.map((server) => [server, probeServer(server, operation)]),
-      );
+      const pendingProbes = new Map(batch.map((server) => [server, probeServer(server)]));
 
       // The first probe to pass has the lowest latency, so nothing waits for the others.
       while (pendingProbes.size > 0) {
-        const probe = await operation.runStep(() => Promise.race([...pendingProbes.values()]));
-        pendingProbes.delete(probe.server);
-        if (!probe.result.ok) {
-          failureReasons.push(probe.result.reason);
-          continue;
-        }
-
-        const result = await request.startTunnel(
-          createTarget(probe.server, probe.result.latencyMs),
-        );
+        const { server, result } = await Promise.race([...pendingProbes.values()]);
         if (result.ok) {
-          return;
+          failureReasons.forEach((_, serverId) => serverList.recordFailure(serverId));
+          return { ok: true, target: createTarget(server, result.latencyMs) };
         }
-        serverList.recordFailure(probe.server.id);
-        failureReasons.push(result.reason);
-        loginCount += 1;
-        if (loginCount === MAX_LOGIN_COUNT) {
-          throw createNoServerError(selectedCountry);
-        }
+        pendingProbes.delete(server);
+        failureReasons.set(server.id, result.reason);
       }
     }
-    throw createNoServerError(selectedCountry, failureReasons);
+    const hasUnverifiedRelay = [...failureReasons.values()].includes('certificateInvalid');
+    return {
+      ok: false,
+      cause: hasUnverifiedRelay ? 'certificateInvalid' : getNoServerCause(selectedCountry),
+    };
   }
 
-  return { connectToBest, recordFailure: serverList.recordFailure };
+  return {
+    findTarget,
+    markFailed: serverList.recordFailure,
+    refreshStaleServers: () => void serverList.refreshIfStale(),
+
+    probeTarget: async (target) =>
+      target.source === 'free' && (await engine.probeRelay(target.relay, PROBE_TIMEOUT_MS)).ok,
+
+    async probeReference(selectedCountry, excludedServerId) {
+      const [batch = []] = selectCandidateBatches(
+        listServers([excludedServerId]),
+        selectedCountry,
+        clock.now(),
+      );
+      const server = batch[referenceIndex++ % batch.length];
+      return server !== undefined && (await probeServer(server)).result.ok;
+    },
+
+    async maintainSession(signal) {
+      await sleep(clock, FRESH_LIST_MAX_AGE_MS, signal);
+      while (!signal.aborted) {
+        await serverList.refreshIfStale();
+        await sleep(clock, FRESH_LIST_MAX_AGE_MS, signal);
+      }
+    },
+  };
 }
 
 function getRelayEndpoint({ ip, port, hostName }: Server): RelayEndpoint {

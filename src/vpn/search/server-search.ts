@@ -1,51 +1,67 @@
 import type { WireGuardConfig } from '@/premium/premium-access';
 import { FASTEST } from '@/settings/settings-store';
 
-import { ConnectionError } from '../connection-error';
-import type { FailureReason, RelayEndpoint, TunnelResult } from '../engine/vpn-engine';
-import type { Operation } from '../operation';
+import type { RelayEndpoint } from '../engine/vpn-engine';
+
+export interface ServerSummary {
+  source: 'free' | 'premium';
+  serverId: string;
+  countryCode: string;
+  /** Null for a gateway that did not answer its probe. */
+  latencyMs: number | null;
+}
 
 /** A server, with everything that is needed to start a tunnel to it. */
-export type TunnelTarget = { serverId: string; countryCode: string; latencyMs: number | null } & (
-  { source: 'free'; relay: RelayEndpoint } | { source: 'premium'; wireGuard: WireGuardConfig }
-);
+export type TunnelTarget = ServerSummary &
+  ({ source: 'free'; relay: RelayEndpoint } | { source: 'premium'; wireGuard: WireGuardConfig });
 
-export function getWireGuardAddress(target: TunnelTarget): string | null {
-  return target.source === 'premium' ? target.wireGuard.address : null;
-}
+export type SearchFailureCause =
+  | 'serverListUnavailable'
+  | 'noServersInCountry'
+  /** The network blocks VPNs or, with a paid selection, UDP. */
+  | 'noServersReachable'
+  | 'certificateInvalid'
+  | 'operatorUnreachable'
+  /** The subscription does not cover this phone. Its status has the reason. */
+  | 'subscriptionExpired';
+
+export type SearchResult =
+  { ok: true; target: TunnelTarget } | { ok: false; cause: SearchFailureCause };
 
 export interface SearchRequest {
-  operation: Operation;
   selectedCountry: string;
-  maxListAgeMs: number;
-  /** Called when the list is loaded and a batch of candidates is about to be tested. */
+  /** Never returned. */
+  excludedServerIds: string[];
+  /** Tried last, like the servers that are marked failed. */
+  avoidedServerIds: string[];
+  /** The session's last server, if it is in `selectedCountry`. */
+  lastTarget: TunnelTarget | null;
+  /** False in a reconnect and after a failed login, when any server beats waiting for a list. */
+  isFirstSearch: boolean;
+  signal: AbortSignal;
+  /** Called when a batch of candidates is about to be tested. */
   onBatchStart(candidateCount: number): void;
-  /** Called for one target at a time, because relays refuse parallel logins. */
-  startTunnel(target: TunnelTarget): Promise<TunnelResult>;
 }
 
-/** Finds a working server among the free relays or among the paid gateways. */
+/** The free relays or the paid gateways. Methods reject only when the engine does. */
 export interface ServerSearch {
-  /** Tries targets, best first, until a tunnel starts. Otherwise rejects with `ConnectionError`. */
-  connectToBest(request: SearchRequest): Promise<void>;
-  /** Makes later searches avoid `serverId`. */
-  recordFailure(serverId: string): void;
+  /**
+   * Returns the best server that answers. It is called again after each failed login, so it reuses
+   * probes that are in flight or have just passed.
+   */
+  findTarget(request: SearchRequest): Promise<SearchResult>;
+  /** Always a new probe. Like `probeReference`, it marks no server failed. */
+  probeTarget(target: TunnelTarget): Promise<boolean>;
+  /** A new probe of another server of `selectedCountry`, in rotation. False when there is none. */
+  probeReference(selectedCountry: string, excludedServerId: string | null): Promise<boolean>;
+  /** Called with each probe while no server answers. It limits the rate of its own requests. */
+  refreshStaleServers(): void;
+  /** Does the periodic work of a connected session, until `signal` is aborted. */
+  maintainSession(signal: AbortSignal): Promise<void>;
+  /** Call only with evidence: another server answered while this one did not. */
+  markFailed(serverId: string): void;
 }
 
-export function createNoServerError(
-  selectedCountry: string,
-  failureReasons: FailureReason[] = [],
-): ConnectionError {
-  const answeredReasons = failureReasons.filter(
-    (reason) => reason !== 'unreachable' && reason !== 'timeout',
-  );
-  const isEveryAnswerUnverified =
-    answeredReasons.length > 0 &&
-    answeredReasons.every((reason) => reason === 'certificateInvalid');
-  if (isEveryAnswerUnverified) {
-    return new ConnectionError('certificateInvalid');
-  }
-  return new ConnectionError(
-    selectedCountry === FASTEST ? 'noServersReachable' : 'noServersInCountry',
-  );
+export function getNoServerCause(selectedCountry: string): SearchFailureCause {
+  return selectedCountry === FASTEST ? 'noServersReachable' : 'noServersInCountry';
 }

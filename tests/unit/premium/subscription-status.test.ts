@@ -58,7 +58,7 @@ describe('an active subscription', () => {
   test('reports no expiry when it was renewed', async () => {
     const phone = await startPhoneWithPurchase();
     const expiryListener = jest.fn();
-    phone.premium.subscribeToExpiry(expiryListener);
+    phone.premium.subscribeToAccess(expiryListener);
     phone.operator.behavior.expiresAtMs += 30 * DAY_MS;
 
     await advancePastExpiry(phone);

@@ -1,7 +1,10 @@
+import { createStore } from 'zustand/vanilla';
+
 import { createCheckoutBilling, type CheckoutBrowser } from '@/premium/checkout-billing';
 import { createPremiumService } from '@/premium/premium-service';
 
 import { createFakeServices } from '../../../dev/fakes/fake-services';
+import { SAMPLE_CONFIG } from '../../../dev/fakes/sample-config';
 import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
 import { ManualClock } from '../support/manual-clock';
 
@@ -31,7 +34,7 @@ export class TestPhone {
     openCheckout: jest.fn(async (url: string): Promise<string | null> => buildReturnLink(url)),
     getLatestLink: jest.fn((): string | null => null),
   } satisfies CheckoutBrowser;
-  private resumeListener = () => {};
+  private isInForeground = createStore(() => true);
   billing = this.createBilling();
   premium = this.createService();
 
@@ -50,6 +53,7 @@ export class TestPhone {
   /** Starts a new process. Only the stored values of the previous one remain. */
   async launchApp() {
     this.clock.cancelAllTimers();
+    this.isInForeground = createStore(() => true);
     this.billing = this.createBilling();
     this.premium = this.createService();
     await this.premium.load();
@@ -57,7 +61,8 @@ export class TestPhone {
   }
 
   async resumeApp() {
-    this.resumeListener();
+    this.isInForeground.setState(false);
+    this.isInForeground.setState(true);
     await this.clock.advanceBy(SETTLE_DELAY_MS);
   }
 
@@ -82,14 +87,18 @@ export class TestPhone {
   }
 
   private createBilling() {
-    return createCheckoutBilling({ ...this.fakes, browser: this.browser });
+    return createCheckoutBilling({
+      ...this.fakes,
+      config: SAMPLE_CONFIG.premium,
+      browser: this.browser,
+    });
   }
 
   private createService() {
     return createPremiumService({
       ...this.fakes,
       billing: this.billing,
-      subscribeToAppResume: (listener) => (this.resumeListener = listener),
+      isInForeground: this.isInForeground,
     });
   }
 }

@@ -71,7 +71,7 @@ test('awaitStable ends while the controller waits for a network', async () => {
 
 test('stops a service that the command left without a session', async () => {
   const app = await startRuntime();
-  app.engine.isServiceRunning = true;
+  app.engine.isSessionRunning = true;
 
   await runTaskToEnd(app, 'awaitStable');
 

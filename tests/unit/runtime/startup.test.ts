@@ -51,7 +51,7 @@ describe('the startup interface', () => {
   test('equals the interface of a free connection', async () => {
     const app = await startConnectedRuntime({ blockAds: true });
 
-    expect(app.engine.startupInterface).toEqual(app.engine.interfaceConfig);
+    expect(app.engine.startupPlan.interfaceConfig).toEqual(app.engine.interfaceConfig);
   });
 
   test('is removed when the kill switch is turned off', async () => {
@@ -59,6 +59,6 @@ describe('the startup interface', () => {
 
     await app.settings.update({ killSwitch: false });
 
-    expect(app.engine.startupInterface).toBeNull();
+    expect(app.engine.startupPlan.interfaceConfig).toBeNull();
   });
 });

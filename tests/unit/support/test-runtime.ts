@@ -3,6 +3,7 @@ import type { Settings } from '@/settings/settings-store';
 import { isStable, type ConnectionState } from '@/vpn/connection-state';
 
 import { ManualClock } from './manual-clock';
+import type { MemoryStorage } from '../../../dev/fakes/memory-storage';
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/fake-services';
 
 export const MINUTE_MS = 60_000;
@@ -27,13 +28,43 @@ export async function startConnectedRuntime(settings: Partial<Settings> = {}) {
 }
 
 /** A new JavaScript runtime on the same engine and storage. */
-export function restartRuntime({ fakes, clock }: TestRuntime) {
-  fakes.engine.removeListeners();
+export function restartRuntime({ fakes, clock, stopRuntime }: TestRuntime) {
+  stopRuntime();
   return startRuntimeWithFakes(fakes, clock);
 }
 
+/** A new process, in which only storage and the engine's startup plan remain. */
+export async function restartProcess(app: TestRuntime) {
+  app.stopRuntime();
+  void app.engine.endSession();
+  return restartRuntime(app);
+}
+
+/** Returns a view of `service` whose calls never return once `signal` is aborted. */
+function disconnectOnAbort<Service extends object>(service: Service, signal: AbortSignal) {
+  return new Proxy(service, {
+    get: (_, name) =>
+      signal.aborted
+        ? () => new Promise(() => {})
+        : (Reflect.get(service, name) as () => unknown).bind(service),
+  });
+}
+
 async function startRuntimeWithFakes(fakes: FakeServices, clock: ManualClock) {
-  const runtime = createAppRuntime(fakes);
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const runtime = createAppRuntime({
+    ...fakes,
+    engine: disconnectOnAbort(fakes.engine, signal),
+    system: disconnectOnAbort(fakes.system, signal),
+    storage: disconnectOnAbort(fakes.storage, signal),
+    secureStorage: disconnectOnAbort(fakes.secureStorage, signal),
+    clock: {
+      now: () => clock.now(),
+      getElapsedMs: () => clock.getElapsedMs(),
+      setTimer: (callback, delayMs) => clock.setTimer(() => signal.aborted || callback(), delayMs),
+    },
+  });
   await runtime.ready;
   const { getState, subscribe } = runtime.connection.store;
   const states: ConnectionState[] = [];
@@ -46,6 +77,11 @@ async function startRuntimeWithFakes(fakes: FakeServices, clock: ManualClock) {
     ...runtime,
     fakes,
     engine: fakes.engine,
+    storage: fakes.storage as MemoryStorage,
+    stopRuntime() {
+      abortController.abort();
+      fakes.engine.removeListeners();
+    },
     clock,
     states,
     getState,

@@ -5,7 +5,7 @@ test("a subscriber's always-on start connects without replacing the startup inte
   const previousApp = await startPaidConnection();
   const { engine } = previousApp;
   await engine.closeInterface();
-  await engine.openInterface(engine.startupInterface!);
+  await engine.openInterface(engine.startupPlan.interfaceConfig!);
   engine.interfaceCreationCount = 0;
 
   const app = await restartRuntime(previousApp);

@@ -1,0 +1,43 @@
+import type { FailureCode } from '../connection-state';
+import type { NetworkState } from '../engine/vpn-engine';
+import { getNoServerCause, type SearchFailureCause } from '../search/server-search';
+import { isAutomaticRetry } from './attempt';
+import type { AttemptData } from './tunnel-state';
+
+/** One relay that forwards nothing is common. Several in a row point to the DNS servers. */
+const MIN_SILENT_RELAY_COUNT = 2;
+
+/** What a search reports when the network carries nothing at all. */
+const SILENT_NETWORK_CODES: FailureCode[] = [
+  'serverListUnavailable',
+  'noServersReachable',
+  'operatorUnreachable',
+];
+
+/** Names the cause of a failed attempt, from its last search's `cause` and its failed logins. */
+export function getFailureCode(
+  data: AttemptData,
+  cause: SearchFailureCause,
+  network: NetworkState,
+): FailureCode {
+  const { failedLogins, hasServerAnswered } = data.attempt;
+  const isOperatorCause = cause === 'subscriptionExpired' || cause === 'operatorUnreachable';
+  const code = failedLogins.length === 0 || isOperatorCause ? cause : getLoginFailureCode(data);
+
+  if (!network.isValidated && !hasServerAnswered && SILENT_NETWORK_CODES.includes(code)) {
+    return 'noInternet';
+  }
+  return code === 'noServersReachable' && isAutomaticRetry(data) ? 'reconnectFailed' : code;
+}
+
+function getLoginFailureCode({ session: { location }, attempt }: AttemptData): FailureCode {
+  const reasons = attempt.failedLogins.map((login) => login.reason);
+  if (location.selectedSource === 'premium') {
+    // The operator lists only gateways that are up, so unanswered handshakes mean blocked UDP.
+    return reasons.includes('dnsUnanswered') ? 'dnsUnreachable' : 'noServersReachable';
+  }
+  const silentRelayCount = reasons.filter((reason) => reason === 'noTraffic').length;
+  const isDnsUnreachable =
+    silentRelayCount >= MIN_SILENT_RELAY_COUNT && silentRelayCount > reasons.length / 2;
+  return isDnsUnreachable ? 'dnsUnreachable' : getNoServerCause(location.selectedCountry);
+}

@@ -1,0 +1,50 @@
+import { isSameInterface } from '../engine/interface-config';
+import type { EngineSnapshot } from '../engine/vpn-engine';
+import type { TunnelRecord } from '../tunnel-record';
+import { createAttempt, createSession, IMMEDIATE_RECONNECT, isInLocation } from './attempt';
+import { getInterfaceForSource } from './interface-policy';
+import { enterState, type Context, type Transition } from './transition';
+import { beginAttempt, enterConnected } from './transitions/attempt-steps';
+import { enterIdle, resumeSession } from './transitions/session-lifecycle';
+
+/** Continues what an earlier runtime or process was doing. */
+export function enterInitialState(
+  snapshot: EngineSnapshot,
+  record: TunnelRecord,
+  context: Context,
+): Transition {
+  const { isSessionRequested, resumeAtMs } = snapshot.startupPlan;
+  const { isAutoConnected, dismissedWifiId } = record;
+
+  // An open interface proves consent, and must not close for a check of it.
+  if (snapshot.interfaceConfig) {
+    const session = { ...createSession(isAutoConnected, context), since: record.since };
+    const attempt = createAttempt(IMMEDIATE_RECONNECT);
+    return adoptTunnel(snapshot, record, context) ?? beginAttempt({ session, attempt }, context);
+  }
+  if (resumeAtMs !== null) {
+    const snoozedAtMs = record.snoozedAtMs ?? context.nowMs;
+    return enterState({ name: 'snoozed', snoozedAtMs, resumeAtMs, isAutoConnected });
+  }
+  return isSessionRequested
+    ? resumeSession(isAutoConnected, context)
+    : enterIdle({ name: 'idle', stopReason: null, dismissedWifiId }, context);
+}
+
+/** Returns null unless the engine runs the recorded tunnel, and it fits the current settings. */
+function adoptTunnel(
+  { tunnelId, interfaceConfig }: EngineSnapshot,
+  record: TunnelRecord,
+  context: Context,
+): Transition | null {
+  if (!record.tunnel || record.tunnel.tunnelId !== tunnelId || !interfaceConfig) {
+    return null;
+  }
+  const { server } = record.tunnel;
+  const session = { ...createSession(record.isAutoConnected, context), since: record.since };
+  const fitsSettings =
+    context.settingsStatus === 'loaded' &&
+    isInLocation(server, session.location) &&
+    isSameInterface(interfaceConfig, getInterfaceForSource(server.source, context));
+  return fitsSettings ? enterConnected({ session, server, tunnelId, interfaceConfig }) : null;
+}

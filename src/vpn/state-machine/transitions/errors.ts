@@ -1,0 +1,66 @@
+// The entries into the two error states.
+import type { FailureCode } from '../../connection-state';
+import { getRecheckDelayMs } from '../../retry-policy';
+import { createAwaitAnswerTask } from '../attempt';
+import { enterState, type Context, type Task, type Transition } from '../transition';
+import type { BlockedState, Outage, Session } from '../tunnel-state';
+
+/** No network and no retry can end these. */
+const PERMANENT_ERROR_CODES: FailureCode[] = ['subscriptionExpired', 'engineFailure'];
+
+/** Enters an error that no failed attempt led to. */
+export function enterError(session: Session, errorCode: FailureCode, context: Context): Transition {
+  return enterBlocked(session, createOutage(errorCode, false, context), context);
+}
+
+/** With the kill switch off nothing is blocked, so the session ends in `failed`. */
+export function enterBlocked(session: Session, outage: Outage, context: Context): Transition {
+  if (!context.settings.killSwitch) {
+    return enterFailed(outage.errorCode, 1, context);
+  }
+  const isRecovering = canRecover(outage, context);
+  const isPaid = session.location.selectedSource === 'premium';
+  // Probes cannot show that logins, the operator API or a gateway with no probe port work again.
+  const needsRecheck = isRecovering && (outage.hasServerAnswered || isPaid);
+  const recheckAtMs = needsRecheck
+    ? context.elapsedMs + getRecheckDelayMs(outage.recheckCount)
+    : null;
+
+  const state = { name: 'blocked', session, outage, isRecovering, recheckAtMs } as const;
+  const needsVerify = isPaid && !isRecovering && context.network.status === 'online';
+  return enterState(state, needsVerify ? [{ type: 'verifySubscription' }] : listProbeTasks(state));
+}
+
+export function enterFailed(
+  errorCode: FailureCode,
+  failureCount: number,
+  { elapsedMs, settings }: Context,
+): Transition {
+  // A gateway drops a revoked subscription silently, and only a verify can name that cause.
+  const needsVerify = errorCode === 'connectionLost' && settings.selectedSource === 'premium';
+  return enterState(
+    { name: 'failed', errorCode, failedAtMs: elapsedMs, failureCount },
+    needsVerify ? [{ type: 'verifySubscription' }] : [],
+  );
+}
+
+export function createOutage(
+  errorCode: FailureCode,
+  hasServerAnswered: boolean,
+  { elapsedMs }: Context,
+): Outage {
+  return { errorCode, startedAtMs: elapsedMs, recheckCount: 0, hasServerAnswered };
+}
+
+export function isPermanentError(errorCode: FailureCode): boolean {
+  return PERMANENT_ERROR_CODES.includes(errorCode);
+}
+
+export function canRecover({ errorCode }: Outage, { settings }: Context): boolean {
+  return settings.autoReconnect && !isPermanentError(errorCode);
+}
+
+export function listProbeTasks({ session, outage, isRecovering }: BlockedState): Task[] {
+  const needsProbes = isRecovering && !outage.hasServerAnswered;
+  return needsProbes ? [createAwaitAnswerTask(session, outage.startedAtMs)] : [];
+}
