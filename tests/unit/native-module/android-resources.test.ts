@@ -53,7 +53,7 @@ test.each(
     /"app\.tern\.vpn\.engine\.(\w+)"/g,
   ),
 )('%s is a public class with no constructor parameter', (className) => {
-  expect(readKotlin(className)).toContain(`\nclass ${className} : `);
+  expect(readKotlin(className)).toContain(`\nclass ${className} :`);
 });
 
 test('the tile is the only exported component, and only the system may bind it', () => {
