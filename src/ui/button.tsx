@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { opacity, sizes, spacing, useColors, withOpacity, type ColorName } from './theme';
 

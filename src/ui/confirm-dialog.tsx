@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from './action-bar';
 import { Card } from './card';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { radius, spacing, useColors } from './theme';
 import { useReducedMotion } from './use-reduced-motion';

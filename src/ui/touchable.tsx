@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
+import { Pressable, type PressableProps } from './pressable';
 import { useColors } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {

@@ -1,10 +1,11 @@
 import Power from 'lucide-react-native/icons/power';
 import { useState, type ReactElement } from 'react';
-import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { playPressHaptic } from '@/native/haptics';
 import { Icon } from '@/ui/icon';
+import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { opacity, radius, spacing, useColors, withOpacity, type ColorName } from '@/ui/theme';
 import { useLargeText } from '@/ui/use-large-text';
