@@ -7,7 +7,7 @@ import { createIpLookup } from '@/api/ip-lookup';
 import { createRelayListClient } from '@/api/relay-list-client';
 import { parseAppConfig } from '@/config/app-config';
 import { createForegroundStore } from '@/native/app-foreground';
-import { getDeviceLanguageTags } from '@/native/device-languages';
+import { getDeviceLanguageTags, uses24HourClock } from '@/native/device-locale';
 import { HEADLESS_TASK_NAME, type HeadlessTaskData } from '@/native/system-integration';
 import { createDevicePremiumServices } from '@/premium/device-premium-services';
 import { runHeadlessTask } from '@/runtime/headless-task';
@@ -29,6 +29,7 @@ const runtime = registerApp({
   ipLookup: createIpLookup(config.ipLookupUrl),
   isInForeground: createForegroundStore(),
   getDeviceLanguageTags,
+  uses24HourClock,
   ...createDevicePremiumServices(config.premium!, httpClient),
   ...createDeviceSpeedTestServices(config.speedTest!),
 });

@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 
-import { getDeviceLanguageTags } from '@/native/device-languages';
+import { getDeviceLanguageTags, uses24HourClock } from '@/native/device-locale';
 import { registerApp } from '@/screens/register-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
@@ -23,6 +23,7 @@ const scenarioName = launchUrl ? parse(launchUrl).queryParams?.scenario : undefi
 const fakes = createFakeServices({
   storage: AsyncStorage,
   getDeviceLanguageTags,
+  uses24HourClock,
   operatorApiUrl: getOperatorApiUrl(),
 });
 const runtime = registerApp(fakes, createScenarioControl(fakes));

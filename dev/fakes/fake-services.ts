@@ -29,7 +29,7 @@ interface ConnectionFakes {
 export type FakeServices = Services & ConnectionFakes & FakePremiumServices & FakeSpeedTestServices;
 
 export interface FakeServiceOptions extends Partial<
-  Pick<Services, 'clock' | 'storage' | 'getDeviceLanguageTags'>
+  Pick<Services, 'clock' | 'storage' | 'getDeviceLanguageTags' | 'uses24HourClock'>
 > {
   /** The address of a real operator API to call in place of the stub. */
   operatorApiUrl?: string;
@@ -39,6 +39,7 @@ export function createFakeServices({
   clock = runtimeClock,
   storage = new MemoryStorage(),
   getDeviceLanguageTags = () => ['en-US'],
+  uses24HourClock = () => null,
   operatorApiUrl,
 }: FakeServiceOptions = {}): FakeServices {
   const config = SAMPLE_CONFIG;
@@ -54,6 +55,7 @@ export function createFakeServices({
     ipLookup: new FakeIpLookup(clock, engine),
     isInForeground,
     getDeviceLanguageTags,
+    uses24HourClock,
     ...createFakePremiumServices({
       config: config.premium,
       engine,

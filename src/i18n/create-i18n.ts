@@ -6,6 +6,7 @@ import { createInstance, type i18n as I18n, type LanguageDetectorModule } from '
 import type { ReadonlyStore } from '@/storage/persistent-store';
 
 import { FALLBACK_LANGUAGE, resolveLanguage, SYSTEM_LANGUAGE } from './languages';
+import { getLocaleTag } from './locale';
 import { resources } from './resources';
 
 interface Dependencies {
@@ -14,15 +15,18 @@ interface Dependencies {
 }
 
 /**
- * Returns an initialized instance that follows `settings.language`. Calling `changeLanguage()`
- * with no argument reads the device's languages again.
+ * Returns an initialized instance that follows `settings.language`. Its `language` includes the
+ * phone's region, which formats interpolated numbers. Calling `changeLanguage()` with no argument
+ * reads the device's languages again.
  */
 export function createI18n({ settings, getDeviceLanguageTags }: Dependencies): I18n {
   const languageDetector: LanguageDetectorModule = {
     type: 'languageDetector',
     detect() {
       const { language } = settings.getState();
-      return resolveLanguage(language === SYSTEM_LANGUAGE ? getDeviceLanguageTags() : [language]);
+      const deviceTags = getDeviceLanguageTags();
+      const preferredTags = language === SYSTEM_LANGUAGE ? deviceTags : [language];
+      return getLocaleTag(resolveLanguage(preferredTags), deviceTags);
     },
   };
 

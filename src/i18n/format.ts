@@ -12,28 +12,44 @@ import durationPlugin from 'dayjs/plugin/duration';
 import relativeTimePlugin from 'dayjs/plugin/relativeTime';
 
 import type { Language } from './languages';
+import type { Locale } from './locale';
 
 extend(durationPlugin);
 extend(relativeTimePlugin);
 
 export function formatNumber(
   value: number,
-  language: Language,
+  locale: Locale,
   options?: Intl.NumberFormatOptions,
 ): string {
-  return new Intl.NumberFormat(language, options).format(value);
+  return new Intl.NumberFormat(locale.tag, options).format(value);
 }
+
+/** `currency` is an ISO 4217 code. */
+export function formatPrice(amount: number, currency: string, locale: Locale): string {
+  return formatNumber(amount, locale, { style: 'currency', currency });
+}
+
+type DateFields = Pick<Intl.DateTimeFormatOptions, 'year' | 'month' | 'day'>;
 
 export function formatDate(
   isoTime: string,
-  language: Language,
-  options: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'long', day: 'numeric' },
+  locale: Locale,
+  fields: DateFields = { year: 'numeric', month: 'long', day: 'numeric' },
 ): string {
-  return new Intl.DateTimeFormat(language, options).format(new Date(isoTime));
+  return new Intl.DateTimeFormat(locale.tag, fields).format(new Date(isoTime));
 }
 
-export function formatTime(isoTime: string, language: Language): string {
-  return formatDate(isoTime, language, { hour: 'numeric', minute: '2-digit' });
+export function formatTime(isoTime: string, { tag, uses24HourClock }: Locale): string {
+  // Hermes on Android asks ICU for hours 1 to 24, which can give 24:05 after midnight.
+  if (uses24HourClock) {
+    return dayjs(isoTime).format('HH:mm');
+  }
+  return new Intl.DateTimeFormat(tag, {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24HourClock === null ? undefined : 'h12',
+  }).format(new Date(isoTime));
 }
 
 /** Formats a past time, such as "4 minutes ago". An `isoTime` after `nowMs` counts as `nowMs`. */

@@ -6,12 +6,14 @@ import { logCrashes } from '@/diagnostics/crash-log';
 import { createEventLog, type EventLog } from '@/diagnostics/event-log';
 import { createLoggedStorage } from '@/diagnostics/logged-storage';
 import { createI18n } from '@/i18n/create-i18n';
+import { createLocaleStore, type Locale } from '@/i18n/locale';
 import { createPremiumService, type PremiumService } from '@/premium/premium-service';
 import { createServerList, type ServerList } from '@/servers/server-list';
 import { createExcludedAppsStore, type ExcludedAppsStore } from '@/settings/excluded-apps-store';
 import { createSettingsStore, type SettingsStore } from '@/settings/settings-store';
 import { createSpeedTestService, type SpeedTestService } from '@/speed-test/speed-test-service';
 import { createDerivedStore } from '@/storage/derived-store';
+import type { ReadonlyStore } from '@/storage/persistent-store';
 import { ConnectionController } from '@/vpn/connection-controller';
 import { createNetworkStore } from '@/vpn/engine/network-store';
 import { AvoidedServers } from '@/vpn/search/avoided-servers';
@@ -31,6 +33,7 @@ export interface AppRuntime {
   premium: PremiumService;
   speedTest: SpeedTestService;
   i18n: I18n;
+  locale: ReadonlyStore<Locale>;
   /** Resolves when each record has been read once and `connection` holds the engine's true state. */
   ready: Promise<void>;
 }
@@ -63,6 +66,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   const trafficPath = createDerivedStore(connection.store, getTrafficPath);
   const speedTest = createSpeedTestService({ ...dependencies, trafficPath });
   const i18n = createI18n({ ...dependencies, settings });
+  const locale = createLocaleStore({ ...dependencies, i18n });
 
   async function startRuntime(): Promise<void> {
     const stores = [eventLog, settings, excludedApps, serverList, premium, speedTest];
@@ -81,6 +85,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     premium,
     speedTest,
     i18n,
+    locale,
     ready: startRuntime(),
   };
 }

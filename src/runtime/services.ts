@@ -20,4 +20,6 @@ export interface Services extends PremiumServices, SpeedTestServices {
   isInForeground: ReadonlyStore<boolean>;
   /** BCP 47 tags, most preferred first. */
   getDeviceLanguageTags(): string[];
+  /** Null when the phone does not report its clock setting. */
+  uses24HourClock(): boolean | null;
 }

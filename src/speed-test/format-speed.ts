@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
 import { formatDate, formatNumber, formatTime } from '@/i18n/format';
-import type { Language } from '@/i18n/languages';
+import type { Locale } from '@/i18n/locale';
 
 import type { SpeedMeasurement } from './measure-speed';
 
@@ -14,9 +14,9 @@ function getFractionDigitCount(mbps: number): number {
 }
 
 /** Returns the number alone, because each translation places the unit. */
-export function formatMbps(mbps: number, language: Language): string {
+export function formatMbps(mbps: number, locale: Locale): string {
   const digitCount = getFractionDigitCount(mbps);
-  return formatNumber(mbps, language, {
+  return formatNumber(mbps, locale, {
     minimumFractionDigits: digitCount,
     maximumFractionDigits: digitCount,
   });
@@ -25,12 +25,12 @@ export function formatMbps(mbps: number, language: Language): string {
 /** Returns the measurement as a sentence for TalkBack. */
 export function formatMeasurement(
   { downMbps, upMbps, latencyMs }: SpeedMeasurement,
-  language: Language,
+  locale: Locale,
   t: TFunction,
 ): string {
   return t('speedTest.summary', {
-    download: formatMbps(downMbps, language),
-    upload: formatMbps(upMbps, language),
+    download: formatMbps(downMbps, locale),
+    upload: formatMbps(upMbps, locale),
     latency: latencyMs,
   });
 }
@@ -38,18 +38,18 @@ export function formatMeasurement(
 export function formatResultTime(
   isoTime: string,
   nowMs: number,
-  language: Language,
+  locale: Locale,
   t: TFunction,
 ): string {
   const now = dayjs(nowMs);
   if (now.isSame(isoTime, 'day')) {
-    return t('speedTest.history.today', { time: formatTime(isoTime, language) });
+    return t('speedTest.history.today', { time: formatTime(isoTime, locale) });
   }
   if (now.subtract(1, 'day').isSame(isoTime, 'day')) {
-    return t('speedTest.history.yesterday', { time: formatTime(isoTime, language) });
+    return t('speedTest.history.yesterday', { time: formatTime(isoTime, locale) });
   }
   const details: Intl.DateTimeFormatOptions = now.isSame(isoTime, 'year')
     ? { hour: 'numeric', minute: '2-digit' }
     : { year: 'numeric' };
-  return formatDate(isoTime, language, { month: 'short', day: 'numeric', ...details });
+  return formatDate(isoTime, locale, { month: 'short', day: 'numeric', ...details });
 }

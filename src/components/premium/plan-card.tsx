@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '@/hooks/use-language';
+import { useLocale } from '@/hooks/use-locale';
 import { formatDate, formatNumber } from '@/i18n/format';
 import type { Plan } from '@/premium/billing';
 import type { Subscription, SubscriptionStatus } from '@/premium/subscription';
@@ -29,13 +29,13 @@ export function PlanCard({
   subscription: { status, expiresAt },
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const locale = useLocale();
   const colors = useColors();
   const isLargeText = useLargeText();
   const borderColor = colors[STATUS_COLORS[status].border];
   const statusText = expiresAt
     ? t(status === 'active' ? 'premium.plan.activeUntil' : 'premium.plan.endedOn', {
-        date: formatDate(expiresAt, language),
+        date: formatDate(expiresAt, locale),
       })
     : t(`premium.plan.${status}`);
 
@@ -48,7 +48,7 @@ export function PlanCard({
         </Text>
       </View>
       <Text variant="cardTitle">
-        {formatNumber(plan.price, language, { style: 'currency', currency: plan.currency })}
+        {formatNumber(plan.price, locale, { style: 'currency', currency: plan.currency })}
       </Text>
     </Card>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '@/hooks/use-language';
+import { useLocale } from '@/hooks/use-locale';
 import { useRuntime } from '@/hooks/use-runtime';
 import { getCountryName } from '@/i18n/countries';
 import { joinDetails } from '@/i18n/format';
@@ -27,14 +27,14 @@ interface ResultRowProps {
 
 export function ResultRow({ result, nowMs }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const locale = useLocale();
   const isLargeText = useLargeText();
   const { history } = useRuntime().speedTest;
   const reportSaveFailure = useSaveFailureToast();
 
   const { countryCode } = result;
-  const time = formatResultTime(result.at, nowMs, language, t);
-  const location = countryCode ? getCountryName(countryCode, language) : t('speedTest.withoutVpn');
+  const time = formatResultTime(result.at, nowMs, locale, t);
+  const location = countryCode ? getCountryName(countryCode, locale) : t('speedTest.withoutVpn');
   const badge = countryCode ? (
     <FlagBadge countryCode={countryCode} />
   ) : (
@@ -52,11 +52,11 @@ export function ResultRow({ result, nowMs }: ResultRowProps): ReactElement {
       <View style={styles.container}>
         <View style={styles.summary}>
           <Row
-            aria-label={joinDetails([time, location, formatMeasurement(result, language, t)])}
+            aria-label={joinDetails([time, location, formatMeasurement(result, locale, t)])}
             leading={!isLargeText && badge}
             title={t('speedTest.history.speeds', {
-              download: formatMbps(result.downMbps, language),
-              upload: formatMbps(result.upMbps, language),
+              download: formatMbps(result.downMbps, locale),
+              upload: formatMbps(result.upMbps, locale),
             })}
             description={joinDetails([time, t('common.milliseconds', { value: result.latencyMs })])}
           />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Polygon, Polyline, Svg } from 'react-native-svg';
 
-import { useLanguage } from '@/hooks/use-language';
+import { useLocale } from '@/hooks/use-locale';
 import { formatNumber } from '@/i18n/format';
 import { getAxisMaximum } from '@/speed-test/speed-scales';
 import type { SpeedTestResult } from '@/speed-test/speed-test-history';
@@ -24,7 +24,7 @@ function getY(fraction: number): number {
 /** Draws `results` from the oldest to the newest. It needs at least two. */
 export function SpeedChart({ results }: { results: SpeedTestResult[] }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const locale = useLocale();
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const axisMaximum = getAxisMaximum(results.flatMap((result) => [result.downMbps, result.upMbps]));
@@ -41,7 +41,7 @@ export function SpeedChart({ results }: { results: SpeedTestResult[] }): ReactEl
         <View style={styles.axis}>
           {GRID_FRACTIONS.map((fraction) => (
             <Text key={fraction} variant="caption" color="textTertiary" maxFontSizeMultiplier={1.3}>
-              {formatNumber(fraction * axisMaximum, language)}
+              {formatNumber(fraction * axisMaximum, locale)}
             </Text>
           ))}
         </View>

@@ -2,7 +2,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { useLanguage } from '@/hooks/use-language';
+import { useLocale } from '@/hooks/use-locale';
 import { formatMbps } from '@/speed-test/format-speed';
 import { READING_INTERVAL_MS } from '@/speed-test/measure-speed';
 import { getGaugeFraction } from '@/speed-test/speed-scales';
@@ -46,7 +46,7 @@ interface SpeedGaugeProps extends PropsWithChildren {
 }
 
 export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps): ReactElement {
-  const language = useLanguage();
+  const locale = useLocale();
   return (
     <View accessible testID="speed-gauge" style={styles.gauge}>
       <GaugeArc fraction={getGaugeFraction(mbps ?? 0)} color={color} />
@@ -56,7 +56,7 @@ export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps):
         isTabular
         maxFontSizeMultiplier={MAX_GAUGE_FONT_SCALE}
       >
-        {formatMbps(mbps ?? 0, language)}
+        {formatMbps(mbps ?? 0, locale)}
       </Text>
       <View aria-live="polite">
         <Text

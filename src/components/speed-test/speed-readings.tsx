@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useLanguage } from '@/hooks/use-language';
+import { useLocale } from '@/hooks/use-locale';
 import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/hooks/use-runtime';
 import { formatNumber } from '@/i18n/format';
@@ -24,7 +24,7 @@ const NO_READING = '–';
 /** The gauge and the three figures. Nothing else renders on each live reading. */
 export function SpeedReadings(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const locale = useLocale();
   const { speedTest } = useRuntime();
   const state = useStore(speedTest.store);
   const lastResult = useStore(speedTest.history, (history) => history.results[0]);
@@ -32,7 +32,7 @@ export function SpeedReadings(): ReactElement {
   const { downMbps, upMbps, latencyMs } = savedResult ?? state.readings;
 
   const formatSpeed = (mbps: number | undefined): string =>
-    mbps === undefined ? NO_READING : formatMbps(mbps, language);
+    mbps === undefined ? NO_READING : formatMbps(mbps, locale);
 
   return (
     <>
@@ -50,7 +50,7 @@ export function SpeedReadings(): ReactElement {
         />
         <MeasuredStat
           label={t('speedTest.latency')}
-          value={latencyMs === undefined ? NO_READING : formatNumber(latencyMs, language)}
+          value={latencyMs === undefined ? NO_READING : formatNumber(latencyMs, locale)}
           unit={t('speedTest.latencyUnit')}
         />
       </StatStrip>
@@ -61,7 +61,7 @@ export function SpeedReadings(): ReactElement {
 /** Shows the time of `result`, so that it is not mistaken for the current speed. */
 function SavedResultGauge({ result }: { result: SpeedTestResult }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const locale = useLocale();
   const nowMs = useNow(60_000);
   return (
     <SpeedGauge
@@ -70,7 +70,7 @@ function SavedResultGauge({ result }: { result: SpeedTestResult }): ReactElement
       color={SERIES_COLORS.download}
     >
       <Text variant="smallLabel" color="textTertiary" maxFontSizeMultiplier={MAX_GAUGE_FONT_SCALE}>
-        {formatResultTime(result.at, nowMs, language, t)}
+        {formatResultTime(result.at, nowMs, locale, t)}
       </Text>
     </SpeedGauge>
   );

@@ -12,7 +12,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getUnavailableReason } from '@/connection-status/traffic-path';
-import { useLanguage } from '@/hooks/use-language';
+import { useLocale } from '@/hooks/use-locale';
 import { useRuntime } from '@/hooks/use-runtime';
 import { playPressHaptic, playResultHaptic } from '@/native/haptics';
 import { formatMeasurement } from '@/speed-test/format-speed';
@@ -37,7 +37,7 @@ const NOTICE_APPEARANCES = {
 /** The start or cancel button, with the reason why a test cannot start or did not finish. */
 export function SpeedTestControls(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const locale = useLocale();
   const { speedTest, connection } = useRuntime();
   const status = useStore(speedTest.store, (state) => state.status);
   const unavailableReason = useStore(connection.store, getUnavailableReason);
@@ -50,7 +50,7 @@ export function SpeedTestControls(): ReactElement {
   function announceResult(measurement: SpeedMeasurement | null): void {
     if (measurement) {
       playResultHaptic();
-      AccessibilityInfo.announceForAccessibility(formatMeasurement(measurement, language, t));
+      AccessibilityInfo.announceForAccessibility(formatMeasurement(measurement, locale, t));
     }
   }
 

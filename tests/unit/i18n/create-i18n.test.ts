@@ -19,7 +19,7 @@ test.each([
   [['kok-IN'], 'en'],
   [[], 'en'],
 ])('resolves device languages %j to %s', (languageTags, expectedLanguage) => {
-  expect(startI18n(languageTags).i18n.language).toBe(expectedLanguage);
+  expect(startI18n(languageTags).i18n.resolvedLanguage).toBe(expectedLanguage);
 });
 
 test('prefers the language setting to the device language', async () => {
@@ -27,7 +27,7 @@ test('prefers the language setting to the device language', async () => {
 
   await settings.update({ language: 'ja' });
 
-  expect(i18n.language).toBe('ja');
+  expect(i18n.resolvedLanguage).toBe('ja');
 });
 
 test('returns to the device language when the setting is reset', async () => {
@@ -36,7 +36,16 @@ test('returns to the device language when the setting is reset', async () => {
 
   await settings.update({ language: SYSTEM_LANGUAGE });
 
-  expect(i18n.language).toBe('de');
+  expect(i18n.resolvedLanguage).toBe('de');
+});
+
+test.each([
+  ['es-MX', '1,234.5 ms'],
+  ['de-DE', '1.234,5 ms'],
+])('inserts a number with the separators of %s', (languageTag, expectedText) => {
+  const { i18n } = startI18n([languageTag]);
+
+  expect(i18n.t('common.milliseconds', { value: 1234.5 }).replace(/\s/, ' ')).toBe(expectedText);
 });
 
 test('inserts a value without HTML escaping', () => {
