@@ -1,32 +1,58 @@
+import { getAlpha2Codes } from 'i18n-iso-countries';
+
 import { getCountryNames } from '@/i18n/countries';
 import type { Language } from '@/i18n/languages';
-import { normalizeSearchText } from '@/i18n/search-text';
+import { createSearchMatcher, normalizeSearchText } from '@/i18n/search-text';
 
-/**
- * Returns the groups whose code, English name or name in `language` contains `query`. An exact
- * code comes first, so that "us" lists the United States above Russia.
- */
-export function searchCountries<Group extends { countryCode: string }>(
-  groups: Group[],
-  query: string,
-  language: Language,
-): Group[] {
-  const normalizedQuery = normalizeSearchText(query);
-  const hasExactCode = (group: Group): boolean =>
-    group.countryCode.toLowerCase() === normalizedQuery;
-  return groups
-    .filter(({ countryCode }) =>
-      listSearchTerms(countryCode, language).some((term) =>
-        normalizeSearchText(term).includes(normalizedQuery),
-      ),
-    )
-    .sort((first, second) => Number(hasExactCode(second)) - Number(hasExactCode(first)));
+interface SearchableCountry {
+  countryCode: string;
+  cities?: string[];
 }
 
-function listSearchTerms(countryCode: string, language: Language): string[] {
-  return [
-    countryCode,
-    ...getCountryNames(countryCode, language),
-    ...getCountryNames(countryCode, 'en'),
-  ];
+/** Keyed by language and country code. `searchAllCountries` reads 250 entries per keystroke. */
+const normalizedNamesCache = new Map<string, string[]>();
+
+/**
+ * Returns the countries that match `query` by code, city, English name or name in `language`. An
+ * exact code or name comes first, so that "us" lists the United States above Russia.
+ */
+export function searchCountries<Country extends SearchableCountry>(
+  countries: Country[],
+  query: string,
+  language: Language,
+): Country[] {
+  const matchesQuery = createSearchMatcher(query);
+  const normalizedQuery = normalizeSearchText(query);
+
+  function isMatch({ countryCode, cities = [] }: Country): boolean {
+    const cityNames = cities.map(normalizeSearchText);
+    return listNormalizedNames(countryCode, language).some((name) =>
+      matchesQuery([name, ...cityNames].join(' ')),
+    );
+  }
+
+  function isExactMatch({ countryCode }: Country): boolean {
+    return listNormalizedNames(countryCode, language).includes(normalizedQuery);
+  }
+
+  return countries
+    .filter(isMatch)
+    .sort((first, second) => Number(isExactMatch(second)) - Number(isExactMatch(first)));
+}
+
+/** Returns the codes of the world's countries that match `query`, with or without a server. */
+export function searchAllCountries(query: string, language: Language): string[] {
+  const countries = Object.keys(getAlpha2Codes()).map((countryCode) => ({ countryCode }));
+  return searchCountries(countries, query, language).map((country) => country.countryCode);
+}
+
+function listNormalizedNames(countryCode: string, language: Language): string[] {
+  const cacheKey = `${language}-${countryCode}`;
+  const names =
+    normalizedNamesCache.get(cacheKey) ??
+    [countryCode, getCountryNames(countryCode, language), getCountryNames(countryCode, 'en')]
+      .flat()
+      .map(normalizeSearchText);
+  normalizedNamesCache.set(cacheKey, names);
+  return names;
 }

@@ -1,5 +1,5 @@
 import { APPLICATION_ID } from '@/config/application-id';
-import { normalizeSearchText } from '@/i18n/search-text';
+import { createSearchMatcher, normalizeSearchText } from '@/i18n/search-text';
 import type { InstalledApp } from '@/native/system-integration';
 
 import type { ExcludedApp } from './excluded-apps-store';
@@ -36,13 +36,14 @@ export function indexApps(
 }
 
 export function searchApps(apps: ListedApp[], query: string): ListedApp[] {
-  const searchText = normalizeSearchText(query);
+  const matchesQuery = createSearchMatcher(query);
+  const packageQuery = query.trim().toLowerCase();
   // Without the dot, "co" or "and" would match nearly every package name.
-  const isPackageQuery = searchText.includes('.');
+  const isPackageQuery = packageQuery.includes('.');
   return apps.filter(
     (app) =>
-      app.searchLabel.includes(searchText) ||
-      (isPackageQuery && app.packageName.toLowerCase().includes(searchText)),
+      matchesQuery(app.searchLabel) ||
+      (isPackageQuery && app.packageName.toLowerCase().includes(packageQuery)),
   );
 }
 

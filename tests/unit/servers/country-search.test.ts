@@ -1,17 +1,20 @@
 import type { Language } from '@/i18n/languages';
-import { searchCountries } from '@/servers/country-search';
+import { searchAllCountries, searchCountries } from '@/servers/country-search';
 
 const COUNTRY_CODES = ['JP', 'KR', 'RU', 'US', 'PE', 'TR'];
 
 function searchCodes(query: string, language: Language = 'en') {
-  const groups = COUNTRY_CODES.map((countryCode) => ({ countryCode }));
-  return searchCountries(groups, query, language).map((group) => group.countryCode);
+  const countries = COUNTRY_CODES.map((countryCode) => ({ countryCode }));
+  return searchCountries(countries, query, language).map((country) => country.countryCode);
 }
 
 test.each([
   ['kor', 'en', 'KR'],
   ['KR', 'en', 'KR'],
   ['  south   KOREA\n', 'en', 'KR'],
+  ['korea south', 'en', 'KR'],
+  ['U.S.A.', 'en', 'US'],
+  ['ろしあ', 'ja', 'RU'],
   ['ＫＲ', 'ja', 'KR'],
   ['corée', 'fr', 'KR'],
   ['COREE', 'fr', 'KR'],
@@ -47,4 +50,15 @@ test.each(['', '   '])('returns every country for %j', (query) => {
 
 test.each(['atlantis', '.*', '[', '\\'])('returns no country for %j', (query) => {
   expect(searchCodes(query)).toEqual([]);
+});
+
+test.each(['Frankfurt', 'frankfurt, germany'])('%j finds a country by its city', (query) => {
+  const germany = { countryCode: 'DE', cities: ['Berlin', 'Frankfurt'] };
+  const japan = { countryCode: 'JP', cities: ['Tokyo'] };
+
+  expect(searchCountries([germany, japan], query, 'en')).toEqual([germany]);
+});
+
+test('finds a country that has no server among all countries', () => {
+  expect(searchAllCountries('germany', 'en')).toEqual(['DE']);
 });
