@@ -6,6 +6,7 @@ import { z } from 'zod/v3';
 
 import { purchaseTokenSchema, serverIdSchema, wireGuardKeySchema } from '@/api/operator-schemas';
 
+import { SUBSCRIPTION_STATUSES } from '../database/tables';
 import type { SubscriptionSelector } from '../repositories/subscriptions';
 
 const MAX_DAY_COUNT = 36_500;
@@ -33,6 +34,21 @@ export const parsePublicKey = createParser(wireGuardKeySchema);
 
 export const parseCity = createParser(
   z.string().regex(/^\P{Cc}{1,64}$/u, 'must be one line of 1 to 64 characters'),
+);
+
+export const parsePaymentReference = createParser(
+  z.string().regex(/^\P{Cc}{1,255}$/u, 'must be one line of 1 to 255 characters'),
+);
+
+export const parseStatus = createParser(
+  z
+    .string()
+    .toLowerCase()
+    .pipe(
+      z.enum(SUBSCRIPTION_STATUSES, {
+        message: `must be one of ${SUBSCRIPTION_STATUSES.join(', ')}`,
+      }),
+    ),
 );
 
 export const parseCountryCode = createParser(

@@ -6,15 +6,23 @@ import {
   parseDayCount,
   parseEndpoint,
   parseFutureTime,
+  parsePaymentReference,
   parsePublicKey,
   parseServerId,
+  parseStatus,
   parseSubscriptionSelector,
 } from './arguments';
 import type { Database } from '../database/tables';
+import { extendPaidSubscription, issuePaidSubscription } from '../repositories/payments';
 import { addServer, listServers, removeServer } from '../repositories/servers';
 import {
+  describeSubscription,
+  listSubscriptions,
+  replacePurchaseToken,
+  type SubscriptionFilter,
+} from '../repositories/subscription-support';
+import {
   extendSubscription,
-  getSubscription,
   issueSubscription,
   type PaidPeriod,
   revokeSubscription,
@@ -24,9 +32,10 @@ import {
 /** Runs a command's task on the database and outputs its result. */
 export type TaskRunner = (task: (database: Database) => Promise<unknown>) => Promise<void>;
 
-interface PeriodOptions {
+interface PaymentOptions {
   days?: number;
   until?: Date;
+  reference?: string;
 }
 
 interface ServerOptions {
@@ -36,7 +45,7 @@ interface ServerOptions {
   publicKey: string;
 }
 
-function getPaidPeriod({ days, until }: PeriodOptions): PaidPeriod | null {
+function getPaidPeriod({ days, until }: PaymentOptions): PaidPeriod | null {
   if (days) {
     return { days };
   }
@@ -48,6 +57,10 @@ function addSubscriptionCommands(parent: Command, runTask: TaskRunner): void {
   const untilOption = new Option('--until <time>', 'end of the paid period, in ISO 8601')
     .argParser(parseFutureTime)
     .conflicts('days');
+  const referenceOption = new Option(
+    '--reference <text>',
+    "the payment provider's ID of the payment, which counts once however often it is repeated",
+  ).argParser(parsePaymentReference);
   const selectorArgument = new Argument('<subscription>', 'id or purchase token').argParser(
     parseSubscriptionSelector,
   );
@@ -57,9 +70,15 @@ function addSubscriptionCommands(parent: Command, runTask: TaskRunner): void {
     .description('create a subscription and its purchase token; pending without a paid period')
     .addOption(daysOption)
     .addOption(untilOption)
-    .action((options: PeriodOptions) =>
-      runTask((database) => issueSubscription(database, getPaidPeriod(options))),
-    );
+    .addOption(referenceOption)
+    .action(({ reference, ...options }: PaymentOptions) => {
+      const period = getPaidPeriod(options);
+      return runTask((database) =>
+        reference
+          ? issuePaidSubscription(database, period, reference)
+          : issueSubscription(database, period),
+      );
+    });
 
   parent
     .command('extend')
@@ -67,12 +86,17 @@ function addSubscriptionCommands(parent: Command, runTask: TaskRunner): void {
     .addArgument(selectorArgument)
     .addOption(daysOption)
     .addOption(untilOption)
-    .action((selector: SubscriptionSelector, options: PeriodOptions) => {
+    .addOption(referenceOption)
+    .action((selector: SubscriptionSelector, { reference, ...options }: PaymentOptions) => {
       const period = getPaidPeriod(options);
       if (!period) {
         throw new Error('Either --days or --until is required');
       }
-      return runTask((database) => extendSubscription(database, selector, period));
+      return runTask((database) =>
+        reference
+          ? extendPaidSubscription(database, selector, period, reference)
+          : extendSubscription(database, selector, period),
+      );
     });
 
   parent
@@ -84,11 +108,28 @@ function addSubscriptionCommands(parent: Command, runTask: TaskRunner): void {
     );
 
   parent
-    .command('show')
-    .description('print the status and expiry of a subscription')
+    .command('replace-token')
+    .description('replace a lost or leaked purchase token and disconnect every device')
     .addArgument(selectorArgument)
     .action((selector: SubscriptionSelector) =>
-      runTask((database) => getSubscription(database, selector)),
+      runTask((database) => replacePurchaseToken(database, selector)),
+    );
+
+  parent
+    .command('show')
+    .description('print the status, expiry, devices and payments of a subscription')
+    .addArgument(selectorArgument)
+    .action((selector: SubscriptionSelector) =>
+      runTask((database) => describeSubscription(database, selector)),
+    );
+
+  parent
+    .command('list')
+    .description('print subscriptions, newest first')
+    .option('--status <status>', 'only those with this status', parseStatus)
+    .option('--reference <text>', 'only the one with this payment', parsePaymentReference)
+    .action((filter: SubscriptionFilter) =>
+      runTask((database) => listSubscriptions(database, filter)),
     );
 }
 

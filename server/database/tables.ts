@@ -1,6 +1,8 @@
 import type { Generated, Kysely } from 'kysely';
 
-export type SubscriptionStatus = 'pending' | 'active' | 'expired' | 'revoked';
+export const SUBSCRIPTION_STATUSES = ['pending', 'active', 'expired', 'revoked'] as const;
+
+export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 
 export interface Tables {
   subscriptions: {
@@ -17,6 +19,11 @@ export interface Tables {
     tunnel_address: string | null;
     last_used_at: Generated<Date>;
     created_at: Generated<Date>;
+  };
+  payments: {
+    reference: string;
+    subscription_ref: string;
+    credited_at: Date | null;
   };
   released_addresses: {
     tunnel_address: string;

@@ -1,26 +1,11 @@
-import { Command } from 'commander';
-
+import { getRemainingDays, runAdminCommand } from './support/admin-client';
 import { generatePublicKey } from './support/api-client';
 import { SERVER_ID, setUpOperator } from './support/operator-fixture';
-import { addAdminCommands } from '../../server/admin/commands';
 
-const DAY_MS = 24 * 60 * 60 * 1_000;
 const PUBLIC_KEY = generatePublicKey();
 
 const operator = setUpOperator();
-
-async function runAdmin(...args: string[]) {
-  let output = '';
-  const program = new Command().exitOverride().configureOutput({ writeErr: jest.fn() });
-  await addAdminCommands(program, async (task) => {
-    output = JSON.stringify(await task(operator.database));
-  }).parseAsync(args, { from: 'user' });
-  return JSON.parse(output);
-}
-
-function getRemainingDays({ expiresAt }: { expiresAt: string }) {
-  return (Date.parse(expiresAt) - Date.now()) / DAY_MS;
-}
+const runAdmin = (...args: string[]) => runAdminCommand(operator.database, args);
 
 describe('subscription', () => {
   const runCommand = (...args: string[]) => runAdmin('subscription', ...args);
@@ -93,6 +78,8 @@ describe('subscription', () => {
     ['issue --days 1 --until 2099-01-01T00:00:00Z', 'cannot be used with'],
     ['extend UNKNOWN-TOKEN', '--days or --until'],
     ['revoke UNKNOWN-TOKEN', 'No subscription has this purchase token'],
+    ['issue --reference=', 'must be one line'],
+    ['list --status paid', 'must be one of pending, active, expired, revoked'],
     ['revoke 42', 'a subscription id or a purchase token'],
   ])('%s fails with "%s"', async (commandLine, expectedMessage) => {
     await expect(runCommand(...commandLine.split(' '))).rejects.toThrow(expectedMessage);

@@ -40,6 +40,8 @@ class OperatorFixture {
     const client = createApiClient(api);
     return {
       ...client,
+      /** Returns the API's URL, for requests that need a real socket. */
+      listenOnLoopback: () => api.listen({ host: '127.0.0.1', port: 0 }),
       /** Issues an active subscription and verifies it from a new device. */
       createSubscriber: async (device: Partial<TestDevice> = {}) => {
         const { purchaseToken } = await issueSubscription(this.database, { days: 30 });
@@ -134,7 +136,7 @@ export function setUpOperator() {
   afterEach(async () => {
     await Promise.all(fixture.cleanups.splice(0).map((cleanUp) => cleanUp()));
     fixture.logLines = [];
-    await sql`truncate subscriptions, devices, released_addresses, servers`.execute(
+    await sql`truncate subscriptions, payments, devices, released_addresses, servers`.execute(
       fixture.database,
     );
     await sql`alter sequence tunnel_address_offsets restart`.execute(fixture.database);
