@@ -1,7 +1,7 @@
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply } from 'fastify';
 import { ZodError } from 'zod/v3';
 
-import type { ErrorCode } from '@/api/operator-schemas';
+import type { ErrorCode, ErrorResponse } from '@/api/operator-schemas';
 
 import { DatabaseUnavailableError } from '../database/connection';
 import { DeviceReplacedError } from '../repositories/devices';
@@ -75,4 +75,13 @@ export function toApiError(error: Error): ApiError {
     default:
       return new ApiError('internalError', 'Internal server error');
   }
+}
+
+export function sendError(reply: FastifyReply, error: ApiError): FastifyReply {
+  if (error.statusCode === 401) {
+    // RFC 6750, section 3.
+    reply.header('www-authenticate', 'Bearer');
+  }
+  const body: ErrorResponse = { code: error.code, message: error.message };
+  return reply.code(error.statusCode).headers(error.headers).send(body);
 }

@@ -17,6 +17,8 @@ export interface ApiConfig {
   port: number;
   trustedProxies: string[];
   dnsServers: string[];
+  /** Limits the time that a client takes to send a request, headers and body together. */
+  requestTimeoutMs: number;
   databaseTimeoutMs: number;
   gatewayTimeoutMs: number;
 }
@@ -53,6 +55,7 @@ export function parseApiConfig(environment: Environment): ApiConfig {
     port: variables.PORT,
     trustedProxies: variables.TERN_TRUSTED_PROXIES,
     dnsServers: variables.TERN_TUNNEL_DNS,
+    requestTimeoutMs: 10_000,
     // Together these stay below the app's 10 s request timeout, so that it receives the 503.
     databaseTimeoutMs: 3_000,
     gatewayTimeoutMs: 5_000,

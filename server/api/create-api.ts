@@ -1,36 +1,31 @@
-import { fastify, type FastifyInstance, type FastifyReply, LogController } from 'fastify';
+import { fastify, type FastifyInstance, LogController } from 'fastify';
 
-import type { ErrorResponse } from '@/api/operator-schemas';
-
-import { ApiError, toApiError } from './api-error';
+import { ApiError, sendError, toApiError } from './api-error';
 import type { ApiConfig } from './config';
 import { createEntitlementTokens } from './entitlement-tokens';
 import { createGatewayClient } from './gateway-client';
+import { registerLoadShedding } from './load-shedding';
 import { registerRateLimits } from './rate-limits';
 import { registerRoutes } from './routes';
 import { createDatabase } from '../database/connection';
 
 const MAX_BODY_BYTES = 4_096;
-const REQUEST_TIMEOUT_MS = 10_000;
+const TIMEOUT_CHECK_INTERVAL_MS = 500;
 
 export interface LogStream {
   write(line: string): void;
-}
-
-function sendError(reply: FastifyReply, error: ApiError): FastifyReply {
-  if (error.statusCode === 401) {
-    // RFC 6750, section 3.
-    reply.header('www-authenticate', 'Bearer');
-  }
-  const body: ErrorResponse = { code: error.code, message: error.message };
-  return reply.code(error.statusCode).headers(error.headers).send(body);
 }
 
 /** Builds the API on a migrated database. Closing it closes its database connections. */
 export async function createApi(config: ApiConfig, logStream: LogStream): Promise<FastifyInstance> {
   const api = fastify({
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: config.requestTimeoutMs,
+    // By default, Node gives a body at least its 60 s headersTimeout, and checks only every 30 s.
+    http: {
+      headersTimeout: config.requestTimeoutMs,
+      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    },
     trustProxy: config.trustedProxies,
     frameworkErrors: (error, _request, reply) => sendError(reply, toApiError(error)),
     logController: new LogController({ disableRequestLogging: true }),
@@ -45,6 +40,7 @@ export async function createApi(config: ApiConfig, logStream: LogStream): Promis
   });
   api.removeContentTypeParser('text/plain');
   const rateLimits = await registerRateLimits(api);
+  await registerLoadShedding(api);
 
   api.setNotFoundHandler(async () => {
     throw new ApiError('routeNotFound', 'No route matches the method and path');
