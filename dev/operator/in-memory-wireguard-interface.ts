@@ -1,15 +1,18 @@
 import { randomBytes } from 'node:crypto';
 
-import type {
-  InterfaceConfig,
-  PeerChanges,
-  WireGuardInterface,
+import {
+  type InterfaceConfig,
+  type PeerChanges,
+  WIREGUARD_GO_MAX_PEER_COUNT,
+  type WireGuardInterface,
 } from '../../server/gateway/wireguard-interface';
 
-/** Holds peers like a WireGuard interface, and carries no traffic. */
+/** Holds peers like a wireguard-go interface, and carries no traffic. */
 export class InMemoryWireGuardInterface implements WireGuardInterface {
   readonly peers = new Map<string, string>();
   publicKey = randomBytes(32).toString('base64');
+  /** With 0, the agent answers latency probes on any free port. */
+  listenPort = 0;
   isUp = true;
   private index = 1;
 
@@ -26,15 +29,17 @@ export class InMemoryWireGuardInterface implements WireGuardInterface {
   }
 
   async readConfig(): Promise<InterfaceConfig> {
-    return { publicKey: this.publicKey, peers: new Map(this.peers) };
+    return { publicKey: this.publicKey, listenPort: this.listenPort, peers: new Map(this.peers) };
   }
 
   async applyChanges(changes: PeerChanges): Promise<void> {
     for (const [publicKey, allowedIps] of changes) {
       if (allowedIps === null) {
         this.peers.delete(publicKey);
-      } else {
+      } else if (this.peers.has(publicKey) || this.peers.size < WIREGUARD_GO_MAX_PEER_COUNT) {
         this.peers.set(publicKey, allowedIps);
+      } else {
+        throw new Error('wg failed: Unable to modify interface: Invalid argument');
       }
     }
   }

@@ -1,6 +1,7 @@
 import { DatabaseError } from 'pg';
 
 import { PeerSynchronizer } from './peer-synchronizer';
+import { createProbeListener } from './probe-listener';
 import { createSerialRunner } from './serial-runner';
 import type { WireGuardInterface } from './wireguard-interface';
 import { createDatabase, DatabaseUnavailableError } from '../database/connection';
@@ -35,6 +36,7 @@ export function startGatewayAgent({
   const connectionOptions = { databaseUrl, timeoutMs: DATABASE_TIMEOUT_MS, logger };
   const database = createDatabase(connectionOptions);
   const synchronizer = new PeerSynchronizer(database, wireGuard);
+  const probeListener = createProbeListener(logger);
   const runner = createSerialRunner(() => runCycle().catch(handleFailure).catch(logFailure));
 
   const changedPublicKeys: string[] = [];
@@ -53,7 +55,8 @@ export function startGatewayAgent({
     const index = await wireGuard.readIndex();
     if (reconciledInterface?.index !== index || performance.now() >= nextReconcileAt) {
       nextReconcileAt = performance.now() + reconcileIntervalMs;
-      const { publicKey, peers } = await wireGuard.readConfig();
+      const { publicKey, listenPort, peers } = await wireGuard.readConfig();
+      probeListener.listen(listenPort);
       await synchronizer.synchronizeAllPeers(peers);
       reconciledInterface = { index, publicKey };
     }
@@ -115,6 +118,7 @@ export function startGatewayAgent({
       clearInterval(heartbeatTimer);
       await listener.close();
       await runner.waitUntilIdle();
+      probeListener.close();
       await markServerOffline(database, serverId).catch(logFailure);
       await database.destroy();
     },

@@ -1,5 +1,11 @@
-import type { InterfacePeers, PeerChanges, WireGuardInterface } from './wireguard-interface';
+import {
+  type InterfacePeers,
+  type PeerChanges,
+  WIREGUARD_GO_MAX_PEER_COUNT,
+  type WireGuardInterface,
+} from './wireguard-interface';
 import type { Database } from '../database/tables';
+import { getErrorMessage } from '../process/logger';
 import { type EntitledPeer, listEntitledPeers } from '../repositories/peers';
 
 /** Copies entitled peers from the database to the interface, through a cache that outlasts outages. */
@@ -32,7 +38,7 @@ export class PeerSynchronizer {
     for (const peer of peers) {
       this.cachedPeers.set(peer.publicKey, peer);
     }
-    await this.wireGuard.applyChanges(
+    await this.applyChanges(
       new Map(publicKeys.map((publicKey) => [publicKey, this.getAllowedIps(publicKey)])),
     );
   }
@@ -50,7 +56,23 @@ export class PeerSynchronizer {
         changes.set(publicKey, expectedAllowedIps);
       }
     }
-    await this.wireGuard.applyChanges(changes);
+    await this.applyChanges(changes);
+  }
+
+  private async applyChanges(changes: PeerChanges): Promise<void> {
+    try {
+      await this.wireGuard.applyChanges(changes);
+    } catch (error) {
+      const peerCount = this.cachedPeers.size;
+      if (peerCount <= WIREGUARD_GO_MAX_PEER_COUNT) {
+        throw error;
+      }
+      // wg(8) reports the limit only as "Invalid argument".
+      throw new Error(
+        `${peerCount} entitled peers exceed wireguard-go's limit of ${WIREGUARD_GO_MAX_PEER_COUNT}; ` +
+          `use the WireGuard kernel module (${getErrorMessage(error)})`,
+      );
+    }
   }
 
   private getAllowedIps(publicKey: string): string | null {

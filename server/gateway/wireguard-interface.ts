@@ -8,6 +8,7 @@ export type InterfacePeers = Map<string, string>;
 
 export interface InterfaceConfig {
   publicKey: string;
+  listenPort: number;
   peers: InterfacePeers;
 }
 
@@ -18,6 +19,8 @@ export interface WireGuardInterface {
   readConfig(): Promise<InterfaceConfig>;
   applyChanges(changes: PeerChanges): Promise<void>;
 }
+
+export const WIREGUARD_GO_MAX_PEER_COUNT = 65_536;
 
 const COMMAND_TIMEOUT_MS = 30_000;
 // Keeps the arguments of one command near 100 kB, well below ARG_MAX.
@@ -40,13 +43,13 @@ function runCommand(command: string, args: string[]): Promise<string> {
 /** wg(8), "show dump": a line for the interface, then one for each peer, with tab-separated fields. */
 function parseDump(dump: string): InterfaceConfig {
   const [interfaceLine = '', ...peerLines] = dump.split('\n');
-  const [, publicKey = ''] = interfaceLine.split('\t');
+  const [, publicKey = '', listenPort] = interfaceLine.split('\t');
   const peers: InterfacePeers = new Map();
   for (const line of peerLines) {
     const [peerPublicKey = '', , , allowedIps = ''] = line.split('\t');
     peers.set(peerPublicKey, allowedIps);
   }
-  return { publicKey, peers };
+  return { publicKey, listenPort: Number(listenPort), peers };
 }
 
 /** Drives a kernel or wireguard-go interface through wg(8) and ip(8). */

@@ -1,12 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { sql } from 'kysely';
+
 import { generatePublicKey } from './support/api-client';
 import { SERVER_ID, setUpOperator } from './support/operator-fixture';
 import { runConcurrently } from './support/run-concurrently';
 import type { InMemoryWireGuardInterface } from '../../dev/operator/in-memory-wireguard-interface';
 import type { GatewayAgentOptions } from '../../server/gateway/gateway-agent';
 import { removeServer } from '../../server/repositories/servers';
-import { extendSubscription, revokeSubscription } from '../../server/repositories/subscriptions';
+import {
+  extendSubscription,
+  issueSubscription,
+  revokeSubscription,
+} from '../../server/repositories/subscriptions';
 import { waitUntil } from '../network/testbed/wait-until';
 
 const HOUR_MS = 60 * 60_000;
@@ -125,6 +131,19 @@ test('retries a change that the interface rejected', async () => {
   await revokeSubscription(operator.database, device);
 
   await expectPeers(wireGuard, {});
+});
+
+test("names wireguard-go's limit when the entitled peers exceed it", async () => {
+  const { id } = await issueSubscription(operator.database, { days: 30 });
+  await sql`
+    insert into devices (subscription_ref, device_id, public_key, tunnel_address)
+    select ${id}, gen_random_uuid(), encode(sha256(int4send(index)), 'base64'), inet '100.80.0.1' + index
+    from generate_series(1, 65537) as index
+  `.execute(operator.database);
+
+  operator.startAgent({ wireGuard: await operator.registerServer(), heartbeatIntervalMs: HOUR_MS });
+
+  await operator.waitForLogLine("65537 entitled peers exceed wireguard-go's limit of 65536");
 });
 
 test('still applies revocations after its server is removed', async () => {
