@@ -5,6 +5,9 @@ import type { Database } from '../database/tables';
 // 100.80.0.0/12 is part of the RFC 6598 shared address space, which home networks do not use.
 const NETWORK_ADDRESS = '100.80.0.0';
 const BROADCAST_ADDRESS = '100.95.255.255';
+// A train's or a hotel's Wi-Fi can use this space too, and a phone whose tunnel has the address of
+// its router cannot reach that router. These are the usual router, network and broadcast addresses.
+const RESERVED_ADDRESS_PATTERN = /\.(0|1|254|255)$/;
 const RECLAIM_BATCH_SIZE = 1_000;
 
 export class AddressPoolExhaustedError extends Error {
@@ -35,7 +38,9 @@ async function takeUnusedAddress(transaction: Database): Promise<string | null> 
   const { address } = await transaction
     .selectNoFrom(nextUnusedAddress.as('address'))
     .executeTakeFirstOrThrow();
-  return address;
+  return address && RESERVED_ADDRESS_PATTERN.test(address)
+    ? takeUnusedAddress(transaction)
+    : address;
 }
 
 async function takeReleasedAddress(transaction: Database): Promise<string | undefined> {
