@@ -2,17 +2,16 @@ import { randomBytes } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
 
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 
 import { InMemoryWireGuardInterface } from './in-memory-wireguard-interface';
-import { TEST_PURCHASE_TOKENS } from './test-purchase-tokens';
+import { addTestSubscriptions } from './test-subscriptions';
 import { parseApiConfig } from '../../server/api/config';
 import { createApi } from '../../server/api/create-api';
 import { withDatabase } from '../../server/database/connection';
-import { migrateDatabase } from '../../server/database/migrate';
-import type { Database } from '../../server/database/tables';
+import { getCurrentSchemaName, migrateDatabase } from '../../server/database/migrate';
 import { startGatewayAgent } from '../../server/gateway/gateway-agent';
 import { addServer, recordHeartbeat } from '../../server/repositories/servers';
-import { issueSubscription } from '../../server/repositories/subscriptions';
 import { SAMPLE_GATEWAYS } from '../premium/sample-gateways';
 
 export interface DevOperator {
@@ -21,25 +20,23 @@ export interface DevOperator {
 }
 
 const SCHEMA_NAME = 'tern_dev_operator';
-const DAY_MS = 24 * 60 * 60 * 1_000;
 
-/** Returns a URL that sees only the new schema, which keeps the test tokens from production. */
-async function recreateSchema(databaseUrl: string): Promise<string> {
-  await withDatabase(databaseUrl, async ({ schema }) => {
-    await schema.dropSchema(SCHEMA_NAME).ifExists().cascade().execute();
-    await schema.createSchema(SCHEMA_NAME).execute();
+/**
+ * Returns a URL that shares subscriptions with `databaseUrl` and has a `servers` table of its own,
+ * so that a production API on the same database never offers the sample gateways.
+ */
+async function isolateServerTable(databaseUrl: string): Promise<string> {
+  const sharedSchemaName = await withDatabase(databaseUrl, async (database) => {
+    await database.schema.dropSchema(SCHEMA_NAME).ifExists().cascade().execute();
+    await database.schema.createSchema(SCHEMA_NAME).execute();
+    await sql`create table ${sql.id(SCHEMA_NAME, 'servers')} (like servers including all)`.execute(
+      database,
+    );
+    return getCurrentSchemaName(database);
   });
   const schemaUrl = new URL(databaseUrl);
-  schemaUrl.searchParams.set('options', `--search_path=${SCHEMA_NAME}`);
-  await migrateDatabase(schemaUrl.href);
+  schemaUrl.searchParams.set('options', `--search_path=${SCHEMA_NAME},${sharedSchemaName}`);
   return schemaUrl.href;
-}
-
-async function seedSubscriptions(database: Database): Promise<void> {
-  const yesterday = new Date(Date.now() - DAY_MS);
-  await issueSubscription(database, { days: 30 }, TEST_PURCHASE_TOKENS.active);
-  await issueSubscription(database, { until: yesterday }, TEST_PURCHASE_TOKENS.expired);
-  await issueSubscription(database, null, TEST_PURCHASE_TOKENS.pending);
 }
 
 /** The browser preview is served from another port. A phone needs no CORS. */
@@ -53,13 +50,13 @@ function allowCrossOriginRequests(api: FastifyInstance): void {
 
 /** Starts the real API and gateway agents on fresh sample data, on every network interface. */
 export async function startDevOperator(databaseUrl: string): Promise<DevOperator> {
-  const schemaUrl = await recreateSchema(databaseUrl);
+  await migrateDatabase(databaseUrl);
+  const schemaUrl = await isolateServerTable(databaseUrl);
   const gateways = SAMPLE_GATEWAYS.map((server) => ({
     server,
     wireGuard: new InMemoryWireGuardInterface(),
   }));
   await withDatabase(schemaUrl, async (database) => {
-    await seedSubscriptions(database);
     for (const { server, wireGuard } of gateways) {
       await addServer(database, { ...server, publicKey: wireGuard.publicKey });
       await recordHeartbeat(database, server.id, wireGuard.publicKey);
@@ -73,6 +70,7 @@ export async function startDevOperator(databaseUrl: string): Promise<DevOperator
   const api = await createApi(config, process.stderr);
   api.log.level = 'warn';
   allowCrossOriginRequests(api);
+  await withDatabase(databaseUrl, (database) => addTestSubscriptions(api, database));
   await api.listen({ host: '0.0.0.0', port: 0 });
 
   const agents = gateways.map(({ server, wireGuard }) =>

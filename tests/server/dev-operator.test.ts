@@ -1,9 +1,11 @@
+import { runAdminCommand } from './support/admin-client';
 import { generatePublicKey, matchError } from './support/api-client';
 import { type ApiProcess, startApiProcess } from './support/api-process';
 import { createEmptyDatabase, type TemporaryDatabase } from './support/temporary-database';
 import { type DevOperator, startDevOperator } from '../../dev/operator/start-dev-operator';
 import { TEST_PURCHASE_TOKENS } from '../../dev/operator/test-purchase-tokens';
 import { SAMPLE_GATEWAYS } from '../../dev/premium/sample-gateways';
+import { withDatabase } from '../../server/database/connection';
 
 const deviceId = crypto.randomUUID();
 
@@ -12,10 +14,14 @@ let devOperator: DevOperator;
 let devUrl: string;
 let productionApi: ApiProcess;
 
-beforeAll(async () => {
-  database = await createEmptyDatabase();
+async function startOperator() {
   devOperator = await startDevOperator(database.url);
   devUrl = `http://127.0.0.1:${devOperator.port}`;
+}
+
+beforeAll(async () => {
+  database = await createEmptyDatabase();
+  await startOperator();
   productionApi = await startApiProcess(database.url);
 }, 90_000);
 
@@ -37,10 +43,44 @@ function verifyPurchase(apiUrl: string, purchaseToken: string) {
   return postJson(`${apiUrl}/v1/subscription/verify`, { deviceId, purchaseToken });
 }
 
+function runAdmin(...args: string[]) {
+  return withDatabase(database.url, (connection) => runAdminCommand(connection, args));
+}
+
 test.each(['active', 'expired', 'pending'] as const)('seeds the %s test token', async (status) => {
   const { body } = await verifyPurchase(devUrl, TEST_PURCHASE_TOKENS[status]);
 
   expect(body.status).toBe(status);
+});
+
+test('accepts a token that the admin CLI issues with the same DATABASE_URL', async () => {
+  const { purchaseToken } = await runAdmin('subscription', 'issue', '--days', '30');
+
+  expect((await verifyPurchase(devUrl, purchaseToken)).body.status).toBe('active');
+});
+
+describe('after a restart', () => {
+  async function restartOperator() {
+    await devOperator.close();
+    await startOperator();
+  }
+
+  test('still accepts a token of the admin CLI', async () => {
+    const { purchaseToken } = await runAdmin('subscription', 'issue', '--days', '30');
+
+    await restartOperator();
+
+    expect((await verifyPurchase(devUrl, purchaseToken)).body.status).toBe('active');
+  });
+
+  test('resets a test subscription that was revoked', async () => {
+    const { body } = await verifyPurchase(devUrl, TEST_PURCHASE_TOKENS.active);
+    await runAdmin('subscription', 'revoke', body.renewalReference);
+
+    await restartOperator();
+
+    expect((await verifyPurchase(devUrl, TEST_PURCHASE_TOKENS.active)).body.status).toBe('active');
+  });
 });
 
 test('refuses the refused test token', async () => {
@@ -73,6 +113,10 @@ describe('the production server on the same database', () => {
     const response = await verifyPurchase(productionApi.url, purchaseToken);
 
     expect(response).toEqual(matchError(403, 'purchaseTokenRefused'));
+  });
+
+  test('has no sample gateway', async () => {
+    expect(await runAdmin('server', 'list')).toEqual([]);
   });
 
   test('sends no CORS header', async () => {
