@@ -1,4 +1,4 @@
-// Runs before a device build, which it stops when a TERN_* variable is missing or invalid.
+// Runs before a device build. Lists the optional parts, and fails on a partial or invalid group.
 import { resolve } from 'node:path';
 
 import { loadProjectEnv } from '@expo/env';
@@ -11,7 +11,11 @@ loadProjectEnv(resolve(__dirname, '..'), {
 });
 
 try {
-  parseAppConfig(process.env);
+  const { premium, speedTest, helpUrl } = parseAppConfig(process.env);
+  const groups = { Premium: premium, 'Speed test': speedTest, 'Help site': helpUrl };
+  for (const [name, group] of Object.entries(groups)) {
+    console.log(`${name}: ${group ? 'included' : 'left out, because its variables are not set'}`);
+  }
 } catch (error) {
   console.error(error instanceof Error ? `${error.message}. See .env.example.` : error);
   process.exit(1);
