@@ -68,6 +68,7 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
   tunnel: { tunnelId: string; ip: string; isStalled: boolean } | null = null;
 
   interfaceCreationCount = 0;
+  overlappingStartCount = 0;
   readonly probedIps: string[] = [];
   readonly probedGatewayIps: string[] = [];
   readonly startedIps: string[] = [];
@@ -94,10 +95,6 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
 
   get isTrafficBlocked(): boolean {
     return this.interfaceConfig?.scope === 'allApps' && this.tunnel === null;
-  }
-
-  get isTunnelStarting(): boolean {
-    return this.pendingTunnelId !== null;
   }
 
   get isWakeLockHeld(): boolean {
@@ -283,6 +280,7 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
       return { ok: false, reason: 'cancelled' };
     }
     this.startedIps.push(ip);
+    this.overlappingStartCount += this.tunnel || this.pendingTunnelId ? 1 : 0;
     this.setTunnel(null);
     this.pendingTunnelId = tunnelId;
     const result = await this.awaitOutcome(outcome);

@@ -51,6 +51,24 @@ test.each([
   },
 );
 
+test('snooze takes its minutes from the task', async () => {
+  const app = await startConnectedRuntime();
+  const expectedResumeAt = new Date(app.clock.now() + 15 * MINUTE_MS).toISOString();
+
+  await runHeadlessTask(app, { command: 'snooze', snoozeMinutes: 15, sentAtMs: app.clock.now() });
+
+  expect(app.getState().resumeAt).toBe(expectedResumeAt);
+});
+
+test('changeServer moves to another server', async () => {
+  const app = await startConnectedRuntime();
+
+  await runTaskToEnd(app, 'changeServer');
+  await app.clock.advanceBy(MINUTE_MS);
+
+  expect(new Set(app.engine.startedIps).size).toBe(2);
+});
+
 test('awaitStable lasts through a failover', async () => {
   const app = await startConnectedRuntime();
   app.engine.dropTunnel();

@@ -1,4 +1,11 @@
-import { restartRuntime, startConnectedRuntime, startRuntime } from '../support/test-runtime';
+import { startPaidConnection } from '../premium/premium-runtime';
+import {
+  MINUTE_MS,
+  restartProcess,
+  restartRuntime,
+  startConnectedRuntime,
+  startRuntime,
+} from '../support/test-runtime';
 
 test('a fresh install has the safe defaults', async () => {
   const app = await startRuntime();
@@ -46,6 +53,90 @@ test('a drop that overtakes the startup snapshot is not reported as connected', 
 
   expect(app.getState().status).toBe('reconnecting');
 });
+
+test('a runtime that starts while the tunnel is stalled reports a weak connection', async () => {
+  const previousApp = await startConnectedRuntime();
+  previousApp.engine.setTunnelStalled(true);
+
+  const app = await restartRuntime(previousApp);
+
+  expect(app.getState()).toMatchObject({ status: 'connected', isWeak: true });
+});
+
+describe('a new process', () => {
+  test('continues the session', async () => {
+    const app = await restartProcess(await startConnectedRuntime());
+
+    await app.advanceUntilStable();
+
+    expect(app.getState().status).toBe('connected');
+  });
+
+  test('stays idle after a disconnect', async () => {
+    const previousApp = await startConnectedRuntime();
+    previousApp.connection.disconnect();
+
+    const app = await restartProcess(previousApp);
+    await app.clock.advanceBy(MINUTE_MS);
+
+    expect(app.getState().status).toBe('idle');
+  });
+
+  test('does not displace another VPN', async () => {
+    const previousApp = await startConnectedRuntime();
+    previousApp.engine.hasOtherVpn = true;
+
+    const app = await restartProcess(previousApp);
+    await app.advanceUntilStable();
+
+    expect(app.getState()).toMatchObject({ status: 'idle', errorCode: 'otherVpnActive' });
+    expect(app.engine.hasOtherVpn).toBe(true);
+  });
+
+  test('shows no dialog when consent is missing', async () => {
+    const previousApp = await startConnectedRuntime();
+    previousApp.engine.permission = 'notGranted';
+
+    const app = await restartProcess(previousApp);
+    await app.clock.advanceBy(MINUTE_MS);
+
+    expect(app.getState()).toMatchObject({ status: 'idle', errorCode: 'consentMissing' });
+  });
+});
+
+describe.each(['tern.settings', 'tern.excludedApps'])(
+  "a subscriber's restore that cannot read %s",
+  (key) => {
+    async function restoreWithUnreadableRecord() {
+      jest.spyOn(console, 'warn').mockImplementation();
+      const previousApp = await startPaidConnection();
+      previousApp.storage.unreadableKeys.add(key);
+      const app = await restartProcess(previousApp);
+      await app.clock.advanceBy(MINUTE_MS);
+      return app;
+    }
+
+    test('stays blocked and says why', async () => {
+      const app = await restoreWithUnreadableRecord();
+
+      expect(app.getState().errorCode).toBe('storageUnavailable');
+      expect(app.engine.isTrafficBlocked).toBe(true);
+    });
+
+    test('connects to the paid country once a read succeeds', async () => {
+      const app = await restoreWithUnreadableRecord();
+
+      app.storage.unreadableKeys.clear();
+      await app.clock.advanceBy(MINUTE_MS);
+
+      expect(app.getState()).toMatchObject({
+        status: 'connected',
+        serverSource: 'premium',
+        countryCode: 'DE',
+      });
+    });
+  },
+);
 
 describe('the startup interface', () => {
   test('equals the interface of a free connection', async () => {

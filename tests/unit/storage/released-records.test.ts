@@ -130,6 +130,24 @@ test.each(RELEASED_RECORDS)(
   },
 );
 
+test('tern.tunnel version 1 keeps the paid address', async () => {
+  const storage = createReleasedStorage();
+  const data = {
+    tunnelId: '1798761600000-1',
+    wireGuardAddress: '100.80.0.2/32',
+    serverId: 'de-fra-1',
+    serverSource: 'premium',
+    countryCode: 'DE',
+    latencyMs: null,
+    since: '2027-01-01T00:00:00.000Z',
+  };
+  storage.values.set('tern.tunnel', JSON.stringify({ version: 1, data }));
+
+  const { connection } = await startRuntimeWithStorage(storage);
+
+  expect(connection.machine.getState().context.wireGuardAddress).toBe('100.80.0.2/32');
+});
+
 test.each([
   'tern.settings',
   'tern.excludedApps',

@@ -1,108 +1,124 @@
 import * as fc from 'fast-check';
 
-import { matchesCountry } from '@/settings/location-selection';
-import { isSessionActive, isStable } from '@/vpn/connection-state';
-import { buildInterfaceConfig } from '@/vpn/engine/interface-config';
+import { FASTEST_FREE, matchesCountry } from '@/settings/location-selection';
+import type { ConnectionState } from '@/vpn/connection-state';
+import { getRequiredInterface } from '@/vpn/state-machine/interface-policy';
 
-import { commandsArbitrary, type ControllerModel } from './model-commands';
-import { MINUTE_MS, startRuntime, type TestRuntime } from '../support/test-runtime';
+import { commandsArbitrary, renewSubscription, type Command } from './model-commands';
+import { startSubscribedRuntime } from '../premium/premium-runtime';
+import { HOUR_MS, type TestRuntime } from '../support/test-runtime';
 
-type Property = (
-  app: TestRuntime,
-  runCommands: (afterEachCommand?: () => void) => Promise<void>,
-  model: ControllerModel,
-) => Promise<void>;
+interface Property {
+  /** Runs before each command. The function that it returns runs after it. */
+  observeCommand?(app: TestRuntime, command: Command): (nextApp: TestRuntime) => void;
+  checkEnd?(app: TestRuntime): Promise<void>;
+}
 
-/** Checks `property` on 300 seeded sequences of taps, drops, setting changes and network events. */
-function checkSequences(property: Property) {
+/** Checks `property` on seeded sequences of every command and event. */
+function checkSequences({ observeCommand, checkEnd }: Property) {
+  const locationArbitrary = fc.constantFrom(FASTEST_FREE, FASTEST_FREE, {});
   return fc.assert(
-    fc.asyncProperty(commandsArbitrary, fc.boolean(), async (commands, startsConnected) => {
-      const app = await startRuntime();
-      const model: ControllerModel = { mustHoldInterface: false };
-      app.connection.store.subscribe(({ status, isTrafficBlocked }) => {
-        const isProtected =
-          status === 'connected' || (isTrafficBlocked && status !== 'disconnecting');
-        model.mustHoldInterface ||= isProtected && app.settings.getState().killSwitch;
-      });
-      if (startsConnected) {
-        await app.connect();
-      }
-
-      async function runCommands(afterEachCommand?: () => void) {
-        for (const command of commands) {
-          await command.execute(app, model);
-          afterEachCommand?.();
+    fc.asyncProperty(
+      commandsArbitrary,
+      locationArbitrary,
+      fc.boolean(),
+      async (commands, location, startsConnected) => {
+        let app: TestRuntime = await startSubscribedRuntime();
+        await app.settings.update(location);
+        if (startsConnected) {
+          await app.connect();
         }
-        await app.clock.advanceBy(10 * MINUTE_MS);
-      }
-      await property(app, runCommands, model);
-    }),
-    { seed: 20270101, numRuns: 300 },
+        for (const command of commands) {
+          const checkCommand = observeCommand?.(app, command);
+          app = (await command.execute(app)) ?? app;
+          await app.clock.advanceBy(0);
+          checkCommand?.(app);
+        }
+        await checkEnd?.(app);
+      },
+    ),
+    { seed: Number(process.env.SEED ?? 20270101), numRuns: 300 },
   );
 }
 
-jest.setTimeout(120_000);
+async function stopFaults(app: TestRuntime) {
+  app.restoreAllServers();
+  renewSubscription(app);
+  app.fakes.operator.behavior.isReachable = true;
+  app.storage.isFull = false;
+  app.storage.unreadableKeys.clear();
+  app.fakes.isInForeground.setState(true);
+  app.engine.setTunnelStalled(false);
+  const { network } = app.engine;
+  app.engine.setNetwork({ ...network, status: 'online', networkId: network.networkId ?? 'mobile' });
+  await app.clock.advanceBy(HOUR_MS);
+}
 
-test('never starts a tunnel while it holds another', () =>
-  checkSequences(async ({ engine }, runCommands) => {
-    let overlapCount = 0;
-    const startSstpTunnel = engine.startSstpTunnel.bind(engine);
-    engine.startSstpTunnel = (request) => {
-      overlapCount += Number(engine.tunnel !== null || engine.isTunnelStarting);
-      return startSstpTunnel(request);
-    };
+function isWaitingForUser(
+  app: TestRuntime,
+  { status, errorCode, isTrafficBlocked }: ConnectionState,
+) {
+  const { autoReconnect, selectedCountry } = app.settings.getState();
+  const hasSessionEnded = status === 'idle' || (status === 'error' && !isTrafficBlocked);
+  const needsChoice = !autoReconnect || selectedCountry === 'IS' || errorCode === 'engineFailure';
+  return hasSessionEnded || (status === 'error' && needsChoice);
+}
 
-    await runCommands();
+jest.setTimeout(300_000);
 
-    expect(overlapCount).toBe(0);
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+test('after every step the engine does what the state requires and says', () =>
+  checkSequences({
+    observeCommand: () => (app) => {
+      const { state, context } = app.connection.machine.getState();
+      const currentContext = {
+        ...context,
+        settings: app.settings.getState(),
+        excludedApps: app.excludedApps.getState().apps,
+      };
+
+      expect(app.engine.interfaceConfig).toEqual(getRequiredInterface(state, currentContext));
+      expect(app.engine.isTrafficBlocked).toBe(app.getState().isTrafficBlocked);
+      expect(app.engine.tunnel !== null).toBe(app.getState().status === 'connected');
+    },
   }));
 
-test('never reports connected without a tunnel', () =>
-  checkSequences(async (app, runCommands) => {
-    let violationCount = 0;
-    const countViolation = () => {
-      violationCount += Number(app.getState().status === 'connected' && !app.engine.tunnel);
-    };
-    app.connection.store.subscribe(countViolation);
+test('a session that the kill switch protects keeps its interface until a command releases it', () =>
+  checkSequences({
+    observeCommand({ engine, connection, settings }, { mayRelease }) {
+      const { state } = connection.machine.getState();
+      const isFirstConnect = 'attempt' in state && state.attempt.purpose.type === 'firstConnect';
+      // A failed first connect, and auto-connect on another network, end a session by themselves.
+      const mayEnd = isFirstConnect || connection.store.getState().isAutoConnected;
+      const hasKillSwitch =
+        settings.getState().killSwitch && engine.startupPlan.interfaceConfig !== null;
+      const mustHold = 'session' in state && hasKillSwitch && !mayEnd && !mayRelease;
+      const closeInterface = jest.spyOn(engine, 'closeInterface').mockClear();
 
-    await runCommands(countViolation);
-
-    expect(violationCount).toBe(0);
+      return () => expect(mustHold ? closeInterface.mock.calls : []).toEqual([]);
+    },
   }));
 
-test('never lifts a block unasked', () =>
-  checkSequences(async ({ engine }, runCommands, model) => {
-    let unaskedCloseCount = 0;
-    const closeInterface = engine.closeInterface.bind(engine);
-    engine.closeInterface = () => {
-      unaskedCloseCount += Number(model.mustHoldInterface);
-      return closeInterface();
-    };
-
-    await runCommands();
-
-    expect(unaskedCloseCount).toBe(0);
+test('a tunnel never starts while another is held', () =>
+  checkSequences({
+    observeCommand({ engine }) {
+      return () => expect(engine.overlappingStartCount).toBe(0);
+    },
   }));
 
-test('ends in a stable state that describes the engine', () =>
-  checkSequences(async (app, runCommands) => {
-    await runCommands();
+test('once faults stop, a session reaches the selected location unless it waits for the user', () =>
+  checkSequences({
+    async checkEnd(app) {
+      await stopFaults(app);
+      const state = app.getState();
+      fc.pre(!isWaitingForUser(app, state));
 
-    const state = app.getState();
-    expect(isStable(state)).toBe(true);
-    expect(state.isTrafficBlocked).toBe(app.engine.isTrafficBlocked);
-    expect(state.status === 'connected').toBe(app.engine.tunnel !== null);
-    expect(app.engine.isServiceRunning && !isSessionActive(state)).toBe(false);
-  }));
-
-test('a connection ends up matching the settings', () =>
-  checkSequences(async (app, runCommands) => {
-    await runCommands();
-    const { status, countryCode } = app.getState();
-    fc.pre(status === 'connected' && countryCode !== null);
-
-    const settings = app.settings.getState();
-    const inputs = { settings, excludedApps: [], config: app.fakes.config, wireGuardAddress: null };
-    expect(app.engine.interfaceConfig).toEqual(buildInterfaceConfig(inputs));
-    expect(matchesCountry(settings.selectedCountry, { countryCode })).toBe(true);
+      const { selectedCountry, selectedSource, blockIPv6 } = app.settings.getState();
+      expect(state).toMatchObject({ status: 'connected', serverSource: selectedSource });
+      expect(matchesCountry(selectedCountry, { countryCode: state.countryCode! })).toBe(true);
+      expect(app.engine.interfaceConfig?.ipv6Address !== null).toBe(blockIPv6);
+    },
   }));

@@ -1,7 +1,7 @@
 import { getLocationSelection } from '@/settings/location-selection';
 
 import { enterState, keepState, type Context, type Transition } from '../transition';
-import { redirectAttempt } from '../transitions/attempt-changes';
+import { handleAttemptTimer, redirectAttempt } from '../transitions/attempt-changes';
 import { beginAttempt, enterAwaitingConsent, enterLoggingIn } from '../transitions/attempt-steps';
 import { createStoppedState, endSession } from '../transitions/session-lifecycle';
 import type { ConsentResult, TunnelEvent } from '../tunnel-event';
@@ -25,6 +25,8 @@ export function handleAwaitingConsent(
     case 'networkChanged':
     case 'subscriptionEnded':
       return keepState({ ...state, target: null });
+    case 'timerElapsed':
+      return handleAttemptTimer(state, event.timer, context);
     case 'restore':
       return redirectAttempt(state, event, context);
     case 'disconnect':
@@ -36,7 +38,6 @@ export function handleAwaitingConsent(
     case 'dismissError':
     case 'contextChanged':
     case 'subscriptionRenewed':
-    case 'timerElapsed':
       return keepState(state);
   }
 }
