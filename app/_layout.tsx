@@ -24,6 +24,8 @@ export { AppErrorScreen as ErrorBoundary } from '@/screens/app-error-screen';
 /** Puts the tabs beneath a screen that a deep link opens, so that Back stays in the app. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'fade' } as const;
+
 void preventAutoHideAsync();
 
 function createQueryClient(): QueryClient {
@@ -78,7 +80,10 @@ function RootStack(): ReactElement {
 
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
-      <Stack screenOptions={{ headerShown: false, animation }} />
+      <Stack screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="snooze" options={SHEET_OPTIONS} />
+      </Stack>
     </ThemeProvider>
   );
 }

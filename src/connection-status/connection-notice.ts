@@ -1,90 +1,60 @@
 import type { TFunction } from 'i18next';
 
-import type { Language } from '@/i18n/languages';
-import type { Settings } from '@/settings/settings-store';
-import type { ConnectionErrorCode, ConnectionState } from '@/vpn/connection-state';
+import type { ConnectionState } from '@/vpn/connection-state';
 
-import { getLocationName } from './connection-presentation';
+import { isSwitchRunning } from './connection-presentation';
+import { getFailedSwitchNotice, getFailureNotice } from './failure-notice';
+import type { ConnectionNotice, NoticeAction } from './notice';
+import type { StatusContext } from './status-context';
 
-export type NoticeAction =
-  'retry' | 'disconnect' | 'useFastest' | 'useFree' | 'renew' | 'signInToWifi';
-
-export interface ConnectionNotice {
-  /** Selects the icon and the color. */
-  kind: 'paused' | 'offline' | 'wifiSignIn' | 'subscription' | 'warning' | 'error';
-  title: string;
-  message: string;
-  /** The last action is the main one. */
-  actions: NoticeAction[];
-  isDismissible?: boolean;
-}
-
-export interface NoticeContext {
-  t: TFunction;
-  language: Language;
-  selectedSource: Settings['selectedSource'];
-  isSubscribed: boolean;
-}
-
-type FailureCode = Exclude<
-  ConnectionErrorCode,
-  'permissionDenied' | 'otherVpnAlwaysOn' | 'revoked' | 'offline' | 'captivePortal'
->;
+/** Beyond this, Disconnect is left to the power button. */
+const MAX_ACTION_COUNT = 2;
 
 /** Returns what Home has to explain about `state`, or null when the power button says it all. */
 export function getConnectionNotice(
   state: ConnectionState,
-  context: NoticeContext,
+  context: StatusContext,
 ): ConnectionNotice | null {
   const notice = getCauseNotice(state, context);
-  return notice && state.isTrafficBlocked
+  return notice && state.isTrafficBlocked && notice.actions.length < MAX_ACTION_COUNT
     ? { ...notice, actions: ['disconnect', ...notice.actions] }
     : notice;
 }
 
-function getCauseNotice(state: ConnectionState, context: NoticeContext): ConnectionNotice | null {
-  const { errorCode, isTrafficBlocked, requestedCountry } = state;
-  const { t, language } = context;
+function getCauseNotice(state: ConnectionState, context: StatusContext): ConnectionNotice | null {
+  const { errorCode, status } = state;
+  const { t } = context;
   switch (errorCode) {
     case null:
     case 'offline':
-      return state.status === 'reconnecting' ? getRecoveryNotice(state, t) : null;
+      return status === 'reconnecting' ? getRecoveryNotice(state, t) : getAdvisoryNotice(state, t);
     case 'permissionDenied':
     case 'otherVpnAlwaysOn':
       // These have a screen of their own.
       return null;
     case 'revoked':
-      return {
-        kind: 'warning',
-        title: t('notices.revoked.title'),
-        message: t('notices.revoked.message'),
-        actions: [],
-        isDismissible: true,
-      };
-    case 'captivePortal':
-      return {
-        kind: 'wifiSignIn',
-        title: t('notices.captivePortal.title'),
-        message: t(`notices.captivePortal.${isTrafficBlocked ? 'blockedMessage' : 'message'}`),
-        actions: ['signInToWifi'],
-      };
-    default:
-      if (state.status !== 'connected' || requestedCountry === null) {
-        return getFailureNotice(errorCode, isTrafficBlocked, context);
-      }
+    case 'otherVpnActive':
+    case 'consentMissing':
       return {
         kind: 'warning',
         title: t(`notices.${errorCode}.title`),
-        message: t('notices.locationChangeFailed', {
-          location: getLocationName(requestedCountry, language, t),
-        }),
-        actions: [],
-        isDismissible: true,
+        message: t(`notices.${errorCode}.message`),
+        actions: errorCode === 'consentMissing' ? ['allowVpn'] : [],
+        isDismissible: status === 'idle',
       };
+    case 'captivePortal':
+      return getSessionSignInNotice(state, context);
+    default:
+      return status === 'connected'
+        ? getFailedSwitchNotice(errorCode, state, context)
+        : getFailureNotice(errorCode, state, context);
   }
 }
 
 function getRecoveryNotice(state: ConnectionState, t: TFunction): ConnectionNotice | null {
+  if (isSwitchRunning(state)) {
+    return null;
+  }
   const isOffline = state.errorCode === 'offline';
   if (state.isTrafficBlocked) {
     const message = t(isOffline ? 'notices.paused.offline' : 'notices.paused.reconnecting');
@@ -94,35 +64,50 @@ function getRecoveryNotice(state: ConnectionState, t: TFunction): ConnectionNoti
     const title = t('connection.waitingForNetwork');
     return { kind: 'offline', title, message: t('notices.offline'), actions: [] };
   }
-  // A restart keeps the interface, so traffic leaves the tunnel only once the retries begin.
-  if (state.retryCount > 0) {
-    const title = t('notices.unprotected.title');
-    return { kind: 'warning', title, message: t('notices.unprotected.message'), actions: [] };
+  const title = t('notices.unprotected.title');
+  return { kind: 'unprotected', title, message: t('notices.unprotected.message'), actions: [] };
+}
+
+/** For a state with no fault: a snooze, or a sign-in page that no session waits for. */
+function getAdvisoryNotice(
+  { status, resumeAt, network }: ConnectionState,
+  t: TFunction,
+): ConnectionNotice | null {
+  const needsSignIn = network.status === 'captivePortal' || network.wifi?.signIn === 'required';
+  if (resumeAt !== null) {
+    return {
+      kind: 'unprotected',
+      title: t('notices.snoozed.title'),
+      message: t('notices.snoozed.message'),
+      actions: needsSignIn ? ['extendSnooze', 'signInToWifi'] : ['stayOff', 'extendSnooze'],
+    };
+  }
+  if (needsSignIn && status === 'idle') {
+    return createSignInNotice(t('notices.captivePortal.idleMessage'), [], t);
+  }
+  if (needsSignIn && network.status === 'online') {
+    return createSignInNotice(t('notices.captivePortal.mobileDataMessage'), [], t);
   }
   return null;
 }
 
-function getFailureNotice(
-  errorCode: FailureCode,
-  isTrafficBlocked: boolean,
-  { t, selectedSource, isSubscribed }: NoticeContext,
+function getSessionSignInNotice(
+  { isTrafficBlocked }: ConnectionState,
+  { t, isLockdownEnabled }: StatusContext,
 ): ConnectionNotice {
-  if (errorCode === 'subscriptionExpired' && !isSubscribed) {
-    return {
-      kind: 'subscription',
-      title: t('notices.subscriptionExpired.title'),
-      message: t(`notices.subscriptionExpired.${isTrafficBlocked ? 'blockedMessage' : 'message'}`),
-      actions: ['renew', 'useFree'],
-    };
+  if (isLockdownEnabled) {
+    return createSignInNotice(t('notices.captivePortal.lockdownMessage'), ['openVpnSettings'], t);
   }
+  return isTrafficBlocked
+    ? createSignInNotice(t('notices.captivePortal.blockedMessage'), ['snoozeForSignIn'], t)
+    : createSignInNotice(t('notices.captivePortal.message'), [], t);
+}
 
-  const cause = errorCode === 'subscriptionExpired' ? 'subscriptionRenewed' : errorCode;
-  // Fastest is a volunteer relay, and a subscriber has to know that before choosing it.
-  const fallbackAction = selectedSource === 'premium' ? 'useFree' : 'useFastest';
-  return {
-    kind: cause === 'subscriptionRenewed' ? 'subscription' : 'error',
-    title: t(`notices.${cause}.title`),
-    message: t(isTrafficBlocked ? 'notices.paused.error' : `notices.${cause}.message`),
-    actions: cause === 'noServersInCountry' ? ['retry', fallbackAction] : ['retry'],
-  };
+function createSignInNotice(
+  message: string,
+  fallbackActions: NoticeAction[],
+  t: TFunction,
+): ConnectionNotice {
+  const title = t('notices.captivePortal.title');
+  return { kind: 'wifiSignIn', title, message, actions: [...fallbackActions, 'signInToWifi'] };
 }

@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import { getCountryName } from '@/i18n/countries';
+import { formatTime } from '@/i18n/format';
 import type { Language } from '@/i18n/languages';
 import type { SystemStatus } from '@/native/system-integration';
 import { FASTEST } from '@/settings/settings-store';
 import type { ConnectionState } from '@/vpn/connection-state';
-import { MAX_RETRY_COUNT } from '@/vpn/retry-policy';
+
+import type { TextContext } from './status-context';
 
 export type ConnectionTone = SystemStatus['tone'];
 
@@ -18,82 +20,103 @@ export interface ConnectionPresentation {
   summary: string;
 }
 
-type StatusPresentation = Omit<ConnectionPresentation, 'summary'> & { summary?: string };
-
 export function getConnectionPresentation(
   state: ConnectionState,
-  t: TFunction,
+  context: TextContext,
 ): ConnectionPresentation {
-  const { tone, title, detail, summary = title } = getStatusPresentation(state, t);
-  return {
-    tone,
-    title,
-    detail,
-    summary: state.isTrafficBlocked ? t('connection.internetPaused') : summary,
-  };
-}
-
-function getStatusPresentation(state: ConnectionState, t: TFunction): StatusPresentation {
-  const connecting = { tone: 'busy', title: t('connection.connecting') } as const;
+  const { t } = context;
   switch (state.status) {
-    case 'idle': {
-      const detail = t('connection.notProtected');
-      return { tone: 'idle', title: t('connection.connect'), detail, summary: detail };
-    }
+    case 'idle':
+      return getIdlePresentation(state, context);
     case 'loadingList':
-      return { ...connecting, detail: t('connection.loadingServers') };
     case 'probing':
-      return {
-        ...connecting,
-        detail: t('connection.testingServers', { count: state.candidateCount }),
-      };
     case 'awaitingPermission':
-      return { ...connecting, detail: t('connection.awaitingPermission') };
     case 'connecting':
-      return { ...connecting, detail: t('connection.securing') };
+      return createBusyPresentation(t('connection.connecting'), t('connection.tapToCancel'));
     case 'connected':
       return {
-        tone: 'connected',
+        tone: state.isWeak ? 'recovering' : 'connected',
         title: t('connection.connected'),
         detail: t('connection.tapToDisconnect'),
+        summary: t(state.isWeak ? 'connection.weak' : 'connection.connected'),
       };
     case 'reconnecting':
-      return { tone: 'recovering', ...getReconnectingText(state, t) };
+      return isSwitchRunning(state)
+        ? createBusyPresentation(t('connection.switching'), t('connection.tapToDisconnect'))
+        : getRecoveryPresentation(state, t);
     case 'disconnecting':
-      return {
-        tone: 'busy',
-        title: t('connection.disconnecting'),
-        detail: t('connection.oneMoment'),
-      };
+      return createBusyPresentation(t('connection.disconnecting'), t('connection.oneMoment'));
     case 'error':
       return {
         tone: 'error',
         title: t(state.isTrafficBlocked ? 'connection.disconnect' : 'connection.connect'),
-        detail: t(state.isTrafficBlocked ? 'connection.internetPaused' : 'connection.notProtected'),
-        summary: t('connection.failed'),
+        detail: describeTraffic(state, t),
+        summary: describeTraffic(state, t),
       };
   }
 }
 
-function getReconnectingText(
-  { errorCode, retryCount }: ConnectionState,
-  t: TFunction,
-): Omit<StatusPresentation, 'tone'> {
-  if (errorCode === 'offline') {
-    const summary = t('connection.waitingForNetwork');
-    return { title: t('connection.waiting'), detail: t('connection.noNetwork'), summary };
+function createBusyPresentation(title: string, detail: string): ConnectionPresentation {
+  return { tone: 'busy', title, detail, summary: title };
+}
+
+function getIdlePresentation(
+  { resumeAt }: ConnectionState,
+  { t, locale }: TextContext,
+): ConnectionPresentation {
+  if (resumeAt !== null) {
+    const title = t('snooze.until', { time: formatTime(resumeAt, locale) });
+    return { tone: 'recovering', title, detail: t('snooze.tapToResume'), summary: title };
   }
-  if (errorCode === 'captivePortal') {
-    const detail = t('connection.signInNeeded');
-    return { title: t('connection.waiting'), detail, summary: detail };
-  }
+  const detail = t('connection.notProtected');
+  return { tone: 'idle', title: t('connection.connect'), detail, summary: detail };
+}
+
+function getRecoveryPresentation(state: ConnectionState, t: TFunction): ConnectionPresentation {
   return {
-    title: t('connection.reconnecting'),
-    detail:
-      retryCount > 0
-        ? t('connection.attempt', { attempt: retryCount, total: MAX_RETRY_COUNT })
-        : t('connection.tapToCancel'),
+    tone: 'recovering',
+    title: t(state.errorCode === null ? 'connection.reconnecting' : 'connection.waiting'),
+    detail: t('connection.tapToCancel'),
+    summary: getRecoverySummary(state, t),
   };
+}
+
+function getRecoverySummary(state: ConnectionState, t: TFunction): string {
+  if (state.errorCode === 'captivePortal') {
+    return t('connection.signInNeeded');
+  }
+  return state.errorCode === 'offline' && !state.isTrafficBlocked
+    ? t('connection.waitingForNetwork')
+    : describeTraffic(state, t);
+}
+
+/** True between the two tunnels of a change that the user made, unless it has to wait. */
+export function isSwitchRunning({ status, isSwitching, errorCode }: ConnectionState): boolean {
+  return status === 'reconnecting' && isSwitching && errorCode === null;
+}
+
+/** Says what happens to the apps' traffic while there is no tunnel. */
+export function describeTraffic({ isTrafficBlocked }: ConnectionState, t: TFunction): string {
+  return t(isTrafficBlocked ? 'connection.internetPaused' : 'connection.notProtected');
+}
+
+/** Returns the current step of a first connect or of a switch, and null in any other state. */
+export function getProgressStep(state: ConnectionState, t: TFunction): string | null {
+  if (isSwitchRunning(state)) {
+    return t(state.requestedCountry ? 'connection.switchingServer' : 'connection.restarting');
+  }
+  switch (state.status) {
+    case 'loadingList':
+      return t('connection.loadingServers');
+    case 'probing':
+      return t('connection.testingServers', { count: state.candidateCount });
+    case 'awaitingPermission':
+      return t('connection.awaitingPermission');
+    case 'connecting':
+      return t('connection.securing');
+    default:
+      return null;
+  }
 }
 
 /** Returns the country in use or about to be used, or `FASTEST` while no server is chosen. */
@@ -108,4 +131,8 @@ export function getLocationName(country: string, language: Language, t: TFunctio
     return t('locations.fastest');
   }
   return getCountryName(country, language) ?? t('home.unknownCountry');
+}
+
+export function describeIp(ip: string | null, isPending: boolean, t: TFunction): string {
+  return ip ?? t(isPending ? 'home.ipPending' : 'home.ipUnavailable');
 }

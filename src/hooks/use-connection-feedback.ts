@@ -8,7 +8,7 @@ import { useRuntime } from './use-runtime';
 
 /** Announces each state change to TalkBack, and marks the end of an attempt with a haptic. */
 export function useConnectionFeedback(): void {
-  const { connection, i18n } = useRuntime();
+  const { connection, statusContext } = useRuntime();
 
   useEffect(
     () =>
@@ -16,8 +16,8 @@ export function useConnectionFeedback(): void {
         if (AppState.currentState === 'background') {
           return;
         }
-        const { tone, summary } = getConnectionPresentation(state, i18n.t);
-        const previous = getConnectionPresentation(previousState, i18n.t);
+        const { tone, summary } = getConnectionPresentation(state, statusContext.getState());
+        const previous = getConnectionPresentation(previousState, statusContext.getState());
         if (summary !== previous.summary) {
           AccessibilityInfo.announceForAccessibility(summary);
         }
@@ -25,6 +25,6 @@ export function useConnectionFeedback(): void {
           playResultHaptic();
         }
       }),
-    [connection, i18n],
+    [connection, statusContext],
   );
 }

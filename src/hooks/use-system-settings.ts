@@ -8,7 +8,15 @@ import { useToast } from '@/ui/toast';
 
 import { useRuntime } from './use-runtime';
 
-const NO_OVERRIDES: SystemOverrides = { isPrivateDnsStrict: false, isLockdownEnabled: false };
+export const SYSTEM_OVERRIDES_QUERY_KEY = 'systemOverrides';
+
+const NO_OVERRIDES: SystemOverrides = {
+  isPrivateDnsStrict: false,
+  isLockdownEnabled: false,
+  isAlwaysOnEnabled: false,
+  areNotificationsEnabled: true,
+  canDetectOpenWifi: true,
+};
 
 /** Returns the Android settings that override Tern's. They are read again when the app resumes. */
 export function useSystemOverrides(): SystemOverrides {
@@ -17,7 +25,7 @@ export function useSystemOverrides(): SystemOverrides {
   const status = useStore(connection.store, (state) => state.status);
   const networkId = useStore(connection.store, (state) => state.network.networkId);
   const { data } = useQuery({
-    queryKey: ['systemOverrides', status, networkId],
+    queryKey: [SYSTEM_OVERRIDES_QUERY_KEY, status, networkId],
     queryFn: () => services.system.getOverrides(),
     placeholderData: keepPreviousData,
     gcTime: 0,
@@ -25,14 +33,19 @@ export function useSystemOverrides(): SystemOverrides {
   return data ?? NO_OVERRIDES;
 }
 
+/** Returns a rejection handler for a call that opens one of Android's screens. */
+export function useOpenFailureToast(): () => void {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  return () => showToast(t('common.openSettingsFailed'), 'error');
+}
+
 export function useOpenVpnSettingsAction(): Action {
   const { t } = useTranslation();
   const { system } = useRuntime().services;
-  const showToast = useToast();
+  const reportOpenFailure = useOpenFailureToast();
   return {
     label: t('alwaysOn.openSettings'),
-    onPress() {
-      system.openVpnSettings().catch(() => showToast(t('common.openSettingsFailed'), 'error'));
-    },
+    onPress: () => system.openVpnSettings().catch(reportOpenFailure),
   };
 }

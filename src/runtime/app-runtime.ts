@@ -1,5 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 
+import { startAlertPublisher } from '@/connection-status/alert-publisher';
+import { createStatusContextStore, type StatusContext } from '@/connection-status/status-context';
 import { startStatusPublisher } from '@/connection-status/status-publisher';
 import { getTrafficPath } from '@/connection-status/traffic-path';
 import { logCrashes } from '@/diagnostics/crash-log';
@@ -34,6 +36,7 @@ export interface AppRuntime {
   speedTest: SpeedTestService;
   i18n: I18n;
   locale: ReadonlyStore<Locale>;
+  statusContext: ReadonlyStore<StatusContext>;
   /** Resolves when each record has been read once and `connection` holds the engine's true state. */
   ready: Promise<void>;
 }
@@ -67,12 +70,21 @@ export function createAppRuntime(services: Services): AppRuntime {
   const speedTest = createSpeedTestService({ ...dependencies, trafficPath });
   const i18n = createI18n({ ...dependencies, settings });
   const locale = createLocaleStore({ ...dependencies, i18n });
+  const statusSources = { ...dependencies, connectionStore: connection.store };
+  const statusContext = createStatusContextStore({
+    ...statusSources,
+    i18n,
+    locale,
+    settings,
+    premium,
+  });
 
   async function startRuntime(): Promise<void> {
     const stores = [eventLog, settings, excludedApps, serverList, premium, speedTest];
     await Promise.all([...stores.map((store) => store.load()), logCrashes(dependencies)]);
     await connection.initialize();
-    startStatusPublisher({ ...dependencies, connectionStore: connection.store, settings, i18n });
+    startStatusPublisher({ ...statusSources, statusContext });
+    startAlertPublisher({ ...statusSources, statusContext });
   }
 
   return {
@@ -86,6 +98,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     speedTest,
     i18n,
     locale,
+    statusContext,
     ready: startRuntime(),
   };
 }

@@ -1,11 +1,10 @@
+import { DEFAULT_SNOOZE_MINUTES } from '@/connection-status/snooze';
 import type { HeadlessTaskData } from '@/native/system-integration';
 import { waitForState } from '@/storage/wait-for-state';
 import type { ConnectionController } from '@/vpn/connection-controller';
 import { isSessionActive, isStable } from '@/vpn/connection-state';
 
 import type { AppRuntime } from './app-runtime';
-
-const DEFAULT_SNOOZE_MINUTES = 5;
 
 /** Runs a command from the tile, the widget, the notification or the system, with no React tree. */
 export async function runHeadlessTask(

@@ -1,50 +1,41 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { MapBackdrop } from '@/components/common/map-backdrop';
+import { SessionActions } from '@/components/common/session-actions';
+import { TONE_COLORS } from '@/components/common/tone-colors';
 import { Wordmark } from '@/components/common/wordmark';
-import { PowerButton } from '@/components/home/power-button';
+import { ConnectionRing } from '@/components/home/connection-ring';
 import { StatusCards } from '@/components/home/status-cards';
+import { StatusChips } from '@/components/home/status-chips';
 import {
   getConnectionPresentation,
   getDisplayedCountry,
-  type ConnectionTone,
 } from '@/connection-status/connection-presentation';
 import { useConnectionFeedback } from '@/hooks/use-connection-feedback';
 import { useRuntime } from '@/hooks/use-runtime';
 import { FASTEST } from '@/settings/settings-store';
 import { CONTENT_PADDING_TOP, Screen } from '@/ui/screen';
-import { spacing, type ColorName } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 import { useCompactWindow, useLandscapePhone } from '@/ui/window-size';
-import { isStable } from '@/vpn/connection-state';
 
 const TABLET_WINDOW_HEIGHT = 1_000;
 
-const TONE_COLORS: Record<ConnectionTone, ColorName> = {
-  idle: 'accent',
-  busy: 'accent',
-  connected: 'success',
-  recovering: 'warning',
-  error: 'error',
-};
-
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isCompact = useCompactWindow();
   const isLandscapePhone = useLandscapePhone();
   const maxMapHeight = useMaxMapHeight();
-  const { connection, settings } = useRuntime();
+  const { connection, statusContext } = useRuntime();
   const state = useStore(connection.store);
-  const selectedCountry = useStore(settings, (current) => current.selectedCountry);
+  const context = useStore(statusContext);
   const [mapArea, setMapArea] = useState<LayoutRectangle | null>(null);
   useConnectionFeedback();
 
-  const { tone, title, detail } = getConnectionPresentation(state, t);
-  const country = getDisplayedCountry(state, selectedCountry);
+  const { tone } = getConnectionPresentation(state, context);
+  const country = getDisplayedCountry(state, context.settings.selectedCountry);
 
   const backdrop = mapArea && (
     <MapBackdrop
@@ -53,17 +44,7 @@ export function HomeScreen(): ReactElement {
       focus={{ top: insets.top + CONTENT_PADDING_TOP + mapArea.y, height: mapArea.height }}
     />
   );
-  const powerButton = (
-    <PowerButton
-      title={title}
-      detail={detail}
-      color={TONE_COLORS[tone]}
-      isFilled={tone === 'connected'}
-      isBusy={!isStable(state)}
-      isCompact={isCompact}
-      onPress={() => connection.handleTap()}
-    />
-  );
+  const powerButton = <ConnectionRing state={state} />;
   const cards = <StatusCards country={country} state={state} />;
 
   return (
@@ -74,7 +55,9 @@ export function HomeScreen(): ReactElement {
           testID="map-area"
           style={[styles.mapArea, { maxHeight: maxMapHeight }]}
           onLayout={(event) => setMapArea(event.nativeEvent.layout)}
-        />
+        >
+          <StatusChips state={state} />
+        </View>
         {isLandscapePhone ? (
           <View style={styles.columns}>
             {powerButton}
@@ -83,8 +66,9 @@ export function HomeScreen(): ReactElement {
         ) : (
           powerButton
         )}
+        {!isCompact && <SessionActions style={styles.sessionActions} />}
+        {!isLandscapePhone && <View style={styles.bottomCards}>{cards}</View>}
       </View>
-      {!isLandscapePhone && cards}
     </Screen>
   );
 }
@@ -99,9 +83,11 @@ function useMaxMapHeight(): number {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: spacing.sm },
+  content: { flexGrow: 1, paddingTop: spacing.xxs },
   regularContent: { paddingTop: spacing.xl },
-  mapArea: { flexGrow: 1, minHeight: spacing.xs },
+  mapArea: { flexGrow: 1, paddingBottom: spacing.xs },
+  sessionActions: { paddingTop: spacing.lg },
+  bottomCards: { marginTop: 'auto', paddingTop: spacing.sm },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   cardColumn: { flex: 1 },
 });

@@ -8,3 +8,12 @@ export function goBack(): void {
     router.replace('/');
   }
 }
+
+/** Shows Home, from another tab or from a screen above the tabs. */
+export function goHome(): void {
+  if (router.canDismiss()) {
+    router.dismissTo('/');
+  } else {
+    router.navigate('/');
+  }
+}

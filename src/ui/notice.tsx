@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,8 @@ interface NoticeProps {
   /** The last action is the main one. */
   actions?: Action[];
   onDismiss?: () => void;
+  /** Its button has the dismiss button's position, so a notice takes only one of the two. */
+  onHelp?: () => void;
 }
 
 export function Notice({
@@ -32,6 +35,7 @@ export function Notice({
   message,
   actions = [],
   onDismiss,
+  onHelp,
 }: NoticeProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -48,7 +52,7 @@ export function Notice({
       >
         {!isLargeText && !isNarrow && <Icon icon={icon} color={color} />}
         <View style={styles.texts}>
-          <Text variant="rowTitle" style={onDismiss && styles.dismissibleTitle}>
+          <Text variant="rowTitle" style={(onDismiss ?? onHelp) && styles.titleBesideButton}>
             {title}
           </Text>
           {message !== undefined && (
@@ -60,8 +64,18 @@ export function Notice({
       </View>
       {hasActions && <ActionBar actions={actions} />}
       {onDismiss && (
-        <View style={styles.dismissButton}>
+        <View style={styles.cornerButton}>
           <IconButton icon={X} size={18} label={t('common.dismiss')} onPress={onDismiss} />
+        </View>
+      )}
+      {onHelp && (
+        <View style={styles.cornerButton}>
+          <IconButton
+            icon={CircleQuestionMark}
+            size={20}
+            label={t('notices.actions.help')}
+            onPress={onHelp}
+          />
         </View>
       )}
     </Card>
@@ -73,6 +87,6 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
   bodyAboveActions: { paddingBottom: 0 },
   texts: { flex: 1, gap: 2 },
-  dismissibleTitle: { paddingRight: spacing.xxl },
-  dismissButton: { position: 'absolute', top: 2, right: 2 },
+  titleBesideButton: { paddingRight: spacing.xxl },
+  cornerButton: { position: 'absolute', top: 2, right: 2 },
 });

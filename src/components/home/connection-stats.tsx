@@ -1,16 +1,30 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { describeIp } from '@/connection-status/connection-presentation';
 import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/hooks/use-runtime';
 import { formatDuration } from '@/i18n/format';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
 import { Stat, StatStrip } from '@/ui/stat-strip';
+import { spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { ValueRow } from '@/ui/value-row';
 import type { ConnectionState } from '@/vpn/connection-state';
-import type { NetworkState } from '@/vpn/engine/vpn-engine';
+
+interface StatsProps {
+  state: ConnectionState;
+  /** Shows only the address, in a lower card. */
+  isSingleLine: boolean;
+}
 
 /** The address that websites see without the tunnel. Mount it only while idle. */
-export function IdleStats({ network }: { network: NetworkState }): ReactElement {
+export function IdleStats({ state: { network }, isSingleLine }: StatsProps): ReactElement {
   const { t } = useTranslation();
   const { ipLookup } = useRuntime().services;
   // A key per mount, so that no answer or request from before a session is reused after it.
@@ -20,34 +34,49 @@ export function IdleStats({ network }: { network: NetworkState }): ReactElement 
     queryFn: () => ipLookup.getPublicIp(),
     gcTime: 0,
   });
-  const ip = query.isSuccess ? query.data : null;
-  return (
+  const value = describeIp(query.isSuccess ? query.data : null, query.isPending, t);
+  return isSingleLine ? (
+    <Card>
+      <ValueRow label={t('home.yourIp')} value={value} />
+    </Card>
+  ) : (
     <StatStrip>
-      <IpStat label={t('home.yourIp')} ip={ip} isPending={query.isPending} />
+      <Stat label={t('home.yourIp')} value={value} />
     </StatStrip>
   );
 }
 
-export function SessionStats({ state }: { state: ConnectionState }): ReactElement {
+/** The session's address and timer. It opens the Connection screen. */
+export function SessionStats({ state, isSingleLine }: StatsProps): ReactElement {
   const { t } = useTranslation();
+  const ipProps = {
+    label: t('home.publicIp'),
+    value: describeIp(state.publicIp, state.isPublicIpPending, t),
+  };
+  const linkProps = {
+    accessibilityHint: t('home.openDetails'),
+    onPress: () => router.navigate('/connection'),
+  };
+  const chevron = <Icon icon={ChevronRight} color="textSecondary" />;
   return (
-    <StatStrip>
-      <IpStat label={t('home.publicIp')} ip={state.publicIp} isPending={state.isPublicIpPending} />
-      {state.since !== null && <SessionTimer since={state.since} />}
-    </StatStrip>
-  );
-}
-
-interface IpStatProps {
-  label: string;
-  ip: string | null;
-  isPending: boolean;
-}
-
-function IpStat({ label, ip, isPending }: IpStatProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Stat label={label} value={ip ?? t(isPending ? 'home.ipPending' : 'home.ipUnavailable')} />
+    <Card>
+      {isSingleLine ? (
+        <ValueRow {...ipProps} {...linkProps} accessory={chevron} />
+      ) : (
+        // The label leaves the timer out, or TalkBack would read the card again on each tick.
+        <Touchable
+          {...linkProps}
+          aria-label={`${ipProps.label}, ${ipProps.value}`}
+          style={styles.link}
+        >
+          <View style={styles.stats}>
+            <Stat {...ipProps} />
+            {state.since !== null && <SessionTimer since={state.since} />}
+          </View>
+          {chevron}
+        </Touchable>
+      )}
+    </Card>
   );
 }
 
@@ -57,3 +86,13 @@ function SessionTimer({ since }: { since: string }): ReactElement {
   const nowMs = useNow(1_000);
   return <Stat label={t('home.session')} value={formatDuration(nowMs - Date.parse(since))} />;
 }
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  stats: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { getLocationName } from '@/connection-status/connection-presentation';
 import { useFreeCountries } from '@/hooks/use-free-countries';
+import { useIsSubscribed } from '@/hooks/use-is-subscribed';
 import { useLanguage } from '@/hooks/use-language';
 import { useRuntime } from '@/hooks/use-runtime';
 import { isCountryCode } from '@/i18n/countries';
@@ -17,6 +18,7 @@ import { Row } from '@/ui/row';
 import { useColors } from '@/ui/theme';
 import { useCompactWindow, useNarrowWindow } from '@/ui/window-size';
 import type { ConnectionState } from '@/vpn/connection-state';
+import { MAX_RETRY_COUNT } from '@/vpn/retry-policy';
 
 import { LocationBadge } from '../common/location-badge';
 
@@ -51,37 +53,34 @@ function useLocationDescription(country: string, state: ConnectionState): string
   const { t } = useTranslation();
   const language = useLanguage();
   const isNarrow = useNarrowWindow();
-  const { selectedCountry, selectedSource } = useStore(useRuntime().settings);
-  const group = useFreeCountries().find(({ countryCode }) => countryCode === country);
-  const isFastestSelected = selectedCountry === FASTEST;
-  const canFitAllDetails = !isNarrow || !isFastestSelected;
+  const { selectedSource } = useStore(useRuntime().settings);
+  const isSubscribed = useIsSubscribed();
+  const summary = useFreeCountries().find(({ countryCode }) => countryCode === country);
+  const { status, errorCode, latencyMs, requestedCountry, retryCount } = state;
+  const isPremium = (status === 'connected' ? state.serverSource : selectedSource) === 'premium';
+  const sourceName = t(isPremium ? 'home.premiumTier' : 'home.volunteerServer');
 
-  function describeServers(): string | null {
-    if (state.status === 'error' && state.errorCode === 'noServersInCountry') {
+  function describeServers(): string {
+    if (status === 'connected' && latencyMs !== null) {
+      return joinDetails([sourceName, t('common.milliseconds', { value: Math.ceil(latencyMs) })]);
+    }
+    if (status === 'error' && errorCode === 'noServersInCountry') {
       return t('home.noServersAnswered');
     }
-    if (selectedSource === 'premium') {
-      return t('home.premiumTier');
+    if (retryCount > 0) {
+      return t('connection.attempt', { attempt: retryCount, total: MAX_RETRY_COUNT });
     }
-    if (state.status === 'connected' && state.latencyMs !== null) {
-      return t('common.milliseconds', { value: Math.ceil(state.latencyMs) });
-    }
-    return canFitAllDetails && group?.serverCount
-      ? t('locations.serverCount', { count: group.serverCount })
-      : null;
+    // A subscriber has both kinds of server, and has to know which one a tap will use.
+    return !isSubscribed && !isPremium && summary?.serverCount
+      ? t('locations.serverCount', { count: summary.serverCount })
+      : sourceName;
   }
 
-  if (state.requestedCountry !== null && state.errorCode === null) {
-    return t('home.switchingTo', {
-      location: getLocationName(state.requestedCountry, language, t),
-    });
+  if (status === 'connected' && requestedCountry !== null && errorCode === null) {
+    return t('home.switchingTo', { location: getLocationName(requestedCountry, language, t) });
   }
   if (country === FASTEST) {
-    return t('locations.fastestDescription');
+    return isSubscribed || isPremium ? sourceName : t('locations.fastestDescription');
   }
-  return joinDetails([
-    canFitAllDetails && isCountryCode(country) && country,
-    isFastestSelected && t('locations.fastest'),
-    describeServers(),
-  ]);
+  return joinDetails([!isNarrow && isCountryCode(country) && country, describeServers()]);
 }

@@ -1,7 +1,7 @@
 import Power from 'lucide-react-native/icons/power';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { Circle, Svg } from 'react-native-svg';
 
 import { playPressHaptic } from '@/native/haptics';
 import { Icon } from '@/ui/icon';
@@ -9,28 +9,34 @@ import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { opacity, radius, spacing, useColors, withOpacity, type ColorName } from '@/ui/theme';
 import { useLargeText } from '@/ui/use-large-text';
-import { useLoopProgress } from '@/ui/use-loop-progress';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
+
+import { HALO_WIDTH, ProgressArc, RingArc } from './ring-arc';
 
 /** A title above `maxTitleLength` characters takes a smaller type size. */
 const RING_SIZES = {
-  regular: { diameter: 192, iconSize: 52, maxTitleLength: 13 },
+  regular: { diameter: 192, iconSize: 52, maxTitleLength: 14 },
   compact: { diameter: 164, iconSize: 40, maxTitleLength: 12 },
   iconOnly: { diameter: 120, iconSize: 52, maxTitleLength: 20 },
 };
-const HALO_WIDTH = 8;
 const HALO_OPACITY = 0.2;
-const ARC_WIDTH = 4;
-const ARC_PERIOD_MS = 1_200;
 const PRESSED_SCALE = 0.96;
 
-interface PowerButtonProps {
+interface Countdown {
+  text: string;
+  /** From 1 at the start to 0 at the end. */
+  remainingFraction: number;
+}
+
+export interface PowerButtonProps {
   title: string;
   detail: string;
   color: ColorName;
   isFilled: boolean;
   isBusy: boolean;
   isCompact: boolean;
+  /** Is drawn instead of `title`, which stays the label so that TalkBack reads no tick. */
+  countdown?: Countdown;
   onPress: () => void;
 }
 
@@ -41,6 +47,7 @@ export function PowerButton({
   isFilled,
   isBusy,
   isCompact,
+  countdown,
   onPress,
 }: PowerButtonProps): ReactElement {
   const colors = useColors();
@@ -53,6 +60,8 @@ export function PowerButton({
   const { diameter, iconSize, maxTitleLength } = isLabelOutside
     ? RING_SIZES.iconOnly
     : labelledSize;
+  const haloSize = diameter + 2 * HALO_WIDTH;
+  const visibleTitle = countdown?.text ?? title;
   const isLabelOnFill = isFilled && !isLabelOutside;
   const haloColor = withOpacity(colors[color], HALO_OPACITY);
   const glowColor = withOpacity(colors[color], opacity.selected);
@@ -83,14 +92,15 @@ export function PowerButton({
       ]}
     >
       <Text
-        variant={title.length > maxTitleLength ? 'action' : 'cardTitle'}
+        variant={visibleTitle.length > maxTitleLength ? 'action' : 'cardTitle'}
         color={isLabelOnFill ? 'onAccent' : 'textPrimary'}
         isCentered
+        isTabular
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.5}
       >
-        {title}
+        {visibleTitle}
       </Text>
       <Text
         variant="caption"
@@ -131,43 +141,22 @@ export function PowerButton({
                 { borderColor: colors[color], backgroundColor: getRingColor(pressed) },
               ]}
             >
-              <Icon icon={Power} color={isFilled ? 'onAccent' : color} size={iconSize} />
+              <Icon
+                icon={countdown ? Timer : Power}
+                color={isFilled ? 'onAccent' : color}
+                size={iconSize}
+              />
               {!isLabelOutside && label}
             </View>
-            {isBusy && <ProgressArc size={diameter + 2 * HALO_WIDTH} color={colors[color]} />}
+            {isBusy && <ProgressArc size={haloSize} color={color} />}
+            {countdown && (
+              <RingArc size={haloSize} color={color} fraction={countdown.remainingFraction} />
+            )}
           </Animated.View>
           {isLabelOutside && label}
         </>
       )}
     </Pressable>
-  );
-}
-
-function ProgressArc({ size, color }: { size: number; color: string }): ReactElement {
-  const rotate = useLoopProgress(ARC_PERIOD_MS).interpolate({
-    inputRange: [0, 1],
-    outputRange: ['-80deg', '280deg'],
-  });
-  const arcRadius = (size - HALO_WIDTH) / 2;
-  const circumference = 2 * Math.PI * arcRadius;
-  return (
-    <Animated.View
-      testID="progress-arc"
-      style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}
-    >
-      <Svg width={size} height={size}>
-        <Circle
-          cx={size / 2}
-          cy={size / 2}
-          r={arcRadius}
-          fill="none"
-          stroke={color}
-          strokeWidth={ARC_WIDTH}
-          strokeLinecap="round"
-          strokeDasharray={[circumference / 4, circumference]}
-        />
-      </Svg>
-    </Animated.View>
   );
 }
 

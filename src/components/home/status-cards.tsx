@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getConnectionNotice } from '@/connection-status/connection-notice';
-import { useIsSubscribed } from '@/hooks/use-is-subscribed';
-import { useLanguage } from '@/hooks/use-language';
+import { shouldOfferAutoConnect } from '@/connection-status/auto-connect-offer';
+import { getProgressStep } from '@/connection-status/connection-presentation';
+import { useConnectionNotice } from '@/hooks/use-connection-notice';
 import { useRuntime } from '@/hooks/use-runtime';
+import { Stat, StatStrip } from '@/ui/stat-strip';
 import { sizes, spacing } from '@/ui/theme';
 import { useCompactWindow } from '@/ui/window-size';
 import type { ConnectionState } from '@/vpn/connection-state';
 
+import { AutoConnectOffer } from './auto-connect-offer';
 import { IdleStats, SessionStats } from './connection-stats';
 import { LocationCard } from './location-card';
 import { VolunteerNotice } from './volunteer-notice';
@@ -22,26 +24,48 @@ interface StatusCardsProps {
   state: ConnectionState;
 }
 
-/** Home's notice, IP address and location. */
+/** Home's notice, IP address or progress, and location. */
 export function StatusCards({ country, state }: StatusCardsProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const isCompact = useCompactWindow();
-  const { selectedSource, volunteerNoticeDismissed } = useStore(useRuntime().settings);
-  const isSubscribed = useIsSubscribed();
-
-  const notice = getConnectionNotice(state, { t, language, selectedSource, isSubscribed });
-  const hasVolunteerNotice = !notice && !volunteerNoticeDismissed && selectedSource === 'free';
-  const canFitStats = !isCompact || (!notice && !hasVolunteerNotice);
-
+  const notice = useHomeNotice(state);
+  const isSingleLine = useCompactWindow() && notice !== null;
+  const { status, errorCode, resumeAt, network } = state;
+  const isOffAndOnline =
+    status === 'idle' && !errorCode && !resumeAt && network.status === 'online';
   return (
     <View style={styles.cards}>
-      {notice && <ConnectionBanner notice={notice} />}
-      {hasVolunteerNotice && <VolunteerNotice />}
-      {canFitStats && state.status === 'idle' && <IdleStats network={state.network} />}
-      {canFitStats && state.status === 'connected' && <SessionStats state={state} />}
+      {notice}
+      {isOffAndOnline && <IdleStats state={state} isSingleLine={isSingleLine} />}
+      {status === 'connected' && <SessionStats state={state} isSingleLine={isSingleLine} />}
+      {errorCode === null && <ProgressCard state={state} />}
       <LocationCard country={country} state={state} />
     </View>
+  );
+}
+
+/** Home shows one notice at a time: the most urgent. */
+function useHomeNotice(state: ConnectionState): ReactElement | null {
+  const settings = useStore(useRuntime().settings);
+  const connectionNotice = useConnectionNotice();
+  if (connectionNotice) {
+    return <ConnectionBanner notice={connectionNotice} />;
+  }
+  if (!settings.volunteerNoticeDismissed && settings.selectedSource === 'free') {
+    return <VolunteerNotice />;
+  }
+  return shouldOfferAutoConnect(state, settings) ? <AutoConnectOffer /> : null;
+}
+
+function ProgressCard({ state }: { state: ConnectionState }): ReactElement | null {
+  const { t } = useTranslation();
+  const step = getProgressStep(state, t);
+  if (step === null) {
+    return null;
+  }
+  const trafficKey = state.isTrafficBlocked ? 'pausedWhileConnecting' : 'notProtectedYet';
+  return (
+    <StatStrip>
+      <Stat label={t(`connection.${trafficKey}`)} value={step} />
+    </StatStrip>
   );
 }
 

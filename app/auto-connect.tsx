@@ -1,0 +1,1 @@
+export { AutoConnectScreen as default } from '@/screens/auto-connect-screen';

@@ -1,0 +1,88 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatBytes } from '@/connection-status/traffic-history';
+import { useLocale } from '@/hooks/use-locale';
+import { useTrafficHistory } from '@/hooks/use-traffic-history';
+import { formatMbps } from '@/speed-test/format-speed';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/theme';
+import { useLargeText } from '@/ui/use-large-text';
+import { useNarrowWindow } from '@/ui/window-size';
+
+import { TrafficChart } from './traffic-chart';
+import { SERIES_COLORS } from '../speed-test/series-colors';
+
+const DIRECTION_ICONS = { download: ArrowDown, upload: ArrowUp };
+
+/** Polls the counters itself, so that a new sample renders nothing else. */
+export function TrafficCard(): ReactElement {
+  const { t } = useTranslation();
+  const flexDirection = useLargeText() ? 'column' : 'row';
+  const { lastSample, rates } = useTrafficHistory();
+  const { downloadMbps = 0, uploadMbps = 0 } = rates.at(-1) ?? {};
+  const { receivedBytes = 0, sentBytes = 0 } = lastSample ?? {};
+  const hasNoTraffic = lastSample !== null && receivedBytes + sentBytes === 0;
+  return (
+    <Card>
+      <View style={[styles.readings, { flexDirection }]}>
+        <Reading direction="download" mbps={downloadMbps} totalBytes={receivedBytes} />
+        <Reading direction="upload" mbps={uploadMbps} totalBytes={sentBytes} />
+      </View>
+      <View>
+        <TrafficChart rates={rates} />
+        <Text
+          variant="smallLabel"
+          color="textTertiary"
+          maxFontSizeMultiplier={1.5}
+          style={styles.chartLabel}
+        >
+          {t(hasNoTraffic ? 'connectionDetails.noTraffic' : 'connectionDetails.lastMinute')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+interface ReadingProps {
+  direction: 'download' | 'upload';
+  mbps: number;
+  totalBytes: number;
+}
+
+function Reading({ direction, mbps, totalBytes }: ReadingProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const isNarrow = useNarrowWindow();
+  return (
+    <View accessible style={styles.reading}>
+      <View style={styles.heading}>
+        <Icon icon={DIRECTION_ICONS[direction]} color={SERIES_COLORS[direction]} size={16} />
+        <Text variant="caption" color="textTertiary">
+          {t(`speedTest.${direction}`)}
+        </Text>
+      </View>
+      <Text variant={isNarrow ? 'headline' : 'screenTitle'} isTabular>
+        {formatMbps(mbps, locale)}{' '}
+        <Text variant="caption" color="textTertiary">
+          {t('speedTest.speedUnit')}
+        </Text>
+      </Text>
+      <Text variant="caption" color="textTertiary" isTabular>
+        {t('connectionDetails.total', { amount: formatBytes(totalBytes, { t, locale }) })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readings: { gap: spacing.xs, padding: spacing.md, paddingBottom: spacing.xs },
+  reading: { width: '100%', flexShrink: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  chartLabel: { position: 'absolute', top: spacing.sm, left: spacing.md },
+});
