@@ -2,8 +2,19 @@ import { FASTEST_FREE } from '@/settings/location-selection';
 import { waitForState } from '@/storage/wait-for-state';
 import { isStable } from '@/vpn/connection-state';
 
-import { connectAndWait, SLOW_DELAY_MS, type ScenarioGroup } from './scenario';
-import { failCountry } from '../fakes/server-behaviors';
+import {
+  connectAndWait,
+  SLOW_DELAY_MS,
+  type ScenarioContext,
+  type ScenarioGroup,
+} from './scenario';
+import { NETWORKS } from '../fakes/sample-networks';
+import { failCountry, type ServerBehavior } from '../fakes/server-behaviors';
+
+function connectToServers(context: ScenarioContext, behavior: ServerBehavior): Promise<void> {
+  context.fakes.engine.behavior.getServerBehavior = () => behavior;
+  return connectAndWait(context);
+}
 
 export const connectionScenarios: ScenarioGroup = {
   title: 'Connecting',
@@ -23,10 +34,7 @@ export const connectionScenarios: ScenarioGroup = {
 
     connected: connectAndWait,
 
-    'slow-probes': (context) => {
-      context.fakes.engine.behavior.getServerBehavior = () => ({ latencyMs: SLOW_DELAY_MS });
-      return connectAndWait(context);
-    },
+    'slow-probes': (context) => connectToServers(context, { latencyMs: SLOW_DELAY_MS }),
 
     'awaiting-permission': (context) => {
       context.fakes.engine.behavior.permissionDelayMs = SLOW_DELAY_MS;
@@ -59,10 +67,7 @@ export const connectionScenarios: ScenarioGroup = {
       return connectAndWait(context);
     },
 
-    'no-servers': (context) => {
-      context.fakes.engine.behavior.getServerBehavior = () => ({ probeFailure: 'unreachable' });
-      return connectAndWait(context);
-    },
+    'no-servers': (context) => connectToServers(context, { probeFailure: 'unreachable' }),
 
     'no-servers-in-country': async (context) => {
       const { fakes, runtime } = context;
@@ -71,11 +76,22 @@ export const connectionScenarios: ScenarioGroup = {
       await connectAndWait(context);
     },
 
-    'invalid-certificates': (context) => {
-      context.fakes.engine.behavior.getServerBehavior = () => ({
-        probeFailure: 'certificateInvalid',
-      });
-      return connectAndWait(context);
+    'invalid-certificates': (context) =>
+      connectToServers(context, { probeFailure: 'certificateInvalid' }),
+
+    'no-internet': (context) => {
+      context.fakes.engine.setNetwork(NETWORKS.wifiWithoutInternet);
+      return connectToServers(context, { probeFailure: 'unreachable' });
+    },
+
+    'dns-unreachable': (context) => connectToServers(context, { tunnelFailure: 'noTraffic' }),
+
+    'filtering-dns-unreachable': async (context) => {
+      const { fakes, runtime } = context;
+      await runtime.settings.update({ blockAds: true });
+      fakes.engine.behavior.getServerBehavior = () =>
+        runtime.settings.getState().blockAds ? { tunnelFailure: 'noTraffic' } : {};
+      await connectAndWait(context);
     },
 
     'engine-failure': (context) => {

@@ -52,6 +52,24 @@ export const recoveryScenarios: ScenarioGroup = {
       context.fakes.engine.setNetwork(NETWORKS.captiveWifi);
     },
 
+    'wifi-sign-in-on-mobile-data': async (context) => {
+      context.fakes.engine.setNetwork(NETWORKS.mobile);
+      await connectAndWait(context);
+      context.fakes.engine.setNetwork(NETWORKS.mobileWithCaptiveWifi);
+    },
+
+    'wifi-sign-in-under-lockdown': async (context) => {
+      context.fakes.system.behavior.overrides = { isLockdownEnabled: true };
+      await connectAndWait(context);
+      context.fakes.engine.setNetwork(NETWORKS.captiveWifi);
+    },
+
+    'weak-connection': async (context) => {
+      await connectAndWait(context);
+      context.fakes.engine.behavior.getServerBehavior = () => ({ probeFailure: 'timeout' });
+      context.fakes.engine.setTunnelStalled(true);
+    },
+
     'failed-country-change': async (context) => {
       const { fakes, runtime } = context;
       await connectAndWait(context);

@@ -1,4 +1,5 @@
 import { connectionScenarios } from './connection-scenarios';
+import { everydayScenarios } from './everyday-scenarios';
 import { premiumScenarios } from './premium-scenarios';
 import { recoveryScenarios } from './recovery-scenarios';
 import type { ScenarioContext, ScenarioGroup } from './scenario';
@@ -7,6 +8,8 @@ import { settingsScenarios } from './settings-scenarios';
 import { speedTestScenarios } from './speed-test-scenarios';
 
 export const SCENARIO_GROUPS: ScenarioGroup[] = [
+  // First, so that auto-connect is off before the next group resets the network.
+  everydayScenarios,
   connectionScenarios,
   recoveryScenarios,
   serverListScenarios,

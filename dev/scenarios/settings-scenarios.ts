@@ -14,7 +14,7 @@ function createSystemScenario(behavior: Partial<SystemBehavior>): Scenario {
   return ({ fakes }) => fakes.system.resetBehavior(behavior);
 }
 
-function excludeApps({ fakes, runtime }: ScenarioContext, labels: string[]): Promise<void> {
+export function excludeApps({ fakes, runtime }: ScenarioContext, labels: string[]): Promise<void> {
   const addedAt = getIsoTime(fakes.clock);
   const apps = labels.map((label) => ({
     packageName: `com.example.${label.toLowerCase()}`,
