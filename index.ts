@@ -8,6 +8,7 @@ import { createRelayListClient } from '@/api/relay-list-client';
 import { parseAppConfig } from '@/config/app-config';
 import { createForegroundStore } from '@/native/app-foreground';
 import { getDeviceLanguageTags, uses24HourClock } from '@/native/device-locale';
+import { secureStorage } from '@/native/secure-storage';
 import { HEADLESS_TASK_NAME, type HeadlessTaskData } from '@/native/system-integration';
 import { createDevicePremiumServices } from '@/premium/device-premium-services';
 import { runHeadlessTask } from '@/runtime/headless-task';
@@ -25,12 +26,13 @@ const runtime = registerApp({
   system: nativeSystemIntegration,
   clock: nativeClock,
   storage: AsyncStorage,
+  secureStorage,
   relayListClient: createRelayListClient(httpClient, config.relayListUrls[0]!),
   ipLookup: createIpLookup(config.ipLookupUrl),
   isInForeground: createForegroundStore(),
   getDeviceLanguageTags,
   uses24HourClock,
-  ...createDevicePremiumServices(config.premium!, httpClient),
+  premiumServices: config.premium && createDevicePremiumServices(config.premium, httpClient),
   ...createDeviceSpeedTestServices(config.speedTest!),
 });
 

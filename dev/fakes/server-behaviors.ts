@@ -7,6 +7,7 @@ import type {
 } from '@/vpn/engine/vpn-engine';
 
 import { SAMPLE_RELAYS } from './sample-relays';
+import { SAMPLE_GATEWAYS } from '../premium/sample-gateways';
 
 /** TCP takes one round trip, and TLS two more. */
 const PROBE_ROUND_TRIP_COUNTS = { tcp: 1, tls: 3 };
@@ -84,5 +85,9 @@ export function planWireGuardLogin(
 }
 
 function getSampleLatencyMs(ip: string): number {
-  return SAMPLE_RELAYS.find((relay) => relay.ip === ip)?.pingMs ?? UNLISTED_LATENCY_MS;
+  return (
+    SAMPLE_RELAYS.find((relay) => relay.ip === ip)?.pingMs ??
+    SAMPLE_GATEWAYS.find((gateway) => gateway.address === ip)?.latencyMs ??
+    UNLISTED_LATENCY_MS
+  );
 }

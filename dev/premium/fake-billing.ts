@@ -1,11 +1,12 @@
 import type { PremiumConfig } from '@/config/app-config';
 import type { Billing, Plan } from '@/premium/billing';
-import { createCheckoutBilling, PURCHASE_TOKEN_KEY } from '@/premium/checkout-billing';
+import { createCheckoutBilling } from '@/premium/checkout-billing';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
+import { sleep } from '@/time/sleep';
 
 import { fakeRandomSource } from './fake-random-source';
-import { sleep } from '@/time/sleep';
+import type { StubOperator } from './stub-operator';
 import { TEST_PURCHASE_TOKENS } from '../operator/test-purchase-tokens';
 
 /** The test token that the checkout returns, or `cancelled` for a buyer who leaves it. */
@@ -32,7 +33,8 @@ export class FakeBilling implements Billing {
   constructor(
     config: PremiumConfig,
     private readonly clock: Clock,
-    private readonly tokenStorage: KeyValueStorage,
+    tokenStorage: KeyValueStorage,
+    private readonly operator: StubOperator,
   ) {
     this.billing = createCheckoutBilling({
       config,
@@ -49,7 +51,7 @@ export class FakeBilling implements Billing {
   async reset(): Promise<void> {
     this.cancelCheckout?.();
     this.behavior = { ...DEFAULT_BEHAVIOR };
-    await this.tokenStorage.removeItem(PURCHASE_TOKEN_KEY);
+    await this.deletePurchaseToken();
   }
 
   async getPlan(): Promise<Plan> {
@@ -57,8 +59,8 @@ export class FakeBilling implements Billing {
     return this.billing.getPlan();
   }
 
-  purchase(): Promise<string | null> {
-    return this.billing.purchase();
+  purchase(renewalReference?: string): Promise<string | null> {
+    return this.billing.purchase(renewalReference);
   }
 
   restore(activationCode?: string): Promise<string | null> {
@@ -69,6 +71,10 @@ export class FakeBilling implements Billing {
     return this.billing.currentPurchaseToken();
   }
 
+  deletePurchaseToken(): Promise<void> {
+    return this.billing.deletePurchaseToken();
+  }
+
   private async simulateCheckout(url: string, returnUrl: string): Promise<string | null> {
     const outcome = await new Promise<CheckoutOutcome>((resolve) => {
       this.clock.setTimer(() => resolve(this.behavior.outcome), this.behavior.checkoutDelayMs);
@@ -77,7 +83,11 @@ export class FakeBilling implements Billing {
     if (outcome === 'cancelled') {
       return null;
     }
-    const state = new URL(url).searchParams.get('state');
-    return `${returnUrl}?purchaseToken=${TEST_PURCHASE_TOKENS[outcome]}&state=${state}`;
+    const { searchParams } = new URL(url);
+    const returnLink = `${returnUrl}?state=${searchParams.get('state')}`;
+    const isRenewed =
+      outcome === 'active' &&
+      this.operator.extendSubscription(searchParams.get('renewalReference'));
+    return isRenewed ? returnLink : `${returnLink}&purchaseToken=${TEST_PURCHASE_TOKENS[outcome]}`;
   }
 }

@@ -1,10 +1,9 @@
-import { createHttpClient } from '@/api/http-client';
 import { createOperatorApi } from '@/api/operator-api';
 import type { PremiumConfig } from '@/config/app-config';
 import type { PremiumServices } from '@/premium/premium-service';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
-import { create } from 'axios';
+import { create, getAdapter } from 'axios';
 
 import { FakeBilling } from './fake-billing';
 import { fakeRandomSource } from './fake-random-source';
@@ -12,10 +11,10 @@ import { StubOperator } from './stub-operator';
 import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
 import { MemoryStorage } from '../fakes/memory-storage';
 
-export interface FakePremiumServices extends PremiumServices {
+export interface FakePremiumServices {
+  premiumServices: PremiumServices;
   billing: FakeBilling;
   secureStorage: MemoryStorage;
-  /** Receives no request when `operatorApiUrl` is set. */
   operator: StubOperator;
 }
 
@@ -35,16 +34,20 @@ export function createFakePremiumServices({
   operatorApiUrl,
 }: Dependencies): FakePremiumServices {
   const operator = new StubOperator(clock, engine);
-  const httpClient = operatorApiUrl
-    ? createHttpClient(engine)
-    : create({ adapter: (request) => operator.handleRequest(request) });
+  const httpClient = create({
+    adapter: (request) =>
+      operatorApiUrl && !operator.behavior.replacesRealApi
+        ? getAdapter(['xhr', 'http'])(request)
+        : operator.handleRequest(request),
+  });
+  const operatorApi = createOperatorApi(httpClient, operatorApiUrl ?? config.operatorApiUrl);
+  // Test tokens are no secret. In `storage`, a simulated purchase survives a reload.
+  const billing = new FakeBilling(config, clock, storage, operator);
 
   return {
     operator,
-    operatorApi: createOperatorApi(httpClient, operatorApiUrl ?? config.operatorApiUrl),
-    // Test tokens are no secret. In `storage`, a simulated purchase survives a reload.
-    billing: new FakeBilling(config, clock, storage),
+    billing,
+    premiumServices: { billing, operatorApi, random: fakeRandomSource },
     secureStorage: new MemoryStorage(),
-    random: fakeRandomSource,
   };
 }

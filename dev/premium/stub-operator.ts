@@ -1,31 +1,30 @@
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+
 import {
-  normalizePurchaseToken,
   peerRequestSchema,
   verifyRequestSchema,
   type ErrorCode,
-  type ErrorResponse,
   type PeerResponse,
-  type ServerListResponse,
+  type VerifyRequest,
   type VerifyResponse,
 } from '@/api/operator-schemas';
 import type { Clock } from '@/time/clock';
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-
-import { SAMPLE_GATEWAYS, type SampleGateway } from './sample-gateways';
-import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
 import { sleep } from '@/time/sleep';
-import { TEST_PURCHASE_TOKENS } from '../operator/test-purchase-tokens';
+
+import { fakeRandomSource } from './fake-random-source';
+import { SAMPLE_GATEWAYS, type SampleGateway } from './sample-gateways';
+import {
+  createStubSubscriptions,
+  DEVICE_LIMIT,
+  recordDeviceUse,
+  type StubSubscription,
+} from './stub-subscriptions';
+import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
 
 const DAY_MS = 24 * 60 * 60_000;
+const PERIOD_MS = 30 * DAY_MS;
 const ENTITLEMENT_LIFETIME_MS = 15 * 60_000;
-const RESPONSE_DELAY_MS = 250;
 const GATEWAY_PUBLIC_KEY = btoa('tern-sample-gateway-public-key-1');
-const SUBSCRIPTION_DETAILS = {
-  isDeviceReplaced: false,
-  deviceCount: 1,
-  deviceLimit: 5,
-  renewalReference: '0b0f6c1e-7c0a-4f55-9a55-0d6f3f6f2a11',
-};
 
 export interface RecordedRequest {
   path: string;
@@ -33,37 +32,79 @@ export interface RecordedRequest {
   body: string | null;
 }
 
+interface StubResponse {
+  status: number;
+  data: unknown;
+}
+
 interface OperatorBehavior {
+  /** The stub gets the requests also when the preview has a real API. */
+  replacesRealApi: boolean;
   isReachable: boolean;
-  /** The end of the active test subscription, and of the pending one once it is paid. */
+  /** Beyond the request's timeout, the request times out. */
+  responseDelayMs: number;
+  /** Sent in place of every response, as a failing API or a proxy does. */
+  forcedResponse: StubResponse | null;
+  /** The end of the active test subscription, and of the other two once they are paid. */
   expiresAtMs: number;
   isPendingPaymentConfirmed: boolean;
+  isExpiredSubscriptionRenewed: boolean;
   isRevoked: boolean;
   servers: SampleGateway[];
   /** Gateways that are still listed but accept no peer. */
   unavailableServerIds: string[];
 }
 
-interface StubResponse {
-  status: number;
-  data: VerifyResponse | ServerListResponse | PeerResponse | ErrorResponse;
+interface Entitlement {
+  subscription: StubSubscription;
+  deviceId: string;
+  expiresAtMs: number;
 }
 
 /** Responds to the production client as the operator API does, for the test purchase tokens. */
 export class StubOperator {
   behavior: OperatorBehavior;
   readonly requests: RecordedRequest[] = [];
-  private readonly expiryTimesByAuthorization = new Map<string | null, number>();
+  private subscriptions = createStubSubscriptions();
+  private readonly entitlementsByAuthorization = new Map<string | null, Entitlement>();
 
   constructor(
     private readonly clock: Clock,
-    private readonly engine: FakeVpnEngine,
+    private readonly engine: Pick<FakeVpnEngine, 'network'>,
   ) {
     this.behavior = createDefaultBehavior(clock);
   }
 
+  get deviceIds(): string[] {
+    return this.subscriptions.flatMap((subscription) => subscription.deviceIds);
+  }
+
   resetBehavior(): void {
     this.behavior = createDefaultBehavior(this.clock);
+    this.subscriptions = createStubSubscriptions();
+  }
+
+  /** Other phones activate the active test subscription. */
+  addDevices(deviceCount: number): void {
+    for (let index = 0; index < deviceCount; index += 1) {
+      recordDeviceUse(this.subscriptions[0]!, fakeRandomSource.randomUUID());
+    }
+  }
+
+  replaceDevice(): void {
+    this.addDevices(DEVICE_LIMIT);
+  }
+
+  /** What a payment webhook does. Returns false for an unknown `renewalReference`. */
+  extendSubscription(renewalReference: string | null): boolean {
+    const subscription = this.subscriptions.find(({ id }) => id === renewalReference);
+    if (subscription) {
+      const startTimeMs = Math.max(this.getExpiryTimeMs(subscription) ?? 0, this.clock.now());
+      this.behavior.expiresAtMs = startTimeMs + PERIOD_MS;
+      this.behavior.isPendingPaymentConfirmed ||= subscription.name === 'pending';
+      this.behavior.isExpiredSubscriptionRenewed ||= subscription.name === 'expired';
+    }
+    return subscription !== undefined;
   }
 
   /** An axios adapter. */
@@ -74,72 +115,102 @@ export class StubOperator {
       body: config.data ?? null,
     };
     this.requests.push(request);
-    await sleep(this.clock, RESPONSE_DELAY_MS);
+    const { responseDelayMs } = this.behavior;
+    const timeoutMs = config.timeout || Infinity;
+    await sleep(this.clock, Math.min(responseDelayMs, timeoutMs));
+    if (responseDelayMs > timeoutMs) {
+      throw new AxiosError(`No response within ${timeoutMs} ms`, AxiosError.ECONNABORTED, config);
+    }
     if (!this.behavior.isReachable || this.engine.network.status !== 'online') {
       throw new AxiosError('The stub operator is unreachable', AxiosError.ERR_NETWORK, config);
     }
-    return { ...this.routeRequest(request), statusText: '', headers: {}, config };
+    const response = this.behavior.forcedResponse ?? this.routeRequest(request);
+    return { ...response, statusText: '', headers: {}, config };
   }
 
-  private routeRequest({ path, authorization, body }: RecordedRequest): StubResponse {
-    const json: unknown = body && JSON.parse(body);
-    if (path === '/v1/subscription/verify') {
-      return this.verifyToken(verifyRequestSchema.parse(json).purchaseToken);
+  private routeRequest(request: RecordedRequest): StubResponse {
+    const json: unknown = request.body && JSON.parse(request.body);
+    if (!request.path.startsWith('/v1/subscription/')) {
+      return this.refuseEntitlement(request) ?? this.routeEntitledRequest(request.path, json);
     }
-    if ((this.expiryTimesByAuthorization.get(authorization) ?? 0) <= this.clock.now()) {
+
+    const body = verifyRequestSchema.parse(json);
+    const subscription = this.subscriptions.find(
+      (item) => item.purchaseToken === body.purchaseToken,
+    );
+    if (!subscription) {
+      return createErrorResponse(403, 'purchaseTokenRefused');
+    }
+    if (request.path === '/v1/subscription/release') {
+      subscription.deviceIds = subscription.deviceIds.filter((id) => id !== body.deviceId);
+      return { status: 200, data: { deviceCount: subscription.deviceIds.length } };
+    }
+    return this.behavior.isRevoked
+      ? createErrorResponse(403, 'subscriptionRevoked')
+      : { status: 200, data: this.verifyDevice(subscription, body) };
+  }
+
+  private verifyDevice(subscription: StubSubscription, request: VerifyRequest): VerifyResponse {
+    const { deviceId, claimSlot } = request;
+    const expiryTimeMs = this.getExpiryTimeMs(subscription);
+    const status = this.getStatus(subscription);
+    const otherDeviceCount = subscription.deviceIds.filter((id) => id !== deviceId).length;
+    const isEntitled = status === 'active' && (claimSlot || otherDeviceCount < DEVICE_LIMIT);
+    const entitlementToken = isEntitled ? this.entitleDevice(subscription, deviceId) : null;
+    return {
+      status,
+      expiresAt: expiryTimeMs === null ? null : new Date(expiryTimeMs).toISOString(),
+      entitlementToken,
+      isDeviceReplaced: status === 'active' && !isEntitled,
+      deviceCount: subscription.deviceIds.length,
+      deviceLimit: DEVICE_LIMIT,
+      renewalReference: subscription.id,
+    };
+  }
+
+  private entitleDevice(subscription: StubSubscription, deviceId: string): string {
+    recordDeviceUse(subscription, deviceId);
+    const token = `stub-entitlement-${this.entitlementsByAuthorization.size + 1}`;
+    const expiresAtMs = this.clock.now() + ENTITLEMENT_LIFETIME_MS;
+    this.entitlementsByAuthorization.set(`Bearer ${token}`, {
+      subscription,
+      deviceId,
+      expiresAtMs,
+    });
+    return token;
+  }
+
+  /** Returns null for a request that is authorized. */
+  private refuseEntitlement({ authorization }: RecordedRequest): StubResponse | null {
+    const entitlement = this.entitlementsByAuthorization.get(authorization);
+    if (!entitlement || entitlement.expiresAtMs <= this.clock.now()) {
       return createErrorResponse(401, 'invalidEntitlementToken');
     }
-    if (this.behavior.isRevoked || this.behavior.expiresAtMs <= this.clock.now()) {
+    const { subscription, deviceId } = entitlement;
+    if (this.behavior.isRevoked) {
+      return createErrorResponse(403, 'subscriptionRevoked');
+    }
+    if (this.getStatus(subscription) !== 'active') {
       return createErrorResponse(403, 'subscriptionInactive');
     }
-    return path === '/v1/servers'
-      ? { status: 200, data: { servers: this.behavior.servers } }
-      : this.provisionPeer(peerRequestSchema.parse(json).serverId);
-  }
-
-  private verifyToken(purchaseToken: string): StubResponse {
-    const { expiresAtMs, isPendingPaymentConfirmed, isRevoked } = this.behavior;
-    const expiryTimesByToken = new Map([
-      [normalizePurchaseToken(TEST_PURCHASE_TOKENS.active), expiresAtMs],
-      [normalizePurchaseToken(TEST_PURCHASE_TOKENS.expired), this.clock.now() - DAY_MS],
-      [
-        normalizePurchaseToken(TEST_PURCHASE_TOKENS.pending),
-        isPendingPaymentConfirmed ? expiresAtMs : null,
-      ],
-    ]);
-    const expiryTimeMs = expiryTimesByToken.get(purchaseToken);
-    return isRevoked || expiryTimeMs === undefined
-      ? createErrorResponse(403, 'purchaseTokenRefused')
-      : { status: 200, data: this.describeSubscription(expiryTimeMs) };
-  }
-
-  private describeSubscription(expiryTimeMs: number | null): VerifyResponse {
-    if (expiryTimeMs === null) {
-      return {
-        ...SUBSCRIPTION_DETAILS,
-        status: 'pending',
-        expiresAt: null,
-        entitlementToken: null,
-      };
+    if (!subscription.deviceIds.includes(deviceId)) {
+      return createErrorResponse(401, 'deviceReplaced');
     }
-    const expiresAt = new Date(expiryTimeMs).toISOString();
-    if (expiryTimeMs <= this.clock.now()) {
-      return { ...SUBSCRIPTION_DETAILS, status: 'expired', expiresAt, entitlementToken: null };
-    }
-    const entitlementToken = `stub-entitlement-${this.expiryTimesByAuthorization.size + 1}`;
-    this.expiryTimesByAuthorization.set(
-      `Bearer ${entitlementToken}`,
-      this.clock.now() + ENTITLEMENT_LIFETIME_MS,
-    );
-    return { ...SUBSCRIPTION_DETAILS, status: 'active', expiresAt, entitlementToken };
+    recordDeviceUse(subscription, deviceId);
+    return null;
   }
 
-  private provisionPeer(serverId: string | undefined): StubResponse {
-    const server = this.behavior.servers.find(({ id }) => id === serverId);
+  private routeEntitledRequest(path: string, json: unknown): StubResponse {
+    const { servers, unavailableServerIds } = this.behavior;
+    if (path === '/v1/servers') {
+      return { status: 200, data: { servers } };
+    }
+    const { serverId } = peerRequestSchema.parse(json);
+    const server = servers.find(({ id }) => id === serverId);
     if (!server) {
       return createErrorResponse(404, 'serverNotFound');
     }
-    if (this.behavior.unavailableServerIds.includes(server.id)) {
+    if (unavailableServerIds.includes(server.id)) {
       return createErrorResponse(503, 'gatewayUnavailable');
     }
     const peer: PeerResponse = {
@@ -151,19 +222,40 @@ export class StubOperator {
     };
     return { status: 200, data: peer };
   }
+
+  private getStatus(subscription: StubSubscription): VerifyResponse['status'] {
+    const expiryTimeMs = this.getExpiryTimeMs(subscription);
+    if (expiryTimeMs === null) {
+      return 'pending';
+    }
+    return expiryTimeMs > this.clock.now() ? 'active' : 'expired';
+  }
+
+  private getExpiryTimeMs({ name }: StubSubscription): number | null {
+    const { expiresAtMs, isPendingPaymentConfirmed, isExpiredSubscriptionRenewed } = this.behavior;
+    if (name === 'pending' && !isPendingPaymentConfirmed) {
+      return null;
+    }
+    const yesterdayMs = (Math.floor(this.clock.now() / DAY_MS) - 1) * DAY_MS;
+    return name === 'expired' && !isExpiredSubscriptionRenewed ? yesterdayMs : expiresAtMs;
+  }
 }
 
 function createDefaultBehavior(clock: Clock): OperatorBehavior {
   return {
+    replacesRealApi: false,
     isReachable: true,
-    expiresAtMs: clock.now() + 30 * DAY_MS,
+    responseDelayMs: 250,
+    forcedResponse: null,
+    expiresAtMs: clock.now() + PERIOD_MS,
     isPendingPaymentConfirmed: false,
+    isExpiredSubscriptionRenewed: false,
     isRevoked: false,
     servers: SAMPLE_GATEWAYS,
     unavailableServerIds: [],
   };
 }
 
-function createErrorResponse(status: number, code: ErrorCode): StubResponse {
+export function createErrorResponse(status: number, code: ErrorCode): StubResponse {
   return { status, data: { code, message: `The stub operator responded with code ${code}` } };
 }

@@ -1,13 +1,17 @@
-import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import { AxiosError, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod/v3';
 
 import {
   errorResponseSchema,
   peerResponseSchema,
+  releaseResponseSchema,
   serverListResponseSchema,
   verifyResponseSchema,
+  type ErrorCode,
   type PeerRequest,
   type PeerResponse,
+  type ReleaseRequest,
+  type ReleaseResponse,
   type ServerListResponse,
   type VerifyRequest,
   type VerifyResponse,
@@ -15,9 +19,9 @@ import {
 
 const TIMEOUT_MS = 10_000;
 
-/** `unreachable` covers every failure that is not specific to the subscription or gateway. */
+/** `unexpectedResponse` is not the API's: a proxy or a sign-in page can send a 401 or 403 too. */
 export type OperatorFailureReason =
-  'unauthorized' | 'forbidden' | 'publicKeyInUse' | 'serverUnavailable' | 'unreachable';
+  ErrorCode | 'networkError' | 'timeout' | 'cancelled' | 'unexpectedResponse';
 
 /** A failure carries no axios error, because that holds the request's tokens and could be logged. */
 export type OperatorResult<T> =
@@ -31,6 +35,7 @@ export interface EntitledRequestOptions {
 /** No method rejects. */
 export interface OperatorApi {
   verifySubscription(request: VerifyRequest): Promise<OperatorResult<VerifyResponse>>;
+  releaseDevice(request: ReleaseRequest): Promise<OperatorResult<ReleaseResponse>>;
   listServers(options: EntitledRequestOptions): Promise<OperatorResult<ServerListResponse>>;
   provisionPeer(
     request: PeerRequest,
@@ -43,21 +48,30 @@ export function createOperatorApi(httpClient: AxiosInstance, baseUrl: string): O
     config: AxiosRequestConfig,
     responseSchema: z.ZodType<T>,
   ): Promise<OperatorResult<T>> {
-    const response = await httpClient
-      .request({ ...config, baseURL: baseUrl, timeout: TIMEOUT_MS, validateStatus: () => true })
-      .catch(() => null);
-    if (!response) {
-      return { ok: false, reason: 'unreachable' };
+    try {
+      const { status, data } = await httpClient.request({
+        ...config,
+        baseURL: baseUrl,
+        timeout: TIMEOUT_MS,
+        validateStatus: () => true,
+      });
+      const body = responseSchema.safeParse(data);
+      if (status === 200 && body.success) {
+        return { ok: true, body: body.data };
+      }
+      const errorBody = errorResponseSchema.safeParse(data);
+      return { ok: false, reason: errorBody.data?.code ?? 'unexpectedResponse' };
+    } catch (error) {
+      return { ok: false, reason: getTransportFailureReason(error) };
     }
-    const body = responseSchema.safeParse(response.data);
-    return response.status === 200 && body.success
-      ? { ok: true, body: body.data }
-      : { ok: false, reason: getFailureReason(response) };
   }
 
   return {
     verifySubscription: (data) =>
       sendRequest({ method: 'POST', url: '/v1/subscription/verify', data }, verifyResponseSchema),
+
+    releaseDevice: (data) =>
+      sendRequest({ method: 'POST', url: '/v1/subscription/release', data }, releaseResponseSchema),
 
     listServers: (options) =>
       sendRequest(
@@ -80,25 +94,14 @@ function buildEntitledConfig({
   return { headers: { Authorization: `Bearer ${entitlementToken}` }, signal };
 }
 
-function getFailureReason({ status, data }: AxiosResponse): OperatorFailureReason {
-  const errorBody = errorResponseSchema.safeParse(data);
-  // A Wi-Fi sign-in page or a proxy can return 401 or 403 too, and must not lock out a subscriber.
-  if (!errorBody.success) {
-    return 'unreachable';
-  }
-  if (status === 401) {
-    return 'unauthorized';
-  }
-  if (status === 403) {
-    return 'forbidden';
-  }
-  switch (errorBody.data.code) {
-    case 'publicKeyInUse':
-      return 'publicKeyInUse';
-    case 'serverNotFound':
-    case 'gatewayUnavailable':
-      return 'serverUnavailable';
+function getTransportFailureReason(error: unknown): OperatorFailureReason {
+  switch (isAxiosError(error) && error.code) {
+    case AxiosError.ERR_CANCELED:
+      return 'cancelled';
+    case AxiosError.ECONNABORTED:
+    case AxiosError.ETIMEDOUT:
+      return 'timeout';
     default:
-      return 'unreachable';
+      return 'networkError';
   }
 }

@@ -1,8 +1,5 @@
-import { useStore } from 'zustand';
-
-import { useRuntime } from './use-runtime';
+import { useSubscription } from './use-subscription';
 
 export function useIsSubscribed(): boolean {
-  const { premium } = useRuntime();
-  return useStore(premium.store, (subscription) => subscription.status === 'active');
+  return useSubscription()?.status === 'active';
 }

@@ -1,46 +1,67 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useStore } from 'zustand';
 
-import { summarizePremiumCountries, type PremiumCountrySummary } from '@/servers/country-summaries';
+import { summarizeGatewayCountries, type GatewayCountry } from '@/premium/gateway-countries';
+import { requirePremium } from '@/runtime/app-runtime';
 
-import { useIsSubscribed } from './use-is-subscribed';
 import { useRuntime } from './use-runtime';
+import { useSubscription } from './use-subscription';
 
-export type PremiumListStatus = 'locked' | 'loading' | 'unreachable' | 'empty' | 'loaded';
+const STALE_TIME_MS = 5 * 60_000;
+
+/** `unavailable`: the build has no Premium. */
+export type PremiumListStatus =
+  'unavailable' | 'locked' | 'loading' | 'unreachable' | 'empty' | 'loaded';
 
 interface PremiumCountries {
   status: PremiumListStatus;
-  /** Empty unless `status` is `loaded`. */
-  groups: PremiumCountrySummary[];
+  /** Empty unless `status` is `loaded`. A failed refresh keeps them. */
+  groups: GatewayCountry[];
   refresh(): Promise<void>;
 }
 
-/** Sends no request to the operator without an active subscription. */
+/** Lists and probes the gateways while the screen is focused, and only for a subscriber. */
 export function usePremiumCountries(): PremiumCountries {
-  const { premium } = useRuntime();
-  const isSubscribed = useIsSubscribed();
-  const { data, isSuccess, isFetching, refetch } = useQuery({
-    queryKey: ['premiumServers'],
-    queryFn: ({ signal }) => premium.listServers(signal),
-    select: summarizePremiumCountries,
-    enabled: isSubscribed,
+  const runtime = useRuntime();
+  const { connection, gatewayProbes } = runtime;
+  const subscription = useSubscription();
+  const isSubscribed = subscription?.status === 'active';
+  const isEnabled = useIsFocused() && isSubscribed;
+  const network = useStore(connection.store, (state) => state.network);
+  const latenciesMs = useStore(gatewayProbes.latenciesMs);
+
+  const list = useQuery({
+    queryKey: ['gateways'],
+    queryFn: ({ signal }) => requirePremium(runtime).listServers(signal),
+    enabled: isEnabled,
+    staleTime: STALE_TIME_MS,
+  });
+  const gateways = (isSubscribed && list.data) || [];
+  useQuery({
+    queryKey: ['gatewayLatencies', network.networkId, network.status, list.dataUpdatedAt],
+    queryFn: () => Promise.all(gateways.map(gatewayProbes.measureLatencyMs)),
+    enabled: isEnabled,
+    staleTime: STALE_TIME_MS,
+    gcTime: 0,
   });
 
   function getStatus(): PremiumListStatus {
     if (!isSubscribed) {
-      return 'locked';
+      return subscription ? 'locked' : 'unavailable';
     }
-    if (isSuccess) {
-      return data.length > 0 ? 'loaded' : 'empty';
+    if (list.data) {
+      return list.data.length > 0 ? 'loaded' : 'empty';
     }
-    return isFetching ? 'loading' : 'unreachable';
+    return list.isError && !list.isFetching ? 'unreachable' : 'loading';
   }
 
   async function refresh(): Promise<void> {
     // `refetch` ignores `enabled`.
     if (isSubscribed) {
-      await refetch();
+      await list.refetch();
     }
   }
 
-  return { status: getStatus(), groups: isSubscribed && isSuccess ? data : [], refresh };
+  return { status: getStatus(), groups: summarizeGatewayCountries(gateways, latenciesMs), refresh };
 }

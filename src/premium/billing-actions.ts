@@ -3,12 +3,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ReadonlyStore } from '@/storage/persistent-store';
 
 import { CheckoutUnavailableError } from './billing';
-import type { VerificationResult } from './subscription-verifier';
+import type { VerificationResult } from './verification';
 
-export type BillingAction = 'purchase' | 'restore';
+export type BillingAction = 'purchase' | 'restore' | 'claimSlot' | 'remove';
 
 export type BillingActionResult =
-  VerificationResult | 'cancelled' | 'checkoutUnavailable' | 'malformedCode' | 'storageFailure';
+  | VerificationResult
+  | 'cancelled'
+  | 'checkoutUnavailable'
+  | 'malformedCode'
+  | 'storageFailure'
+  /** The checkout has ended, and the operator has not extended the subscription yet. */
+  | 'renewalPending'
+  /** The subscription is off this phone, and the operator still counts the phone. */
+  | 'slotNotReleased';
 
 export interface BillingActionState {
   runningActions: BillingAction[];

@@ -35,15 +35,30 @@ export function createCheckoutBilling({
 }: Dependencies): Billing {
   let checkoutResultLink: string | null = null;
 
+  function findReturnParameters(state: string): URLSearchParams | null {
+    return (
+      parseReturnLink(checkoutResultLink, state) ?? parseReturnLink(browser.getLatestLink(), state)
+    );
+  }
+
   /** Saves the token of a received link that carries `state`. After a failure it can run again. */
   async function saveReturnedToken(state: string): Promise<string | null> {
-    const purchaseToken =
-      parseReturnLink(checkoutResultLink, state) ?? parseReturnLink(browser.getLatestLink(), state);
+    const parameter = findReturnParameters(state)?.get('purchaseToken');
+    const purchaseToken = purchaseTokenSchema.safeParse(parameter).data ?? null;
     if (purchaseToken) {
       await secureStorage.setItem(PURCHASE_TOKEN_KEY, purchaseToken);
       await secureStorage.removeItem(CHECKOUT_STATE_KEY);
     }
     return purchaseToken;
+  }
+
+  /** The return link of a renewal carries no token. */
+  async function finishRenewal(state: string): Promise<string | null> {
+    if (!findReturnParameters(state)) {
+      return null;
+    }
+    await secureStorage.removeItem(CHECKOUT_STATE_KEY);
+    return secureStorage.getItem(PURCHASE_TOKEN_KEY);
   }
 
   async function currentPurchaseToken(): Promise<string | null> {
@@ -60,7 +75,7 @@ export function createCheckoutBilling({
 
     getPlan: async () => config.plan,
 
-    async purchase() {
+    async purchase(renewalReference) {
       // An unfinished checkout keeps its state, because the user can still pay in that browser tab.
       const state = (await secureStorage.getItem(CHECKOUT_STATE_KEY)) ?? random.randomUUID();
       await secureStorage.setItem(CHECKOUT_STATE_KEY, state);
@@ -68,12 +83,21 @@ export function createCheckoutBilling({
       const url = new URL(config.checkoutUrl);
       url.searchParams.set('returnUrl', RETURN_URL);
       url.searchParams.set('state', state);
+      if (renewalReference) {
+        url.searchParams.set('renewalReference', renewalReference);
+      }
       checkoutResultLink = await browser
         .openCheckout(url.href, RETURN_URL)
         .catch((cause: unknown) => {
           throw new CheckoutUnavailableError({ cause });
         });
-      return saveReturnedToken(state);
+      const newToken = await saveReturnedToken(state);
+      return newToken ?? (renewalReference ? finishRenewal(state) : null);
+    },
+
+    async deletePurchaseToken() {
+      await secureStorage.removeItem(CHECKOUT_STATE_KEY);
+      await secureStorage.removeItem(PURCHASE_TOKEN_KEY);
     },
 
     async restore(activationCode) {
@@ -90,14 +114,11 @@ export function createCheckoutBilling({
   };
 }
 
-/** Returns the purchase token of `link`, or null unless it is a return link with `expectedState`. */
-function parseReturnLink(link: string | null, expectedState: string): string | null {
+/** Returns the query of `link`, or null unless it is a return link with `expectedState`. */
+function parseReturnLink(link: string | null, expectedState: string): URLSearchParams | null {
   if (!link?.startsWith(RETURN_URL) || !URL.canParse(link)) {
     return null;
   }
   const { searchParams } = new URL(link);
-  if (searchParams.get('state') !== expectedState) {
-    return null;
-  }
-  return purchaseTokenSchema.safeParse(searchParams.get('purchaseToken')).data ?? null;
+  return searchParams.get('state') === expectedState ? searchParams : null;
 }

@@ -31,7 +31,6 @@ export function createDevicePremiumServices(
   return {
     billing: createCheckoutBilling({ config, browser, secureStorage, random }),
     operatorApi: createOperatorApi(httpClient, config.operatorApiUrl),
-    secureStorage,
     random,
   };
 }

@@ -1,18 +1,33 @@
-import type { OperatorApi, OperatorResult } from '@/api/operator-api';
+import type { OperatorApi, OperatorFailureReason, OperatorResult } from '@/api/operator-api';
 import type { PeerResponse } from '@/api/operator-schemas';
-import { createDerivedStore } from '@/storage/derived-store';
-import type { KeyValueStorage, ReadonlyStore } from '@/storage/persistent-store';
+import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
 import { sleep } from '@/time/sleep';
 
 import { PremiumError, type PremiumAccess } from './premium-access';
 import type { RandomSource } from './random-source';
-import type { Subscription } from './subscription';
+import { getRequestFailure, isRequestFailure } from './request-failure';
+import { getVerificationAgeMs } from './subscription';
+import type { SubscriptionStore } from './subscription-store';
 import type { SubscriptionVerifier } from './subscription-verifier';
-import { WireGuardKeys } from './wireguard-keys';
+import type { VerificationResult } from './verification';
+import { WireGuardKeys, type KeyPair } from './wireguard-keys';
 
 const FIRST_VERIFY_DELAY_MS = 5_000;
 const MAX_VERIFY_DELAY_MS = 5 * 60_000;
+const HOUR_MS = 60 * 60_000;
+/** The API refuses an older token, so sending one would only cost a request. */
+const ENTITLEMENT_LIFETIME_MS = 15 * 60_000;
+
+/** After each of these, a verify gives a new entitlement token or the reason why there is none. */
+const ENTITLEMENT_REFUSALS: OperatorFailureReason[] = [
+  'invalidEntitlementToken',
+  'deviceMismatch',
+  'deviceReplaced',
+  'subscriptionInactive',
+  'subscriptionRevoked',
+];
+const GATEWAY_FAILURES: OperatorFailureReason[] = ['serverNotFound', 'gatewayUnavailable'];
 
 interface Dependencies {
   clock: Clock;
@@ -23,57 +38,57 @@ interface Dependencies {
 
 type EntitledRequest<T> = (entitlementToken: string) => Promise<OperatorResult<T>>;
 
-/** The requests that need an entitlement token. */
+/** The requests of a paid connection. None of them takes another phone's slot. */
 export function createGatewayAccess(
   dependencies: Dependencies,
-  store: ReadonlyStore<Subscription>,
+  store: SubscriptionStore,
   verifier: SubscriptionVerifier,
 ): PremiumAccess {
-  const { operatorApi } = dependencies;
+  const { operatorApi, clock } = dependencies;
   const keys = new WireGuardKeys(dependencies);
 
+  function verifySubscription(): Promise<VerificationResult> {
+    // Unreadable storage does not imply that the subscription has ended.
+    return verifier.verifyCurrentToken({ claimSlot: false }).catch(() => 'unreachable');
+  }
+
+  function isVerifiedWithin(durationMs: number): boolean {
+    return getVerificationAgeMs(store.getState(), clock.now()) < durationMs;
+  }
+
   async function renewEntitlementToken(): Promise<string> {
-    const result = await verifier.verifyCurrentToken().catch((cause: unknown) => {
-      // An unreadable purchase token does not imply that the subscription has ended.
-      throw new PremiumError('unreachable', { cause });
-    });
-    if (result === 'unreachable') {
-      throw new PremiumError('unreachable');
+    const result = await verifySubscription();
+    if (isRequestFailure(result)) {
+      throw new PremiumError(result);
     }
     const { entitlementToken } = store.getState();
     if (entitlementToken === null) {
-      throw new PremiumError('notSubscribed');
+      throw new PremiumError(result === 'active' ? 'unreachable' : 'notSubscribed');
     }
     return entitlementToken;
   }
 
-  /** Entitlement tokens are short-lived, so a 401 only means that the next one is needed. */
   async function sendEntitledRequest<T>(request: EntitledRequest<T>): Promise<OperatorResult<T>> {
-    let entitlementToken = store.getState().entitlementToken ?? (await renewEntitlementToken());
-    let result = await request(entitlementToken);
-    if (!result.ok && result.reason === 'unauthorized') {
-      entitlementToken = await renewEntitlementToken();
-      result = await request(entitlementToken);
-    }
-    if (!result.ok && result.reason === 'forbidden') {
-      verifier.recordForbiddenRequest(entitlementToken);
-      throw new PremiumError('notSubscribed');
-    }
-    return result;
+    const { entitlementToken } = store.getState();
+    const isTokenValid = entitlementToken !== null && isVerifiedWithin(ENTITLEMENT_LIFETIME_MS);
+    const result = await request(isTokenValid ? entitlementToken : await renewEntitlementToken());
+    const isRefused = !result.ok && ENTITLEMENT_REFUSALS.includes(result.reason);
+    return isRefused ? request(await renewEntitlementToken()) : result;
   }
 
   function requestPeer(
     serverId: string,
-    publicKey: string,
-    signal?: AbortSignal,
+    { publicKey }: KeyPair,
   ): Promise<OperatorResult<PeerResponse>> {
-    const { deviceId } = store.getState();
-    return sendEntitledRequest((entitlementToken) =>
-      operatorApi.provisionPeer({ deviceId, publicKey, serverId }, { entitlementToken, signal }),
-    );
+    return sendEntitledRequest((entitlementToken) => {
+      const { deviceId } = store.getState();
+      return operatorApi.provisionPeer({ deviceId, publicKey, serverId }, { entitlementToken });
+    });
   }
 
   return {
+    subscribeToAccess: store.subscribeToAccess,
+
     async listServers(signal) {
       const result = await sendEntitledRequest((entitlementToken) =>
         operatorApi.listServers({ entitlementToken, signal }),
@@ -81,36 +96,47 @@ export function createGatewayAccess(
       return requireBody(result).servers;
     },
 
-    async provisionPeer(serverId, signal) {
-      let keyPair = await keys.getKeyPair();
-      let result = await requestPeer(serverId, keyPair.publicKey, signal);
+    async provisionPeer(serverId, options) {
+      let keyPair = options?.replacesKey ? keys.getNextKeyPair() : await keys.getKeyPair();
+      let result = await requestPeer(serverId, keyPair);
       if (!result.ok && result.reason === 'publicKeyInUse') {
         // The key is registered under an earlier device ID of this phone.
-        keyPair = await keys.replaceKeyPair();
-        result = await requestPeer(serverId, keyPair.publicKey, signal);
+        keyPair = keys.getNextKeyPair();
+        result = await requestPeer(serverId, keyPair);
       }
-      return { ...requireBody(result), ...keyPair };
-    },
-
-    subscribeToAccess(listener) {
-      createDerivedStore(store, ({ status }) => status === 'active').subscribe(listener);
+      const peer = requireBody(result);
+      await keys.adoptKeyPair(keyPair);
+      return { ...peer, ...keyPair };
     },
 
     async verifyUntilActive(signal) {
       for (let delayMs = FIRST_VERIFY_DELAY_MS; !signal.aborted; delayMs *= 2) {
-        const result = await verifier.verifyCurrentToken().catch(() => 'unreachable');
-        if (result === 'active') {
+        const result = store.getState().refusal ?? (await verifySubscription());
+        if (result !== 'expired' && result !== 'pending' && !isRequestFailure(result)) {
           return;
         }
-        await sleep(dependencies.clock, Math.min(delayMs, MAX_VERIFY_DELAY_MS), signal);
+        await sleep(clock, Math.min(delayMs, MAX_VERIFY_DELAY_MS), signal);
+      }
+    },
+
+    async verifyHourly(signal) {
+      while (!signal.aborted) {
+        if (!isVerifiedWithin(HOUR_MS)) {
+          await verifySubscription();
+        }
+        // Timers pause in deep sleep, so one timer of an hour could take a day.
+        await sleep(clock, MAX_VERIFY_DELAY_MS, signal);
       }
     },
   };
 }
 
 function requireBody<T>(result: OperatorResult<T>): T {
-  if (!result.ok) {
-    throw new PremiumError(result.reason === 'serverUnavailable' ? result.reason : 'unreachable');
+  if (result.ok) {
+    return result.body;
   }
-  return result.body;
+  const { reason } = result;
+  throw new PremiumError(
+    GATEWAY_FAILURES.includes(reason) ? 'serverUnavailable' : getRequestFailure(reason),
+  );
 }

@@ -1,5 +1,7 @@
 import type { PremiumServer } from '@/api/operator-schemas';
 
+import type { RequestFailure } from './request-failure';
+
 export interface WireGuardConfig {
   privateKey: string;
   publicKey: string;
@@ -11,11 +13,10 @@ export interface WireGuardConfig {
 }
 
 /**
- * `notSubscribed`: no purchase token, or the operator refused it.
- * `unreachable`: a timeout, a network error or a server error. The stored status is unchanged.
+ * `notSubscribed`: the subscription does not cover this phone, and its store says why.
  * `serverUnavailable`: the operator responded, but the requested gateway is down or unknown.
  */
-export type PremiumFailureReason = 'notSubscribed' | 'unreachable' | 'serverUnavailable';
+export type PremiumFailureReason = 'notSubscribed' | 'serverUnavailable' | RequestFailure;
 
 export class PremiumError extends Error {
   constructor(
@@ -26,13 +27,29 @@ export class PremiumError extends Error {
   }
 }
 
-/** What the connection controller needs from the subscription. Methods reject with `PremiumError`. */
+export interface PeerOptions {
+  /** Gateways drop the previous key immediately, and with it a running tunnel. */
+  replacesKey: boolean;
+}
+
+/** What the connection controller needs from the subscription. */
 export interface PremiumAccess {
-  /** The gateways that are up, in the operator's order of preference. */
+  /** The gateways that are up. Rejects with `PremiumError`, as `provisionPeer` does. */
   listServers(signal?: AbortSignal): Promise<PremiumServer[]>;
-  provisionPeer(serverId: string, signal?: AbortSignal): Promise<WireGuardConfig>;
+  provisionPeer(serverId: string, options?: PeerOptions): Promise<WireGuardConfig>;
   /** Calls `listener` when the status becomes `active` or leaves it. */
   subscribeToAccess(listener: (isActive: boolean) => void): void;
-  /** Verifies once, and again with backoff while the subscription is not active. Never rejects. */
+  /** Verifies once, and again with backoff while a payment can make the subscription active. */
   verifyUntilActive(signal: AbortSignal): Promise<void>;
+  /** Keeps this phone from being the least recently used one, which a new phone replaces. */
+  verifyHourly(signal: AbortSignal): Promise<void>;
 }
+
+/** For a build without Premium, which can still find a paid session of an earlier build. */
+export const NO_PREMIUM_ACCESS: PremiumAccess = {
+  listServers: () => Promise.reject(new PremiumError('notSubscribed')),
+  provisionPeer: () => Promise.reject(new PremiumError('notSubscribed')),
+  subscribeToAccess: () => {},
+  verifyUntilActive: async () => {},
+  verifyHourly: async () => {},
+};

@@ -1,7 +1,13 @@
 import type { OperatorApi } from '@/api/operator-api';
 import { purchaseTokenSchema } from '@/api/operator-schemas';
-import type { KeyValueStorage, ReadonlyStore } from '@/storage/persistent-store';
-import type { Clock } from '@/time/clock';
+import type { EventLog } from '@/diagnostics/event-log';
+import type {
+  KeyValueStorage,
+  ReadonlyStore,
+  ReadStatus,
+  StorageServices,
+  StoredRecord,
+} from '@/storage/persistent-store';
 
 import type { Billing, Plan } from './billing';
 import {
@@ -12,73 +18,90 @@ import {
 } from './billing-actions';
 import { createGatewayAccess } from './gateway-access';
 import type { PremiumAccess } from './premium-access';
+import { purchaseTime } from './purchase';
 import type { RandomSource } from './random-source';
-import { createSubscriptionStore, type Subscription } from './subscription';
+import { createLoggedOperatorApi } from './request-failure';
+import type { Subscription } from './subscription';
 import { startSubscriptionMonitor } from './subscription-monitor';
+import { createSubscriptionStore } from './subscription-store';
 import { SubscriptionVerifier } from './subscription-verifier';
 
 export interface PremiumServices {
   billing: Billing;
   operatorApi: OperatorApi;
-  secureStorage: KeyValueStorage;
   random: RandomSource;
 }
 
+/** The methods that resolve to a `BillingActionResult` never reject. */
 export interface PremiumService extends PremiumAccess {
   store: ReadonlyStore<Subscription>;
-  /** The progress of `purchase` and `restore`, which outlive the screen that starts them. */
+  /** `store` says that there is no subscription until this is `loaded`. */
+  readStatus: ReadonlyStore<ReadStatus>;
+  records: StoredRecord[];
+  /** The progress of the actions, which outlive the screen that starts them. */
   actionStore: ReadonlyStore<BillingActionState>;
   /** Call once. Never rejects, and waits for no request. */
   load(): Promise<void>;
   getPlan(): Promise<Plan>;
-  /** `purchase`, `restore` and `activate` never reject. */
+  /** Subscribes, or adds time to the subscription on this phone. */
   purchase(): Promise<BillingActionResult>;
   /** Verifies the stored token. Without one, it resolves to `none` and sends no request. */
   restore(): Promise<BillingActionResult>;
-  activate(activationCode: string): Promise<BillingActionResult>;
+  /** Like `restore`, and replaces the least recently used phone if every slot is in use. */
+  claimSlot(): Promise<BillingActionResult>;
+  /** Aborting `signal` discards the code. */
+  activate(activationCode: string, signal?: AbortSignal): Promise<BillingActionResult>;
+  /** Deletes the code from this phone, and frees the phone's slot. */
+  removeFromPhone(): Promise<BillingActionResult>;
+  dismissExpiryWarning(): void;
 }
 
-type Dependencies = PremiumServices & {
-  storage: KeyValueStorage;
-  clock: Clock;
+interface Dependencies extends PremiumServices, StorageServices {
+  secureStorage: KeyValueStorage;
+  eventLog: EventLog;
   isInForeground: ReadonlyStore<boolean>;
-};
+}
 
-export function createPremiumService(dependencies: Dependencies): PremiumService {
-  const { billing } = dependencies;
+export function createPremiumService(services: Dependencies): PremiumService {
+  const operatorApi = createLoggedOperatorApi(services.operatorApi, services.eventLog);
+  const dependencies = { ...services, operatorApi };
   const store = createSubscriptionStore(dependencies);
+  const records = [store.statusRecord, store.tokenRecord];
   const verifier = new SubscriptionVerifier(dependencies, store);
   const actions = new BillingActionRunner();
   // A later response from the operator makes the last result obsolete.
   store.subscribe(() => actions.clearResult());
 
-  async function purchaseSubscription(): Promise<BillingActionResult> {
-    const purchaseToken = await billing.purchase();
-    return purchaseToken === null ? 'cancelled' : verifier.verifyToken(purchaseToken);
+  async function activateCode(code: string, signal?: AbortSignal): Promise<BillingActionResult> {
+    const purchaseToken = purchaseTokenSchema.safeParse(code).data;
+    return purchaseToken ? verifier.activateToken(purchaseToken, signal) : 'malformedCode';
   }
 
-  async function restoreSubscription(): Promise<BillingActionResult> {
-    return verifier.verifyToken(await billing.restore());
-  }
-
-  async function activateCode(activationCode: string): Promise<BillingActionResult> {
-    const purchaseToken = purchaseTokenSchema.safeParse(activationCode);
-    return purchaseToken.success ? verifier.activateToken(purchaseToken.data) : 'malformedCode';
+  async function removeSubscription(): Promise<BillingActionResult> {
+    return (await verifier.removeToken()) ? 'none' : 'slotNotReleased';
   }
 
   return {
     ...createGatewayAccess(dependencies, store, verifier),
     store,
+    readStatus: store.statusRecord.readStatus,
+    records,
     actionStore: actions.store,
 
     async load() {
-      await store.load();
+      await Promise.all(records.map((record) => record.load()));
       startSubscriptionMonitor(dependencies, store, verifier);
     },
 
-    getPlan: () => billing.getPlan(),
-    purchase: () => actions.runAction('purchase', purchaseSubscription),
-    restore: () => actions.runAction('restore', restoreSubscription),
-    activate: (activationCode) => activateCode(activationCode).catch(reportBillingError),
+    getPlan: () => services.billing.getPlan(),
+    purchase: () =>
+      actions.runAction('purchase', () => purchaseTime(dependencies, store, verifier)),
+    restore: () =>
+      actions.runAction('restore', () => verifier.verifyCurrentToken({ claimSlot: false })),
+    claimSlot: () =>
+      actions.runAction('claimSlot', () => verifier.verifyCurrentToken({ claimSlot: true })),
+    activate: (code, signal) => activateCode(code, signal).catch(reportBillingError),
+    removeFromPhone: () => actions.runAction('remove', removeSubscription),
+    dismissExpiryWarning: () => store.update({ dismissedExpiresAt: store.getState().expiresAt }),
   };
 }

@@ -2,6 +2,7 @@ import type { ReadonlyStore } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
 
 import type { Subscription } from './subscription';
+import type { SubscriptionStore } from './subscription-store';
 import type { SubscriptionVerifier } from './subscription-verifier';
 
 /** Timers pause in deep sleep and overflow after 24 days, so a long wait rereads the wall clock. */
@@ -21,7 +22,7 @@ interface Dependencies {
  */
 export function startSubscriptionMonitor(
   { clock, isInForeground }: Dependencies,
-  store: ReadonlyStore<Subscription>,
+  store: SubscriptionStore,
   verifier: SubscriptionVerifier,
 ): void {
   let checkCount = 0;
@@ -44,18 +45,19 @@ export function startSubscriptionMonitor(
   async function verifyIfDue(): Promise<void> {
     await verifier.syncPurchaseToken();
     if (getDueTimeMs(store.getState()) <= clock.now()) {
-      await verifier.verifyCurrentToken();
+      await verifier.verifyCurrentToken({ claimSlot: false });
     }
   }
 
   function runCheck(): void {
     checkCount += 1;
     verifyIfDue()
-      .catch((error: unknown) => console.warn('Failed to read the purchase token', error))
+      .catch((error: unknown) => console.warn('Failed to read the subscription', error))
       .finally(scheduleCheck);
   }
 
   store.subscribe(scheduleCheck);
+  store.statusRecord.readStatus.subscribe((status) => status === 'loaded' && runCheck());
   isInForeground.subscribe((hasResumed) => {
     if (hasResumed) {
       checkCount = 0;

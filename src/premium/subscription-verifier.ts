@@ -1,126 +1,164 @@
 import type { OperatorApi } from '@/api/operator-api';
-import type { VerifyResponse } from '@/api/operator-schemas';
+import { getIsoTime, type Clock } from '@/time/clock';
 
 import type { Billing } from './billing';
-import type { SubscriptionStatus, SubscriptionStore } from './subscription';
+import {
+  getSubscriptionPhase,
+  UNVERIFIED_FIELDS,
+  type Subscription,
+  type SubscriptionPhase,
+} from './subscription';
+import type { SubscriptionStore } from './subscription-store';
+import { parseVerification, type Verification, type VerificationResult } from './verification';
 
-/** `none`: there is no purchase token. `refused`: the operator does not know it or has revoked it. */
-export type VerificationResult = SubscriptionStatus | 'refused' | 'unreachable';
+interface VerifyOptions {
+  /** Replaces another phone if every slot is in use. Only for a tap, or phones would take turns. */
+  claimSlot: boolean;
+}
 
 interface Dependencies {
   billing: Billing;
   operatorApi: OperatorApi;
+  clock: Clock;
 }
 
-const NO_ENTITLEMENT = { expiresAt: null, entitlementToken: null };
-const STATUS_RANKS: Record<SubscriptionStatus, number> = {
+/** A typed code never replaces one of a higher rank, which has paid time left or may get some. */
+const PHASE_RANKS: Record<SubscriptionPhase, number> = {
   none: 0,
+  refused: 0,
+  revoked: 0,
   expired: 1,
   pending: 2,
+  replaced: 3,
   active: 3,
 };
 
-/** The only writer of the subscription. Its methods reject only when `Billing` does. */
+/** Keeps the subscription in step with the operator. Its methods reject only when storage does. */
 export class SubscriptionVerifier {
-  private readonly verificationsByToken = new Map<string, Promise<VerificationResult>>();
+  private readonly pendingRequests = new Map<string, Promise<VerificationResult>>();
+  private sentRequestCount = 0;
+  private lastAppliedRequestNumber = 0;
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly store: SubscriptionStore,
   ) {}
 
-  /** Makes the subscription describe `Billing`'s current token, with no request. */
-  async syncPurchaseToken(): Promise<void> {
-    this.adoptToken(await this.dependencies.billing.currentPurchaseToken());
-  }
-
-  async verifyCurrentToken(): Promise<VerificationResult> {
-    return this.verifyToken(await this.dependencies.billing.currentPurchaseToken());
-  }
-
-  /** Verifies a token that `Billing` has saved. Concurrent calls share one request. */
-  async verifyToken(purchaseToken: string | null): Promise<VerificationResult> {
+  /** Makes the subscription describe `Billing`'s token, with no request, and returns that token. */
+  async syncPurchaseToken(): Promise<string | null> {
+    await this.store.requireStatusRecord();
+    const purchaseToken = await this.dependencies.billing.currentPurchaseToken();
     this.adoptToken(purchaseToken);
+    return purchaseToken;
+  }
+
+  /** Concurrent calls with equal options share one request. */
+  async verifyCurrentToken(options: VerifyOptions): Promise<VerificationResult> {
+    const purchaseToken = await this.syncPurchaseToken();
     if (purchaseToken === null) {
       return 'none';
     }
-    const verification =
-      this.verificationsByToken.get(purchaseToken) ??
-      this.updateStatus(purchaseToken).finally(() =>
-        this.verificationsByToken.delete(purchaseToken),
-      );
-    this.verificationsByToken.set(purchaseToken, verification);
-    return verification;
+    const key = `${purchaseToken}/${options.claimSlot}`;
+    const request =
+      this.pendingRequests.get(key) ??
+      this.updateStatus(purchaseToken, options).finally(() => this.pendingRequests.delete(key));
+    this.pendingRequests.set(key, request);
+    return request;
   }
 
-  /** Verifies a typed token first, and saves it unless its status ranks below the current one. */
-  async activateToken(purchaseToken: string): Promise<VerificationResult> {
-    const response = await this.requestVerification(purchaseToken);
-    if (response === 'refused' || response === 'unreachable') {
-      return response;
+  /** Verifies a typed token before it saves it. Once `signal` is aborted, nothing is saved. */
+  async activateToken(
+    purchaseToken: string,
+    signal?: AbortSignal,
+  ): Promise<VerificationResult | 'cancelled'> {
+    await this.store.requireStatusRecord();
+    // No other phone loses its slot to a code that the user discards during the first request.
+    let verification = await this.requestVerification(purchaseToken, { claimSlot: false });
+    if (verification.result === 'replaced' && !signal?.aborted) {
+      verification = await this.requestVerification(purchaseToken, { claimSlot: true });
     }
-    if (response.status !== 'active') {
-      // Rejects while the current token is unreadable, because its status could rank higher.
+    const { result, fields } = verification;
+    if (signal?.aborted) {
+      if (result === 'active' && purchaseToken !== this.store.getState().purchaseToken) {
+        await this.releaseSlot(purchaseToken);
+      }
+      return 'cancelled';
+    }
+    if (fields === null || fields.refusal !== null) {
+      return result;
+    }
+
+    if (result !== 'active') {
+      // Rejects while the current token is unreadable, because it could rank higher.
       await this.syncPurchaseToken();
     }
-    if (STATUS_RANKS[response.status] >= STATUS_RANKS[this.store.getState().status]) {
+    if (PHASE_RANKS[result] >= PHASE_RANKS[getSubscriptionPhase(this.store.getState())]) {
       await this.dependencies.billing.restore(purchaseToken);
-      this.store.update({ ...response, purchaseToken });
+      this.applyResponse({ ...fields, purchaseToken }, ++this.sentRequestCount);
     }
-    return response.status;
+    return result;
   }
 
-  /** Ends the subscription after the operator has forbidden a request with `entitlementToken`. */
-  recordForbiddenRequest(entitlementToken: string): void {
-    if (entitlementToken === this.store.getState().entitlementToken) {
-      this.store.update({ ...NO_ENTITLEMENT, status: 'expired' });
-    }
+  /** Deletes the token from this phone. Resolves to whether the phone's slot is free. */
+  async removeToken(): Promise<boolean> {
+    const purchaseToken = await this.syncPurchaseToken();
+    const mayHoldSlot = this.store.getState().refusal === null;
+    await this.dependencies.billing.deletePurchaseToken();
+    this.adoptToken(null);
+    // A verify that arrived after the release would take the slot again.
+    await Promise.all(this.pendingRequests.values());
+    return purchaseToken !== null && mayHoldSlot ? this.releaseSlot(purchaseToken) : true;
+  }
+
+  private async releaseSlot(purchaseToken: string): Promise<boolean> {
+    const { deviceId } = this.store.getState();
+    return (await this.dependencies.operatorApi.releaseDevice({ deviceId, purchaseToken })).ok;
   }
 
   private adoptToken(purchaseToken: string | null): void {
     const { status, purchaseToken: previousToken } = this.store.getState();
     if (purchaseToken === null) {
       if (status !== 'none' || previousToken !== null) {
-        this.store.update({ ...NO_ENTITLEMENT, status: 'none', purchaseToken });
+        this.store.update({ ...UNVERIFIED_FIELDS, status: 'none', purchaseToken });
       }
     } else if (status === 'active' && purchaseToken !== previousToken) {
       // Only the operator's response ends an active subscription.
-      this.store.update({ entitlementToken: null, purchaseToken });
+      this.store.update({ entitlementToken: null, renewalReference: null, purchaseToken });
     } else if (status === 'none' || purchaseToken !== previousToken) {
-      this.store.update({ ...NO_ENTITLEMENT, status: 'pending', purchaseToken });
+      this.store.update({ ...UNVERIFIED_FIELDS, status: 'pending', purchaseToken });
     }
   }
 
-  private async updateStatus(purchaseToken: string): Promise<VerificationResult> {
-    const response = await this.requestVerification(purchaseToken);
+  private async updateStatus(
+    purchaseToken: string,
+    options: VerifyOptions,
+  ): Promise<VerificationResult> {
+    const requestNumber = ++this.sentRequestCount;
+    const { result, fields } = await this.requestVerification(purchaseToken, options);
     const subscription = this.store.getState();
-    if (purchaseToken !== subscription.purchaseToken) {
-      // A purchase or an activation replaced the token during the request.
-      return subscription.status;
+    const isOutdated =
+      purchaseToken !== subscription.purchaseToken || requestNumber < this.lastAppliedRequestNumber;
+    if (isOutdated) {
+      return getSubscriptionPhase(subscription);
     }
-    if (response === 'unreachable') {
-      return response;
+    if (fields) {
+      this.applyResponse(fields, requestNumber);
     }
-    if (response === 'refused') {
-      this.store.update({ ...NO_ENTITLEMENT, status: 'expired' });
-      return response;
-    }
-    this.store.update(response);
-    return response.status;
+    return result;
+  }
+
+  private applyResponse(fields: Partial<Subscription>, requestNumber: number): void {
+    this.lastAppliedRequestNumber = requestNumber;
+    this.store.update(fields);
   }
 
   private async requestVerification(
     purchaseToken: string,
-  ): Promise<VerifyResponse | 'refused' | 'unreachable'> {
+    { claimSlot }: VerifyOptions,
+  ): Promise<Verification> {
+    const { operatorApi, clock } = this.dependencies;
     const { deviceId } = this.store.getState();
-    const result = await this.dependencies.operatorApi.verifySubscription({
-      deviceId,
-      purchaseToken,
-    });
-    if (result.ok) {
-      return result.body;
-    }
-    const isRefused = result.reason === 'unauthorized' || result.reason === 'forbidden';
-    return isRefused ? 'refused' : 'unreachable';
+    const response = await operatorApi.verifySubscription({ deviceId, purchaseToken, claimSlot });
+    return parseVerification(response, getIsoTime(clock));
   }
 }

@@ -1,89 +1,77 @@
 import { z } from 'zod/v3';
-import { createStore } from 'zustand/vanilla';
 
-import {
-  createPersistentStore,
-  type KeyValueStorage,
-  type ReadonlyStore,
-} from '@/storage/persistent-store';
-import type { Clock } from '@/time/clock';
+const DAY_MS = 24 * 60 * 60_000;
+const EXPIRY_WARNING_DAY_COUNT = 3;
 
-import type { RandomSource } from './random-source';
-
-const subscriptionSchema = z.object({
+export const subscriptionSchema = z.object({
   deviceId: z.string().uuid(),
+  /** `expired` whenever the subscription does not cover this phone. */
   status: z.enum(['none', 'active', 'expired', 'pending']),
+  /**
+   * Why `status` is `expired`, unless the paid time has run out. `refused`: the operator does not
+   * know the purchase token. `replaced`: other phones hold every slot.
+   */
+  refusal: z.enum(['revoked', 'refused', 'replaced']).nullable(),
   expiresAt: z.string().datetime().nullable(),
+  /** The phone's time at the operator's last response. */
+  verifiedAt: z.string().datetime().nullable(),
+  devices: z.object({ count: z.number(), limit: z.number() }).nullable(),
+  renewalReference: z.string().nullable(),
   entitlementToken: z.string().nullable(),
   /** The token that the other fields describe. Users know it as their activation code. */
   purchaseToken: z.string().nullable(),
+  /** The `expiresAt` for which the user has dismissed the warning. */
+  dismissedExpiresAt: z.string().datetime().nullable(),
 });
 
 export type Subscription = z.infer<typeof subscriptionSchema>;
 export type SubscriptionStatus = Subscription['status'];
+export type Refusal = NonNullable<Subscription['refusal']>;
+export type SubscriptionPhase = SubscriptionStatus | Refusal;
 
-export interface SubscriptionStore extends ReadonlyStore<Subscription> {
-  /** Never rejects. */
-  load(): Promise<void>;
-  /** A failed write is only logged, because verifying `Billing`'s token gives every field again. */
-  update(changes: Partial<Subscription>): void;
+/** The fields that only a verify response fills. */
+export const UNVERIFIED_FIELDS = {
+  refusal: null,
+  expiresAt: null,
+  verifiedAt: null,
+  devices: null,
+  renewalReference: null,
+  entitlementToken: null,
+} satisfies Partial<Subscription>;
+
+export function getSubscriptionPhase({
+  status,
+  refusal,
+}: Pick<Subscription, 'status' | 'refusal'>): SubscriptionPhase {
+  return refusal ?? status;
 }
 
-interface Dependencies {
-  storage: KeyValueStorage;
-  secureStorage: KeyValueStorage;
-  random: RandomSource;
-  clock: Clock;
+/** The time since the last verify response. A date change in either direction adds to it. */
+export function getVerificationAgeMs({ verifiedAt }: Subscription, nowMs: number): number {
+  return verifiedAt === null ? Infinity : Math.abs(nowMs - Date.parse(verifiedAt));
 }
 
-const TOKEN_FIELDS = { entitlementToken: true, purchaseToken: true } as const;
+export type RemainingTime =
+  /** `dayCount` is rounded, and zero in the last 24 hours. */
+  | { type: 'known'; expiresAt: string; dayCount: number; isExpiring: boolean }
+  /** `expiresAt` has passed, and the operator has not responded since. */
+  | { type: 'unverified'; expiresAt: string }
+  /** The operator calls it active past `expiresAt`, so the phone's date is wrong. */
+  | { type: 'unknown' };
 
-/** The tokens go to secure storage. The status does not, so it survives a Keystore failure. */
-export function createSubscriptionStore({
-  storage,
-  secureStorage,
-  random,
-  clock,
-}: Dependencies): SubscriptionStore {
-  const statusRecord = createPersistentStore(
-    { storage, clock },
-    {
-      key: 'tern.subscription',
-      version: 1,
-      schema: subscriptionSchema.omit(TOKEN_FIELDS),
-      defaultValue: { deviceId: random.randomUUID(), status: 'none', expiresAt: null },
-    },
-  );
-  const tokenRecord = createPersistentStore(
-    { storage: secureStorage, clock },
-    {
-      key: 'tern.subscriptionTokens',
-      version: 1,
-      schema: subscriptionSchema.pick(TOKEN_FIELDS),
-      defaultValue: { entitlementToken: null, purchaseToken: null },
-    },
-  );
-
-  function mergeRecords(): Subscription {
-    return { ...statusRecord.getState(), ...tokenRecord.getState() };
+/** For a subscription with status `active`. */
+export function getRemainingTime(
+  { expiresAt, verifiedAt }: Subscription,
+  nowMs: number,
+): RemainingTime {
+  if (expiresAt === null) {
+    return { type: 'unknown' };
   }
-
-  const { getState, getInitialState, setState, subscribe } = createStore(mergeRecords);
-  return {
-    getState,
-    getInitialState,
-    subscribe,
-
-    async load() {
-      await Promise.all([statusRecord.load(), tokenRecord.load()]);
-      setState(mergeRecords());
-    },
-
-    update(changes) {
-      const { entitlementToken, purchaseToken, ...statusFields } = { ...getState(), ...changes };
-      statusRecord.updateInBackground(statusFields);
-      tokenRecord.updateInBackground({ entitlementToken, purchaseToken });
-      setState(mergeRecords());
-    },
-  };
+  const days = (Date.parse(expiresAt) - nowMs) / DAY_MS;
+  if (days <= 0) {
+    const isConfirmed = verifiedAt !== null && Date.parse(verifiedAt) >= Date.parse(expiresAt);
+    return isConfirmed ? { type: 'unknown' } : { type: 'unverified', expiresAt };
+  }
+  const dayCount = days < 1 ? 0 : Math.round(days);
+  return { type: 'known', expiresAt, dayCount, isExpiring: days <= EXPIRY_WARNING_DAY_COUNT };
 }

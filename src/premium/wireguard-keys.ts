@@ -25,6 +25,7 @@ interface Dependencies {
  */
 export class WireGuardKeys {
   private keyPair: Promise<KeyPair> | null = null;
+  private nextKeyPair: KeyPair | null = null;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -33,31 +34,36 @@ export class WireGuardKeys {
     return this.keyPair;
   }
 
-  replaceKeyPair(): Promise<KeyPair> {
-    this.keyPair = this.saveNewKeyPair();
-    return this.keyPair;
+  /** Stays the same until it is adopted, so requests that overtake each other carry one key. */
+  getNextKeyPair(): KeyPair {
+    this.nextKeyPair ??= this.generateKeyPair();
+    return this.nextKeyPair;
   }
 
-  private async loadKeyPair(): Promise<KeyPair> {
-    try {
-      const storedValue = await this.dependencies.secureStorage.getItem(PRIVATE_KEY_STORAGE_KEY);
-      const privateKey = wireGuardKeySchema.safeParse(storedValue);
-      return privateKey.success ? deriveKeyPair(decodeKey(privateKey.data)) : this.saveNewKeyPair();
-    } catch {
-      console.warn(`Failed to read ${PRIVATE_KEY_STORAGE_KEY}; using a temporary key pair`);
-      return this.generateKeyPair();
+  /** Call once the operator has accepted `keyPair`. */
+  async adoptKeyPair(keyPair: KeyPair): Promise<void> {
+    if (keyPair !== this.nextKeyPair) {
+      return;
     }
-  }
-
-  private async saveNewKeyPair(): Promise<KeyPair> {
-    const keyPair = this.generateKeyPair();
+    this.keyPair = Promise.resolve(keyPair);
+    this.nextKeyPair = null;
     try {
       await this.dependencies.secureStorage.setItem(PRIVATE_KEY_STORAGE_KEY, keyPair.privateKey);
     } catch {
       // The error is not logged, because it could quote the value.
       console.warn(`Failed to write ${PRIVATE_KEY_STORAGE_KEY}; using a temporary key pair`);
     }
-    return keyPair;
+  }
+
+  private async loadKeyPair(): Promise<KeyPair> {
+    try {
+      const storedValue = await this.dependencies.secureStorage.getItem(PRIVATE_KEY_STORAGE_KEY);
+      const privateKey = wireGuardKeySchema.safeParse(storedValue);
+      return privateKey.success ? deriveKeyPair(decodeKey(privateKey.data)) : this.getNextKeyPair();
+    } catch {
+      console.warn(`Failed to read ${PRIVATE_KEY_STORAGE_KEY}; using a temporary key pair`);
+      return this.generateKeyPair();
+    }
   }
 
   private generateKeyPair(): KeyPair {

@@ -9,6 +9,7 @@ import { createEventLog, type EventLog } from '@/diagnostics/event-log';
 import { createLoggedStorage } from '@/diagnostics/logged-storage';
 import { createI18n } from '@/i18n/create-i18n';
 import { createLocaleStore, type Locale } from '@/i18n/locale';
+import { NO_PREMIUM_ACCESS } from '@/premium/premium-access';
 import { createPremiumService, type PremiumService } from '@/premium/premium-service';
 import { createServerList, type ServerList } from '@/servers/server-list';
 import { createExcludedAppsStore, type ExcludedAppsStore } from '@/settings/excluded-apps-store';
@@ -19,9 +20,11 @@ import type { ReadonlyStore } from '@/storage/persistent-store';
 import { ConnectionController } from '@/vpn/connection-controller';
 import { createNetworkStore } from '@/vpn/engine/network-store';
 import { AvoidedServers } from '@/vpn/search/avoided-servers';
+import { createGatewayProbes, type GatewayProbes } from '@/vpn/search/gateway-probes';
 import { createGatewaySearch } from '@/vpn/search/gateway-search';
 import { createRelaySearch } from '@/vpn/search/relay-search';
 
+import { startPremiumSelection } from './premium-selection';
 import type { Services } from './services';
 
 /** The app's state and logic. One per JavaScript runtime, shared by screens and headless tasks. */
@@ -32,7 +35,9 @@ export interface AppRuntime {
   excludedApps: ExcludedAppsStore;
   serverList: ServerList;
   connection: ConnectionController;
-  premium: PremiumService;
+  /** Null in a build without Premium. */
+  premium: PremiumService | null;
+  gatewayProbes: GatewayProbes;
   speedTest: SpeedTestService;
   i18n: I18n;
   locale: ReadonlyStore<Locale>;
@@ -54,16 +59,19 @@ export function createAppRuntime(services: Services): AppRuntime {
   const settings = createSettingsStore(dependencies);
   const excludedApps = createExcludedAppsStore(dependencies);
   const serverList = createServerList(dependencies);
-  const premium = createPremiumService(dependencies);
+  const { premiumServices } = services;
+  const premium = premiumServices && createPremiumService({ ...dependencies, ...premiumServices });
+  const premiumAccess = premium ?? NO_PREMIUM_ACCESS;
+  const gatewayProbes = createGatewayProbes(dependencies);
   const connection = new ConnectionController({
     ...dependencies,
     settings,
     excludedApps,
-    premium,
+    premium: premiumAccess,
     avoidedServers: new AvoidedServers(services.clock),
     searches: {
       free: createRelaySearch({ ...dependencies, serverList }),
-      premium: createGatewaySearch({ ...dependencies, premium }),
+      premium: createGatewaySearch({ ...dependencies, premium: premiumAccess, gatewayProbes }),
     },
   });
   const trafficPath = createDerivedStore(connection.store, getTrafficPath);
@@ -81,8 +89,9 @@ export function createAppRuntime(services: Services): AppRuntime {
 
   async function startRuntime(): Promise<void> {
     const stores = [eventLog, settings, excludedApps, serverList, premium, speedTest];
-    await Promise.all([...stores.map((store) => store.load()), logCrashes(dependencies)]);
+    await Promise.all([...stores.map((store) => store?.load()), logCrashes(dependencies)]);
     await connection.initialize();
+    startPremiumSelection({ premium, settings, connection });
     startStatusPublisher({ ...statusSources, statusContext });
     startAlertPublisher({ ...statusSources, statusContext });
   }
@@ -95,10 +104,18 @@ export function createAppRuntime(services: Services): AppRuntime {
     serverList,
     connection,
     premium,
+    gatewayProbes,
     speedTest,
     i18n,
     locale,
     statusContext,
     ready: startRuntime(),
   };
+}
+
+export function requirePremium({ premium }: Pick<AppRuntime, 'premium'>): PremiumService {
+  if (!premium) {
+    throw new Error('runtime.premium is null, because the build has no Premium variables');
+  }
+  return premium;
 }

@@ -9,12 +9,15 @@ import type { Clock } from '@/time/clock';
 import type { VpnEngine } from '@/vpn/engine/vpn-engine';
 
 /** Everything that reaches outside the app. An entry point creates it and hands it in. */
-export interface Services extends PremiumServices, SpeedTestServices {
+export interface Services extends SpeedTestServices {
   config: AppConfig;
   engine: VpnEngine;
   system: SystemIntegration;
   clock: Clock;
   storage: KeyValueStorage;
+  secureStorage: KeyValueStorage;
+  /** Null in a build without Premium. */
+  premiumServices: PremiumServices | null;
   relayListClient: RelayListClient;
   ipLookup: IpLookup;
   isInForeground: ReadonlyStore<boolean>;

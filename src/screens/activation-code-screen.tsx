@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
+import { getStringAsync } from 'expo-clipboard';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '@/hooks/use-runtime';
+import { usePremium } from '@/hooks/use-premium';
 import type { BillingActionResult } from '@/premium/billing-actions';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -15,23 +17,31 @@ import { Row, RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { TextField } from '@/ui/text-field';
+import { useToast } from '@/ui/toast';
 
 const CODE_PLACEHOLDER = 'XXXX-XXXX-…';
 const FAILURE_RESULTS = [
   'malformedCode',
   'refused',
   'expired',
+  'revoked',
   'unreachable',
+  'rateLimited',
+  'serverError',
   'storageFailure',
 ] as const satisfies BillingActionResult[];
 
 export function ActivationCodeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { premium } = useRuntime();
+  const premium = usePremium();
+  const showToast = useToast();
   const [code, setCode] = useState('');
-  const activation = useMutation({ mutationFn: premium.activate });
+  const abortControllerRef = useRef<AbortController>(null);
+  const activation = useMutation({
+    mutationFn: (signal: AbortSignal) => premium.activate(code, signal),
+  });
   const failure = FAILURE_RESULTS.find((result) => result === activation.data);
-  const isAccepted = activation.isSuccess && failure === undefined;
+  const isAccepted = activation.data === 'active' || activation.data === 'pending';
 
   useEffect(() => {
     if (isAccepted) {
@@ -47,7 +57,19 @@ export function ActivationCodeScreen(): ReactElement {
   }
 
   function submitCode(): void {
-    activation.mutate(code);
+    if (!activation.isPending) {
+      abortControllerRef.current = new AbortController();
+      activation.mutate(abortControllerRef.current.signal);
+    }
+  }
+
+  async function pasteCode(): Promise<void> {
+    const text = (await getStringAsync().catch(() => '')).trim();
+    if (text === '') {
+      showToast(t('activationCode.nothingToPaste'));
+    } else {
+      changeCode(text);
+    }
   }
 
   return (
@@ -78,6 +100,13 @@ export function ActivationCodeScreen(): ReactElement {
         onChangeText={changeCode}
         onSubmitEditing={submitCode}
       />
+      <Button
+        variant="secondary"
+        icon={ClipboardPaste}
+        label={t('activationCode.paste')}
+        disabled={activation.isPending}
+        onPress={pasteCode}
+      />
       <Section title={t('activationCode.sources.title')}>
         <RowGroup>
           <Row
@@ -92,17 +121,32 @@ export function ActivationCodeScreen(): ReactElement {
           />
         </RowGroup>
       </Section>
-      <DiscardGuard isEnabled={code.trim() !== '' && !isAccepted} />
+      <DiscardGuard
+        isEnabled={code.trim() !== '' && !isAccepted}
+        onDiscard={() => abortControllerRef.current?.abort()}
+      />
     </Screen>
   );
 }
 
+interface DiscardGuardProps {
+  isEnabled: boolean;
+  onDiscard: () => void;
+}
+
 /** Asks before the back button or Android back discards the typed code. */
-function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {
+function DiscardGuard({ isEnabled, onDiscard }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+
+  function discardCode(): void {
+    onDiscard();
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
 
   return (
     <ConfirmDialog
@@ -111,7 +155,7 @@ function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {
       message={t('activationCode.discard.message')}
       confirmLabel={t('activationCode.discard.confirm')}
       isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardCode}
       onCancel={() => setBlockedAction(null)}
     />
   );

@@ -10,6 +10,7 @@ import { FreeLocations, MissingFreeLocations } from '@/components/locations/free
 import { ListRefreshButton } from '@/components/locations/list-refresh-button';
 import { PremiumLocations } from '@/components/locations/premium-locations';
 import { useFreeCountries } from '@/hooks/use-free-countries';
+import { useIsSubscribed } from '@/hooks/use-is-subscribed';
 import { useLanguage } from '@/hooks/use-language';
 import { usePremiumCountries } from '@/hooks/use-premium-countries';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -17,7 +18,11 @@ import { normalizeSearchText } from '@/i18n/search-text';
 import { playToggleHaptic } from '@/native/haptics';
 import { searchCountries } from '@/servers/country-search';
 import { sortFavoritesFirst } from '@/servers/country-summaries';
-import { FASTEST_FREE, type LocationSelection } from '@/settings/location-selection';
+import {
+  FASTEST_FREE,
+  FASTEST_PREMIUM,
+  type LocationSelection,
+} from '@/settings/location-selection';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
@@ -36,6 +41,7 @@ export function LocationsScreen(): ReactElement {
   const favorites = useStore(settings, (state) => state.favoriteCountries);
   const freeGroups = useFreeCountries();
   const premium = usePremiumCountries();
+  const isSubscribed = useIsSubscribed();
   const [query, setQuery] = useState('');
   const [isRefreshRequested, setIsRefreshRequested] = useState(false);
 
@@ -89,21 +95,22 @@ export function LocationsScreen(): ReactElement {
     >
       {isFastestMatch && (
         <CountryCard
-          location={FASTEST_FREE}
+          location={isSubscribed ? FASTEST_PREMIUM : FASTEST_FREE}
           description={t('locations.fastestDescription')}
           onSelect={selectLocation}
         />
       )}
-      {(normalizedQuery === '' || premiumMatches.length > 0) && (
-        <Section title={t('locations.premiumSection')}>
-          <PremiumLocations
-            status={premium.status}
-            groups={premiumMatches}
-            onRetry={premium.refresh}
-            onSelect={selectLocation}
-          />
-        </Section>
-      )}
+      {premium.status !== 'unavailable' &&
+        (normalizedQuery === '' || premiumMatches.length > 0) && (
+          <Section title={t('locations.premiumSection')}>
+            <PremiumLocations
+              status={premium.status}
+              groups={premiumMatches}
+              onRetry={premium.refresh}
+              onSelect={selectLocation}
+            />
+          </Section>
+        )}
       {freeMatches.length > 0 && <FreeLocations groups={freeMatches} onSelect={selectLocation} />}
       {!hasFreeList && <MissingFreeLocations />}
       {hasFreeList && !hasMatch && (

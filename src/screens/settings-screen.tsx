@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Crown from 'lucide-react-native/icons/crown';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Gauge from 'lucide-react-native/icons/gauge';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
@@ -18,6 +17,7 @@ import { useStore } from 'zustand';
 
 import { RestartNotice, useIsTunnelRestarting } from '@/components/settings/restart-notice';
 import { SettingSwitch } from '@/components/settings/setting-switch';
+import { PremiumRow } from '@/components/premium/premium-row';
 import { ShortcutRow } from '@/components/settings/shortcut-row';
 import { useLanguage } from '@/hooks/use-language';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -33,6 +33,7 @@ export function SettingsScreen(): ReactElement {
   const isRestarting = useIsTunnelRestarting();
   return (
     <Screen variant="tab" title={t('tabs.settings')} footer={isRestarting && <RestartNotice />}>
+      <PremiumRow />
       <ProtectionSection />
       <ConnectionSection />
       <ShortcutSection />
@@ -125,9 +126,8 @@ function ShortcutSection(): ReactElement {
 function AppSection(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { settings, premium } = useRuntime();
+  const { settings } = useRuntime();
   const isSystemLanguage = useStore(settings, (state) => state.language === SYSTEM_LANGUAGE);
-  const subscriptionStatus = useStore(premium.store, (state) => state.status);
   return (
     <Section title={t('settings.sections.app')}>
       <RowGroup>
@@ -136,12 +136,6 @@ function AppSection(): ReactElement {
           title={t('language.title')}
           description={isSystemLanguage ? t('language.system') : LANGUAGE_NAMES[language]}
           onPress={() => router.navigate('/language')}
-        />
-        <LinkRow
-          icon={Crown}
-          title={t('settings.premium.title')}
-          description={t(`settings.premium.${subscriptionStatus}`)}
-          onPress={() => router.navigate('/premium')}
         />
         <LinkRow
           icon={Info}

@@ -10,12 +10,13 @@ import { Icon } from './icon';
 import { InlineWarning } from './inline-warning';
 import { Switch } from './switch';
 import { Text } from './text';
-import { radius, sizes, spacing, useColors } from './theme';
+import { radius, sizes, spacing, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 import { useLargeText } from './use-large-text';
 
 interface RowProps extends AccessibilityProps {
   icon?: LucideIcon;
+  iconColor?: ColorName;
   /** Replaces `icon`, for a badge or an image. */
   leading?: ReactNode;
   title: string;
@@ -30,6 +31,7 @@ interface RowProps extends AccessibilityProps {
 
 export function Row({
   icon,
+  iconColor = 'accent',
   leading,
   title,
   titleVariant = 'rowTitle',
@@ -45,7 +47,7 @@ export function Row({
     <>
       <View style={[styles.row, icon && styles.rowWithIcon]}>
         {leading}
-        {icon && !isLargeText && <Icon icon={icon} color="accent" />}
+        {icon && !isLargeText && <Icon icon={icon} color={iconColor} />}
         <View style={styles.texts}>
           <Text variant={isLargeText ? 'rowTitle' : titleVariant}>{title}</Text>
           {description !== undefined && (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PremiumListStatus } from '@/hooks/use-premium-countries';
 import { joinDetails } from '@/i18n/format';
-import type { PremiumCountrySummary } from '@/servers/country-summaries';
+import type { GatewayCountry } from '@/premium/gateway-countries';
 import type { LocationSelection } from '@/settings/location-selection';
 import { IconBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
@@ -20,7 +20,7 @@ import { CountryCard } from './country-card';
 
 interface PremiumLocationsProps {
   status: PremiumListStatus;
-  groups: PremiumCountrySummary[];
+  groups: GatewayCountry[];
   onRetry: () => void;
   onSelect: (location: LocationSelection) => void;
 }
@@ -30,9 +30,11 @@ export function PremiumLocations({
   groups,
   onRetry,
   onSelect,
-}: PremiumLocationsProps): ReactElement {
+}: PremiumLocationsProps): ReactElement | null {
   const { t } = useTranslation();
   switch (status) {
+    case 'unavailable':
+      return null;
     case 'locked':
       return <LockedCard />;
     case 'loading':
@@ -52,11 +54,15 @@ export function PremiumLocations({
     case 'loaded':
       return (
         <>
-          {groups.map(({ countryCode, cities }) => (
+          {groups.map(({ countryCode, cities, bestPingMs }) => (
             <CountryCard
               key={countryCode}
               location={{ selectedCountry: countryCode, selectedSource: 'premium' }}
-              description={joinDetails(cities)}
+              description={joinDetails([
+                ...cities,
+                bestPingMs !== null && t('common.milliseconds', { value: bestPingMs }),
+              ])}
+              pingMs={bestPingMs}
               onSelect={onSelect}
             />
           ))}

@@ -3,46 +3,45 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/hooks/use-runtime';
+import { usePremium } from '@/hooks/use-premium';
 import type { BillingActionResult } from '@/premium/billing-actions';
 import { Notice } from '@/ui/notice';
-import { useWebPageOpener } from '@/ui/use-web-page-opener';
 
 const FAILURE_RESULTS = [
   'unreachable',
+  'rateLimited',
+  'serverError',
+  'renewalPending',
   'storageFailure',
-  'refused',
   'checkoutUnavailable',
 ] as const satisfies BillingActionResult[];
 
-/** Says why the last purchase or restore failed. */
+/** Says why the last purchase or check failed. */
 export function BillingNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { premium, services } = useRuntime();
-  const openPage = useWebPageOpener();
+  const premium = usePremium();
   const lastResult = useStore(premium.actionStore, (state) => state.lastResult);
   const failure = FAILURE_RESULTS.find((result) => result === lastResult);
   if (!failure) {
     return null;
   }
 
-  // The purchase may have been paid already, so Retry never opens another checkout.
-  const retryAction = { label: t('common.retry'), onPress: premium.restore };
-  const actionsByFailure = {
-    unreachable: [retryAction],
-    storageFailure: [
-      { label: t('premium.enterCode'), onPress: () => router.navigate('/activation-code') },
-      retryAction,
-    ],
-    refused: [{ label: t('premium.getHelp'), onPress: () => openPage(services.config.helpUrl) }],
-    checkoutUnavailable: [],
+  const texts = {
+    title: t(`premium.errors.${failure}.title`),
+    message: t(`premium.errors.${failure}.message`),
   };
-  return (
-    <Notice
-      color={failure === 'unreachable' ? 'warning' : 'error'}
-      title={t(`premium.errors.${failure}.title`)}
-      message={t(`premium.errors.${failure}.message`)}
-      actions={actionsByFailure[failure]}
-    />
-  );
+  // The purchase may have been paid already, so this never opens another checkout.
+  const checkAction = { label: t('premium.checkAgain'), onPress: premium.restore };
+  const codeAction = {
+    label: t('premium.enterCode'),
+    onPress: () => router.navigate('/activation-code'),
+  };
+  switch (failure) {
+    case 'checkoutUnavailable':
+      return <Notice {...texts} color="error" />;
+    case 'storageFailure':
+      return <Notice {...texts} color="error" actions={[codeAction, checkAction]} />;
+    default:
+      return <Notice {...texts} color="warning" actions={[checkAction]} />;
+  }
 }

@@ -5,19 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/hooks/use-locale';
 import { formatDate, formatNumber } from '@/i18n/format';
 import type { Plan } from '@/premium/billing';
-import type { Subscription, SubscriptionStatus } from '@/premium/subscription';
+import type { Subscription } from '@/premium/subscription';
 import { Card } from '@/ui/card';
 import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
-import { sizes, spacing, useColors, type ColorName } from '@/ui/theme';
+import { sizes, spacing } from '@/ui/theme';
 import { useLargeText } from '@/ui/use-large-text';
-
-const STATUS_COLORS: Record<SubscriptionStatus, { border: ColorName; text: ColorName }> = {
-  none: { border: 'accent', text: 'textTertiary' },
-  expired: { border: 'accent', text: 'textTertiary' },
-  pending: { border: 'divider', text: 'warning' },
-  active: { border: 'divider', text: 'success' },
-};
 
 interface PlanCardProps {
   plan: Plan;
@@ -30,20 +23,17 @@ export function PlanCard({
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const colors = useColors();
   const isLargeText = useLargeText();
-  const borderColor = colors[STATUS_COLORS[status].border];
+  const isPending = status === 'pending';
   const statusText = expiresAt
-    ? t(status === 'active' ? 'premium.plan.activeUntil' : 'premium.plan.endedOn', {
-        date: formatDate(expiresAt, locale),
-      })
-    : t(`premium.plan.${status}`);
+    ? t('premium.plan.endedOn', { date: formatDate(expiresAt, locale) })
+    : t(isPending ? 'premium.plan.pending' : 'premium.plan.none');
 
   return (
-    <Card accessible style={[styles.card, !isLargeText && styles.row, { borderColor }]}>
+    <Card accessible isSelected={!isPending} style={[styles.card, !isLargeText && styles.row]}>
       <View style={styles.texts}>
         <Text variant="rowTitle">{t(`premium.plan.${plan.period}`)}</Text>
-        <Text variant="caption" color={STATUS_COLORS[status].text}>
+        <Text variant="caption" color={isPending ? 'warning' : 'textTertiary'}>
           {statusText}
         </Text>
       </View>

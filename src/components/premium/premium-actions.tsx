@@ -1,102 +1,131 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
+import type { Checkout } from '@/hooks/use-checkout';
+import { useIsActionRunning, usePremium } from '@/hooks/use-premium';
 import { useRuntime } from '@/hooks/use-runtime';
-import type { BillingAction, BillingActionResult } from '@/premium/billing-actions';
-import type { SubscriptionStatus } from '@/premium/subscription';
+import type { SubscriptionPhase } from '@/premium/subscription';
+import { FASTEST_PREMIUM } from '@/settings/location-selection';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { spacing } from '@/ui/theme';
-
-/** After these results of a restore, only an activation code can bring the subscription back. */
-const CODE_NEEDED_RESULTS: BillingActionResult[] = ['none', 'expired', 'refused'];
+import { useSaveFailureToast } from '@/ui/toast';
 
 interface PremiumActionsProps {
-  status: SubscriptionStatus;
-  canPurchase: boolean;
+  phase: SubscriptionPhase | 'expiring';
+  checkout: Checkout;
 }
 
-export function PremiumActions({ status, canPurchase }: PremiumActionsProps): ReactElement {
+/** The main button and its alternative. */
+export function PremiumActions({ phase, checkout }: PremiumActionsProps): ReactElement {
   const { t } = useTranslation();
-  switch (status) {
-    case 'active':
+  switch (phase) {
+    case 'none':
+    case 'revoked':
       return (
-        <Button
-          label={t('premium.chooseLocation')}
-          onPress={() => router.dismissTo('/locations')}
-        />
+        <>
+          <CheckoutButton label={t('premium.subscribe')} checkout={checkout} />
+          <Button variant="text" label={t('premium.restore')} onPress={openCodeEntry} />
+        </>
       );
     case 'pending':
-      return <PendingActions canPurchase={canPurchase} />;
-    case 'none':
+      return <PendingActions checkout={checkout} />;
+    case 'active':
+      return (
+        <>
+          <ConnectButton variant="primary" />
+          <Button
+            variant="text"
+            label={t('premium.chooseLocation')}
+            onPress={() => router.dismissTo('/locations')}
+          />
+        </>
+      );
+    case 'expiring':
+      return (
+        <>
+          <CheckoutButton label={t('premium.renew')} checkout={checkout} />
+          <ConnectButton variant="text" />
+        </>
+      );
     case 'expired':
-      return <OfferActions status={status} canPurchase={canPurchase} />;
+      return (
+        <>
+          <CheckoutButton label={t('premium.renew')} checkout={checkout} />
+          <Button variant="text" label={t('premium.enterCode')} onPress={openCodeEntry} />
+        </>
+      );
+    case 'refused':
+      return <Button label={t('premium.enterCode')} onPress={openCodeEntry} />;
+    case 'replaced':
+      return <ClaimSlotButton />;
   }
 }
 
-function OfferActions({ status, canPurchase }: PremiumActionsProps): ReactElement {
-  const { t } = useTranslation();
-  const { premium } = useRuntime();
-  const isPurchasing = useIsRunning('purchase');
-  const restore = useMutation({ mutationFn: premium.restore });
-  const subscribeLabel = t(status === 'expired' ? 'premium.subscribeAgain' : 'premium.subscribe');
-
-  function restorePurchase(): void {
-    // A callback of `mutate` does not run once the user has left the screen.
-    restore.mutate(undefined, {
-      onSuccess(result) {
-        if (CODE_NEEDED_RESULTS.includes(result)) {
-          openCodeEntry();
-        }
-      },
-    });
-  }
-
+function CheckoutButton({ label, checkout }: { label: string; checkout: Checkout }): ReactElement {
   return (
-    <View style={styles.buttons}>
-      <Button
-        label={isPurchasing ? t('premium.purchasing') : subscribeLabel}
-        disabled={!canPurchase}
-        isLoading={isPurchasing}
-        onPress={premium.purchase}
-      />
-      <Button
-        variant="text"
-        label={t('premium.restore')}
-        disabled={isPurchasing}
-        isLoading={restore.isPending}
-        onPress={restorePurchase}
-      />
-    </View>
+    <Button
+      label={checkout.progressLabel ?? label}
+      disabled={!checkout.isAvailable}
+      isLoading={checkout.progressLabel !== null}
+      onPress={checkout.startCheckout}
+    />
   );
 }
 
-function PendingActions({ canPurchase }: { canPurchase: boolean }): ReactElement {
+function ConnectButton({ variant }: { variant: 'primary' | 'text' }): ReactElement {
   const { t } = useTranslation();
-  const { premium } = useRuntime();
-  const isChecking = useIsRunning('restore');
-  const isPurchasing = useIsRunning('purchase');
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { connection } = useRuntime();
+  const reportSaveFailure = useSaveFailureToast();
 
-  function startNewPayment(): void {
-    setIsDialogVisible(false);
-    void premium.purchase();
+  async function connectToFastest(): Promise<void> {
+    await connection.selectLocation(FASTEST_PREMIUM);
+    connection.connect();
+    router.dismissTo('/');
   }
 
   return (
-    <View style={styles.buttons}>
-      <Button label={t('premium.checkAgain')} isLoading={isChecking} onPress={premium.restore} />
+    <Button
+      variant={variant}
+      label={t('premium.connectFastest')}
+      onPress={() => connectToFastest().catch(reportSaveFailure)}
+    />
+  );
+}
+
+function ClaimSlotButton(): ReactElement {
+  const { t } = useTranslation();
+  const { claimSlot } = usePremium();
+  const isClaiming = useIsActionRunning('claimSlot');
+  return <Button label={t('premium.claimSlot')} isLoading={isClaiming} onPress={claimSlot} />;
+}
+
+function PendingActions({ checkout }: { checkout: Checkout }): ReactElement {
+  const { t } = useTranslation();
+  const { restore } = usePremium();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { isAvailable, progressLabel } = checkout;
+  const isBusy = progressLabel !== null;
+
+  function startNewPayment(): void {
+    setIsDialogVisible(false);
+    checkout.startCheckout();
+  }
+
+  return (
+    <>
+      <Button
+        label={progressLabel ?? t('premium.checkAgain')}
+        isLoading={isBusy}
+        onPress={restore}
+      />
       <View style={styles.alternatives}>
         <Button variant="text" label={t('premium.enterCode')} onPress={openCodeEntry} />
         <Button
           variant="text"
           label={t('premium.payAgain.action')}
-          disabled={!canPurchase}
-          isLoading={isPurchasing}
+          disabled={!isAvailable || isBusy}
           onPress={() => setIsDialogVisible(true)}
         />
         <ConfirmDialog
@@ -108,13 +137,8 @@ function PendingActions({ canPurchase }: { canPurchase: boolean }): ReactElement
           onCancel={() => setIsDialogVisible(false)}
         />
       </View>
-    </View>
+    </>
   );
-}
-
-function useIsRunning(action: BillingAction): boolean {
-  const { premium } = useRuntime();
-  return useStore(premium.actionStore, (state) => state.runningActions.includes(action));
 }
 
 function openCodeEntry(): void {
@@ -122,6 +146,5 @@ function openCodeEntry(): void {
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.xxs },
   alternatives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -1,5 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ const BENEFITS = [
   { name: 'noLogs', icon: FileX },
   { name: 'wireGuard', icon: Zap },
   { name: 'locations', icon: MapPin },
+  { name: 'phones', icon: Smartphone },
 ] as const;
 
 export function PremiumBenefits(): ReactElement {

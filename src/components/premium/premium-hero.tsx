@@ -1,10 +1,10 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SubscriptionStatus } from '@/premium/subscription';
+import { useSubscriptionSummary } from '@/hooks/use-subscription';
+import type { Subscription } from '@/premium/subscription';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { opacity, radius, spacing, useColors, withOpacity } from '@/ui/theme';
@@ -12,8 +12,9 @@ import { opacity, radius, spacing, useColors, withOpacity } from '@/ui/theme';
 const EMBLEM_SIZE = 72;
 
 /** The emblem is filled for a subscriber, as the power ring is when connected. */
-export function PremiumHero({ status }: { status: SubscriptionStatus }): ReactElement {
-  const { t } = useTranslation();
+export function PremiumHero({ subscription }: { subscription: Subscription }): ReactElement {
+  const { title, message } = useSubscriptionSummary(subscription);
+  const { status } = subscription;
   const colors = useColors();
   const isActive = status === 'active';
   const emblemColors = {
@@ -36,10 +37,10 @@ export function PremiumHero({ status }: { status: SubscriptionStatus }): ReactEl
       </View>
       <View accessible role="heading" aria-live="polite">
         <Text variant="screenTitle" maxFontSizeMultiplier={1.3} isCentered>
-          {t(`premium.hero.${status}.title`)}
+          {title}
         </Text>
         <Text color="textSecondary" isCentered>
-          {t(`premium.hero.${status}.message`)}
+          {message}
         </Text>
       </View>
     </View>

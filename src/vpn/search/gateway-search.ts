@@ -1,8 +1,14 @@
 import type { PremiumServer } from '@/api/operator-schemas';
 import { PremiumError, type PremiumAccess } from '@/premium/premium-access';
 import { matchesCountry } from '@/settings/location-selection';
+import type { ReadonlyStore } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
+import { sleep } from '@/time/sleep';
 
+import { AvoidedServers } from './avoided-servers';
+import { GatewayKeyPolicy } from './gateway-key-policy';
+import type { GatewayProbes } from './gateway-probes';
+import { rankGateways, type RankedGateway } from './gateway-ranking';
 import {
   getNoServerCause,
   type SearchRequest,
@@ -10,35 +16,82 @@ import {
   type ServerSearch,
   type TunnelTarget,
 } from './server-search';
+import type { NetworkState, VpnEngine } from '../engine/vpn-engine';
+
+/** TCP sends a lost SYN again after 1 s. */
+const PACKET_LOSS_ALLOWANCE_MS = 1_200;
+const FAILURE_DURATION_MS = 30 * 60_000;
+const LIST_RETRY_INTERVAL_MS = 10_000;
+/** This many unanswered handshakes mean blocked UDP, and each further one would cost 12 s. */
+const MAX_FAILED_LOGIN_COUNT = 3;
+
+type GatewayTarget = Extract<TunnelTarget, { source: 'premium' }>;
 
 interface Dependencies {
   premium: PremiumAccess;
+  gatewayProbes: GatewayProbes;
+  engine: VpnEngine;
+  network: ReadonlyStore<NetworkState>;
   clock: Clock;
 }
 
-export function createGatewaySearch({ premium, clock }: Dependencies): ServerSearch {
-  const failureTimesMs = new Map<string, number>();
+export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
+  const { premium, gatewayProbes, engine, network, clock } = dependencies;
+  const keyPolicy = new GatewayKeyPolicy(clock);
+  /** Every gateway that was ever listed, because a session can outlast its gateway's listing. */
+  const gatewaysById = new Map<string, PremiumServer>();
+  let failedServers = new AvoidedServers(clock);
+  let lastListRequestAtMs = -Infinity;
+  let referenceProbeCount = 0;
 
-  /** Gateways are few, so one that failed is tried last rather than skipped. */
-  async function listCandidates(request: SearchRequest): Promise<PremiumServer[]> {
-    const { selectedCountry, excludedServerIds, avoidedServerIds, signal } = request;
-    const getFailureTimeMs = ({ id }: PremiumServer): number =>
-      avoidedServerIds.includes(id) ? clock.now() : (failureTimesMs.get(id) ?? 0);
-    return (await premium.listServers(signal))
-      .filter(
-        (server) =>
-          matchesCountry(selectedCountry, server) && !excludedServerIds.includes(server.id),
-      )
-      .sort((first, second) => getFailureTimeMs(first) - getFailureTimeMs(second));
+  network.subscribe((current, previous) => {
+    if (current.networkId !== previous.networkId) {
+      failedServers = new AvoidedServers(clock);
+    }
+  });
+  engine.subscribe(({ type }) => type === 'deviceWoke' && keyPolicy.observeClock());
+
+  /** Takes no signal, because a late response can still report that the subscription has ended. */
+  async function fetchGateways(): Promise<PremiumServer[]> {
+    lastListRequestAtMs = clock.getElapsedMs();
+    const gateways = await premium.listServers();
+    gateways.forEach((gateway) => gatewaysById.set(gateway.id, gateway));
+    return gateways;
   }
 
-  async function provisionTarget(
-    { id, countryCode }: PremiumServer,
-    signal: AbortSignal,
-  ): Promise<TunnelTarget | null> {
+  async function measureLatencyMs(serverId: string): Promise<number | null> {
+    const gateway = gatewaysById.get(serverId);
+    return gateway ? gatewayProbes.measureLatencyMs(gateway) : null;
+  }
+
+  function listDemotedServerIds({ avoidedServerIds }: SearchRequest): string[] {
+    return [...avoidedServerIds, ...failedServers.listServerIds()];
+  }
+
+  /** Returns `target` with a new measurement, or null when another gateway may be better. */
+  async function confirmHeldTarget(
+    target: GatewayTarget,
+    request: SearchRequest,
+  ): Promise<GatewayTarget | null> {
+    const { serverId, wireGuard } = target;
+    if (!keyPolicy.isUsable(wireGuard) || listDemotedServerIds(request).includes(serverId)) {
+      return null;
+    }
+    const timeoutMs = PACKET_LOSS_ALLOWANCE_MS + 2 * (target.latencyMs ?? 0);
+    const latencyMs = await Promise.race([
+      measureLatencyMs(serverId),
+      sleep(clock, timeoutMs, request.signal).then(() => null),
+    ]);
+    const hasFallenSilent = latencyMs === null && target.latencyMs !== null;
+    return hasFallenSilent ? null : { ...target, latencyMs };
+  }
+
+  async function provisionTarget(gateway: RankedGateway): Promise<GatewayTarget | null> {
+    const { id, countryCode, latencyMs } = gateway;
     try {
-      const wireGuard = await premium.provisionPeer(id, signal);
-      return { source: 'premium', serverId: id, countryCode, latencyMs: null, wireGuard };
+      const wireGuard = await premium.provisionPeer(id, { replacesKey: keyPolicy.needsNewKey() });
+      keyPolicy.recordPeer(wireGuard);
+      return { source: 'premium', serverId: id, countryCode, latencyMs, wireGuard };
     } catch (error) {
       if (error instanceof PremiumError && error.reason === 'serverUnavailable') {
         return null;
@@ -47,11 +100,32 @@ export function createGatewaySearch({ premium, clock }: Dependencies): ServerSea
     }
   }
 
-  async function findTarget(request: SearchRequest): Promise<SearchResult> {
-    const candidates = await listCandidates(request);
-    request.onBatchStart(candidates.length);
-    for (const server of candidates) {
-      const target = await provisionTarget(server, request.signal);
+  async function listCandidates(request: SearchRequest): Promise<RankedGateway[]> {
+    const { selectedCountry, excludedServerIds, signal } = request;
+    const startedAtMs = clock.getElapsedMs();
+    const gateways = (await fetchGateways()).filter(
+      (gateway) =>
+        matchesCountry(selectedCountry, gateway) && !excludedServerIds.includes(gateway.id),
+    );
+    if (signal.aborted || getFailedLoginCount(request) >= MAX_FAILED_LOGIN_COUNT) {
+      return [];
+    }
+    // The API responds, so a failed login was not the link's fault. A new connection holds no
+    // configuration that a new key could cost it.
+    if (request.isFirstSearch || getFailedLoginCount(request) > 0) {
+      keyPolicy.markKeySuspect();
+    }
+
+    request.onBatchStart(gateways.length);
+    // The list took at least one round trip on this link, and a probe takes exactly one.
+    const timeoutMs = PACKET_LOSS_ALLOWANCE_MS + clock.getElapsedMs() - startedAtMs;
+    const demotedServerIds = listDemotedServerIds(request);
+    return rankGateways({ gateways, demotedServerIds, timeoutMs, signal }, dependencies);
+  }
+
+  async function searchListedGateways(request: SearchRequest): Promise<SearchResult> {
+    for (const gateway of await listCandidates(request)) {
+      const target = !request.signal.aborted && (await provisionTarget(gateway));
       if (target) {
         return { ok: true, target };
       }
@@ -60,14 +134,63 @@ export function createGatewaySearch({ premium, clock }: Dependencies): ServerSea
   }
 
   return {
-    findTarget: (request) => findTarget(request).catch(convertPremiumError),
-    markFailed: (serverId) => void failureTimesMs.set(serverId, clock.now()),
-    // Gateways answer no probe, and each search requests their list.
-    probeTarget: async () => false,
-    probeReference: async () => false,
-    refreshStaleServers: () => {},
-    maintainSession: async () => {},
+    async findTarget(request) {
+      const heldTarget = getHeldTarget(request);
+      const confirmedTarget = heldTarget && (await confirmHeldTarget(heldTarget, request));
+      if (confirmedTarget) {
+        // A gateway drops an ended subscription silently. The login need not wait to learn that.
+        void fetchGateways().catch(convertPremiumError);
+        return { ok: true, target: confirmedTarget };
+      }
+
+      const result = await searchListedGateways(request).catch(convertPremiumError);
+      return heldTarget && !result.ok && result.cause === 'operatorUnreachable'
+        ? { ok: true, target: { ...heldTarget, latencyMs: null } }
+        : result;
+    },
+
+    async probeTarget(target) {
+      // An answer leads to a login with `target`'s key.
+      const hasAnswered = (await measureLatencyMs(target.serverId)) !== null;
+      return hasAnswered && target.source === 'premium' && keyPolicy.isUsable(target.wireGuard);
+    },
+
+    async probeReference(selectedCountry, excludedServerId) {
+      // With a key that must be replaced, the last gateway too is reached only through a search.
+      const skippedServerId = keyPolicy.needsNewKey() ? null : excludedServerId;
+      const references = [...gatewaysById.values()].filter(
+        (gateway) => matchesCountry(selectedCountry, gateway) && gateway.id !== skippedServerId,
+      );
+      const reference = references[referenceProbeCount++ % references.length];
+      return reference !== undefined && (await measureLatencyMs(reference.id)) !== null;
+    },
+
+    refreshStaleServers() {
+      const isDue = clock.getElapsedMs() - lastListRequestAtMs >= LIST_RETRY_INTERVAL_MS;
+      // Each search requests the list, so probes need one only when none has arrived yet.
+      if (gatewaysById.size === 0 && isDue) {
+        void fetchGateways().catch(convertPremiumError);
+      }
+    },
+
+    maintainSession(signal) {
+      keyPolicy.recordTunnel(signal);
+      return premium.verifyHourly(signal);
+    },
+
+    markFailed: (serverId) => failedServers.addServer(serverId, FAILURE_DURATION_MS),
   };
+}
+
+/** The peer configuration that the session holds. A login with it needs no request. */
+function getHeldTarget({ lastTarget, excludedServerIds }: SearchRequest): GatewayTarget | null {
+  return lastTarget?.source === 'premium' && !excludedServerIds.includes(lastTarget.serverId)
+    ? lastTarget
+    : null;
+}
+
+function getFailedLoginCount({ isFirstSearch, excludedServerIds }: SearchRequest): number {
+  return isFirstSearch ? 0 : excludedServerIds.length;
 }
 
 function convertPremiumError(error: unknown): SearchResult {

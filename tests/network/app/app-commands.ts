@@ -1,4 +1,5 @@
-import type { AppRuntime } from '@/runtime/app-runtime';
+import { getSubscriptionPhase } from '@/premium/subscription';
+import { requirePremium, type AppRuntime } from '@/runtime/app-runtime';
 import type { LocationSelection } from '@/settings/location-selection';
 import { getIsoTime } from '@/time/clock';
 
@@ -6,7 +7,8 @@ export type AppCommands = ReturnType<typeof createAppCommands>;
 
 /** What a test can ask of the app process. Arguments and results travel as JSON. */
 export function createAppCommands(runtime: AppRuntime, corePid: number) {
-  const { connection, excludedApps, premium, serverList, services, settings } = runtime;
+  const { connection, excludedApps, serverList, services, settings } = runtime;
+  const premium = requirePremium(runtime);
   return {
     connect: () => connection.connect(),
     disconnect: () => connection.disconnect(),
@@ -26,6 +28,8 @@ export function createAppCommands(runtime: AppRuntime, corePid: number) {
         .map((server) => server.ip),
 
     activatePremium: (activationCode: string) => premium.activate(activationCode),
+    claimPremiumSlot: premium.claimSlot,
+    getSubscriptionPhase: () => getSubscriptionPhase(premium.store.getState()),
     listPremiumServers: () => premium.listServers(),
 
     getProcessIds: () => ({ appPid: process.pid, corePid }),

@@ -34,13 +34,17 @@ const shortBackoffClock: Clock = {
 export function createLinuxServices(engine: VpnEngine, options: AppOptions): Services {
   const clock = options.hasShortBackoff ? shortBackoffClock : runtimeClock;
   const httpClient = createHttpClient(engine);
+  const fakes = createFakeServices({ clock });
   return {
-    ...createFakeServices({ clock }),
+    ...fakes,
     config,
     engine,
     relayListClient: createRelayListClient(httpClient, config.relayListUrl),
     ipLookup: createIpLookup(config.ipLookupUrl),
-    operatorApi: createOperatorApi(httpClient, config.operatorApiUrl),
-    random: webcrypto,
+    premiumServices: {
+      billing: fakes.billing,
+      operatorApi: createOperatorApi(httpClient, `https://${addresses.OPERATOR_API_HOST_NAME}`),
+      random: webcrypto,
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { PURCHASE_TOKEN_KEY } from '@/premium/checkout-billing';
 
-import { startPhone, startPhoneWithPurchase } from './test-phone';
+import { startPhone, startPhoneWithPurchase, type TestPhone } from './test-phone';
 import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
 import { HOUR_MS } from '../support/test-runtime';
 
@@ -28,6 +28,8 @@ test.each([
   'tern test active',
   ' TernTestActive\r\n',
   'TERN–TEST—ACTIVE',
+  'TERN-TEST-ACTIVE.',
+  '“TERN-TEST-ACTIVE”',
   'ＴＥＲＮ－ＴＥＳＴ－ＡＣＴＩＶＥ',
 ])('accepts the activation code typed as %j', async (activationCode) => {
   const phone = await startPhone();
@@ -125,10 +127,39 @@ test('a late refusal of the previous token does not undo an activation', async (
   const phone = await startPhoneWithPurchase(TEST_PURCHASE_TOKENS.refused);
   jest.spyOn(phone.operatorApi, 'verifySubscription').mockImplementationOnce(async () => {
     await phone.waitForResult(phone.premium.activate(TEST_PURCHASE_TOKENS.active));
-    return { ok: false, reason: 'forbidden' };
+    return { ok: false, reason: 'purchaseTokenRefused' };
   });
 
   await phone.premium.restore();
 
   expect(phone.subscription.status).toBe('active');
+});
+
+describe('a code that is discarded during its request', () => {
+  async function discardActivation(phone: TestPhone) {
+    const abortController = new AbortController();
+    const activation = phone.premium.activate(TEST_PURCHASE_TOKENS.active, abortController.signal);
+    await phone.clock.advanceUntil(() => phone.requestPaths.length > 0);
+    abortController.abort();
+    await phone.waitForResult(activation);
+  }
+
+  test('is not saved', async () => {
+    const phone = await startPhone();
+
+    await discardActivation(phone);
+
+    expect(phone.subscription.status).toBe('none');
+    expect(await phone.billing.currentPurchaseToken()).toBeNull();
+  });
+
+  test.each([2, 5])("leaves the code's %i phones as they were", async (deviceCount) => {
+    const phone = await startPhone();
+    phone.operator.addDevices(deviceCount);
+    const expectedDeviceIds = phone.operator.deviceIds;
+
+    await discardActivation(phone);
+
+    expect(phone.operator.deviceIds).toEqual(expectedDeviceIds);
+  });
 });

@@ -11,7 +11,7 @@ afterEach(() => jest.restoreAllMocks());
 
 function leaveCheckout(phone: TestPhone) {
   phone.browser.openCheckout.mockResolvedValueOnce(null);
-  return phone.premium.purchase();
+  return phone.waitForResult(phone.premium.purchase());
 }
 
 test('takes the plan from the build config', async () => {
@@ -22,7 +22,7 @@ test('takes the plan from the build config', async () => {
 
 test('adds the return URL and a state to the query of the checkout URL', async () => {
   const phone = await startPhone();
-  const config = { ...SAMPLE_CONFIG, checkoutUrl: 'https://tern.example/buy?plan=monthly' };
+  const config = { ...SAMPLE_CONFIG.premium, checkoutUrl: 'https://tern.example/buy?plan=monthly' };
 
   await createCheckoutBilling({ ...phone, config, random: fakeRandomSource }).purchase();
 

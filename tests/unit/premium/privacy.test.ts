@@ -25,8 +25,8 @@ async function recordPaidSession() {
   app.engine.dropTunnel();
   await app.advanceUntilStable();
   app.engine.behavior.canOpenInterface = false;
-  app.engine.dropTunnel();
-  await app.advanceUntilStable();
+  await app.settings.update({ blockAds: true });
+  await app.clock.advanceBy(MINUTE_MS);
 
   return {
     privateKey: app.fakes.secureStorage.values.get(PRIVATE_KEY_STORAGE_KEY),

@@ -97,6 +97,10 @@ describe('an active subscription', () => {
           status: 'active',
           expiresAt: '2026-01-01T00:00:00.000Z',
           entitlementToken: 'token',
+          isDeviceReplaced: false,
+          deviceCount: 1,
+          deviceLimit: 5,
+          renewalReference: 'reference',
         },
       });
     await phone.completePurchase(TEST_PURCHASE_TOKENS.active);
@@ -150,69 +154,4 @@ test.each([
   await phone.clock.advanceBy(DAY_MS);
 
   expect(phone.requestPaths).toEqual([]);
-});
-
-describe('while secure storage cannot be read', () => {
-  test('the app starts with the last known status', async () => {
-    const phone = await startPhoneWithPurchase();
-    phone.failSecureStorage('getItem');
-
-    await phone.launchApp();
-
-    expect(phone.subscription.status).toBe('active');
-  });
-
-  test('no stored value is overwritten', async () => {
-    const phone = await startPhoneWithPurchase();
-    await phone.waitForResult(phone.premium.provisionPeer('de-fra-1'));
-    const expectedValues = new Map(phone.secureStorage.values);
-    phone.failSecureStorage('getItem');
-
-    await phone.launchApp();
-    const { premium } = phone;
-    await Promise.allSettled([
-      premium.restore(),
-      premium.purchase(),
-      premium.provisionPeer('de-fra-1'),
-    ]);
-
-    expect(phone.secureStorage.values).toEqual(expectedValues);
-  });
-
-  test('a paid request fails as unreachable rather than as not subscribed', async () => {
-    const phone = await startPhoneWithPurchase();
-    phone.failSecureStorage('getItem');
-    await phone.launchApp();
-
-    await expect(phone.premium.listServers()).rejects.toMatchObject({ reason: 'unreachable' });
-  });
-});
-
-test('paid requests work once secure storage has recovered, with no restart', async () => {
-  const phone = await startPhoneWithPurchase();
-  const getItem = phone.failSecureStorage('getItem');
-  await phone.launchApp();
-
-  getItem.mockRestore();
-
-  expect(await phone.waitForResult(phone.premium.listServers())).toHaveLength(5);
-});
-
-test('a corrupt status record is rebuilt from the purchase token', async () => {
-  const phone = await startPhoneWithPurchase();
-  jest.spyOn(console, 'warn').mockImplementation();
-  await phone.storage.setItem('tern.subscription', '{"version":');
-
-  await phone.launchApp();
-
-  expect(phone.subscription.status).toBe('active');
-});
-
-test('the status becomes none when Android has discarded the secure values', async () => {
-  const phone = await startPhoneWithPurchase();
-  phone.secureStorage.values.clear();
-
-  await phone.launchApp();
-
-  expect(phone.subscription.status).toBe('none');
 });

@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createEventLog } from '@/diagnostics/event-log';
 import { createCheckoutBilling, type CheckoutBrowser } from '@/premium/checkout-billing';
 import { createPremiumService } from '@/premium/premium-service';
 
 import { createFakeServices } from '../../../dev/fakes/fake-services';
+import { MemoryStorage } from '../../../dev/fakes/memory-storage';
 import { SAMPLE_CONFIG } from '../../../dev/fakes/sample-config';
 import { TEST_PURCHASE_TOKENS } from '../../../dev/operator/test-purchase-tokens';
 import { ManualClock } from '../support/manual-clock';
@@ -25,10 +27,11 @@ export function buildReturnLink(
 /** The production service and billing on a phone whose browser and storage the test controls. */
 export class TestPhone {
   readonly clock = new ManualClock();
-  private readonly fakes = createFakeServices({ clock: this.clock });
+  readonly storage = new MemoryStorage();
+  private readonly fakes = createFakeServices({ clock: this.clock, storage: this.storage });
   readonly operator = this.fakes.operator;
-  readonly operatorApi = this.fakes.operatorApi;
-  readonly storage = this.fakes.storage;
+  readonly operatorApi = this.fakes.premiumServices.operatorApi;
+  readonly eventLog = createEventLog(this.fakes);
   readonly secureStorage = this.fakes.secureStorage;
   readonly browser = {
     openCheckout: jest.fn(async (url: string): Promise<string | null> => buildReturnLink(url)),
@@ -89,6 +92,7 @@ export class TestPhone {
   private createBilling() {
     return createCheckoutBilling({
       ...this.fakes,
+      ...this.fakes.premiumServices,
       config: SAMPLE_CONFIG.premium,
       browser: this.browser,
     });
@@ -97,6 +101,8 @@ export class TestPhone {
   private createService() {
     return createPremiumService({
       ...this.fakes,
+      ...this.fakes.premiumServices,
+      eventLog: this.eventLog,
       billing: this.billing,
       isInForeground: this.isInForeground,
     });

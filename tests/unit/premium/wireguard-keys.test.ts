@@ -12,6 +12,12 @@ function createKeys(secureStorage = new MemoryStorage(), random: RandomSource = 
   return new WireGuardKeys({ secureStorage, random });
 }
 
+async function adoptCurrentKeyPair(keys: WireGuardKeys) {
+  const keyPair = await keys.getKeyPair();
+  await keys.adoptKeyPair(keyPair);
+  return keyPair;
+}
+
 test('derives the key pair of RFC 7748 section 6.1 from the injected random bytes', async () => {
   const privateKey = Buffer.from(
     '77076d0a7318a57d3c16c17251b26645df4c2f87ebc0992ab177fba51db92c2a',
@@ -31,9 +37,17 @@ test('derives the key pair of RFC 7748 section 6.1 from the injected random byte
 
 test('keeps the key pair across a restart', async () => {
   const secureStorage = new MemoryStorage();
-  const expectedKeyPair = await createKeys(secureStorage).getKeyPair();
+  const expectedKeyPair = await adoptCurrentKeyPair(createKeys(secureStorage));
 
   expect(await createKeys(secureStorage).getKeyPair()).toEqual(expectedKeyPair);
+});
+
+test('keeps the key pair until the next one is adopted', async () => {
+  const keys = createKeys();
+  const expectedKeyPair = await adoptCurrentKeyPair(keys);
+
+  expect(keys.getNextKeyPair()).not.toEqual(expectedKeyPair);
+  expect(await keys.getKeyPair()).toEqual(expectedKeyPair);
 });
 
 test('gives concurrent callers one key pair', async () => {
@@ -48,7 +62,7 @@ test('replaces a stored value that is not a key', async () => {
   const secureStorage = new MemoryStorage();
   await secureStorage.setItem(PRIVATE_KEY_STORAGE_KEY, 'corrupt');
 
-  const { privateKey } = await createKeys(secureStorage).getKeyPair();
+  const { privateKey } = await adoptCurrentKeyPair(createKeys(secureStorage));
 
   expect(await secureStorage.getItem(PRIVATE_KEY_STORAGE_KEY)).toBe(privateKey);
 });
@@ -60,7 +74,7 @@ test('keeps the private key out of the log when a write error quotes it', async 
     .spyOn(secureStorage, 'setItem')
     .mockImplementation((_key, value) => Promise.reject(new Error(`Cannot encrypt ${value}`)));
 
-  const { privateKey } = await createKeys(secureStorage).getKeyPair();
+  const { privateKey } = await adoptCurrentKeyPair(createKeys(secureStorage));
 
   expect(warn).toHaveBeenCalled();
   expect(inspect(warn.mock.calls)).not.toContain(privateKey);

@@ -83,7 +83,7 @@ const RELEASED_RECORDS = [
   {
     key: 'tern.subscription',
     version: 1,
-    readValue: (runtime: AppRuntime) => runtime.premium.store.getState(),
+    readValue: (runtime: AppRuntime) => runtime.premium?.store.getState(),
     data: {
       deviceId: '5d1f0c0e-8a54-4c0b-9d53-3f6f2a7b9e11',
       status: 'expired',
@@ -93,7 +93,7 @@ const RELEASED_RECORDS = [
   {
     key: 'tern.subscriptionTokens',
     version: 1,
-    readValue: (runtime: AppRuntime) => runtime.premium.store.getState(),
+    readValue: (runtime: AppRuntime) => runtime.premium?.store.getState(),
     data: { entitlementToken: null, purchaseToken: PURCHASE_TOKEN },
   },
 ];
@@ -167,7 +167,7 @@ test.each([
 test('with a corrupt tern.subscriptionTokens, the purchase token is kept for verification', async () => {
   const { runtime } = await startRuntimeWithCorruptRecord('tern.subscriptionTokens');
 
-  expect(runtime.premium.store.getState()).toMatchObject({
+  expect(runtime.premium?.store.getState()).toMatchObject({
     status: 'pending',
     purchaseToken: PURCHASE_TOKEN,
   });

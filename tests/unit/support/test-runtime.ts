@@ -1,4 +1,4 @@
-import { createAppRuntime } from '@/runtime/app-runtime';
+import { createAppRuntime, requirePremium } from '@/runtime/app-runtime';
 import type { Settings } from '@/settings/settings-store';
 import { isStable, type ConnectionState } from '@/vpn/connection-state';
 
@@ -75,6 +75,7 @@ async function startRuntimeWithFakes(fakes: FakeServices, clock: ManualClock) {
 
   return {
     ...runtime,
+    premium: requirePremium(runtime),
     fakes,
     engine: fakes.engine,
     storage: fakes.storage as MemoryStorage,
