@@ -2,10 +2,10 @@
 // side, and BridgeContractTest.kt runs the Kotlin side on the same files.
 import { requireNativeModule } from 'expo';
 
-import { nativeSystemIntegration, nativeVpnEngine } from '../../../modules/vpn-engine';
 import { ENGINE_ARGUMENTS, NATIVE_VALUES, SYSTEM_ARGUMENTS } from './bridge-samples';
 import { UNION_MEMBERS } from './bridge-unions';
 import { readSource } from './module-sources';
+import { nativeSystemIntegration, nativeVpnEngine } from '../../../modules/vpn-engine';
 
 jest.mock('expo', () => jest.requireActual('./mock-expo'));
 
