@@ -5,7 +5,9 @@ import { registerApp } from '@/screens/register-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getLinkingURL, parse } from 'expo-linking';
+import { Platform } from 'react-native';
 
+import { applyBrowserAdjustments } from './browser-adjustments';
 import { createFakeServices } from './fakes/fake-services';
 import { createScenarioControl } from './scenario-control';
 import { runScenario } from './scenarios/run-scenario';
@@ -15,6 +17,10 @@ function getOperatorApiUrl(): string | undefined {
   const port = process.env.EXPO_PUBLIC_DEV_OPERATOR_PORT;
   const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
   return port ? `http://${host}:${port}` : undefined;
+}
+
+if (Platform.OS === 'web') {
+  applyBrowserAdjustments();
 }
 
 const launchUrl = getLinkingURL();

@@ -51,9 +51,12 @@ export function includesPackage(apps: ExcludedApp[], packageName: string): boole
   return apps.some((app) => app.packageName === packageName);
 }
 
-/** Returns `apps` without `app` if it is among them, and with it otherwise. */
-export function toggleExcludedApp(apps: ExcludedApp[], app: ExcludedApp): ExcludedApp[] {
-  return includesPackage(apps, app.packageName)
-    ? apps.filter(({ packageName }) => packageName !== app.packageName)
-    : [...apps, app];
+/** Returns `apps` with or without `app`. Applying it twice gives the same result. */
+export function setAppExclusion(
+  apps: ExcludedApp[],
+  app: ExcludedApp,
+  isExcluded: boolean,
+): ExcludedApp[] {
+  const otherApps = apps.filter(({ packageName }) => packageName !== app.packageName);
+  return isExcluded ? [...otherApps, app] : otherApps;
 }

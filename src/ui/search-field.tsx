@@ -67,10 +67,7 @@ const styles = StyleSheet.create({
   input: {
     ...typography.input,
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

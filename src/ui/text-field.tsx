@@ -58,7 +58,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderRadius: radius.field,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

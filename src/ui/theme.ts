@@ -18,6 +18,8 @@ const darkColors = {
   scrim: withOpacity('#000000', 0.64),
   accent: '#45D6E6',
   onAccent: '#03171A',
+  // Darker than the accent, because expo-checkbox's mark is always white.
+  checkboxFill: '#1294A4',
   success: '#56D9A8',
   warning: '#F2C86B',
   error: '#FF9AA6',
@@ -44,6 +46,7 @@ const lightColors: ThemeColors = {
   scrim: withOpacity('#0F1D22', 0.48),
   accent: '#06717F',
   onAccent: '#FFFFFF',
+  checkboxFill: '#06717F',
   success: '#0A7350',
   warning: '#835A00',
   error: '#B3273C',

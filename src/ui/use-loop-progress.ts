@@ -3,30 +3,26 @@ import { Animated, Easing } from 'react-native';
 
 import { useReducedMotion } from './use-reduced-motion';
 
-/** Without a native driver, as in the browser preview, a loop plays only its first iteration. */
-const PERIODS_PER_ITERATION = 60;
-
 /** Runs from 0 to 1 every `periodMs`, off the JavaScript thread. Reduced motion stops it. */
-export function useLoopProgress(periodMs: number): Animated.AnimatedInterpolation<number> {
+export function useLoopProgress(periodMs: number): Animated.Value {
   const isMotionReduced = useReducedMotion();
-  const [periodCount] = useState(() => new Animated.Value(0));
-  const [progress] = useState(() => Animated.modulo<number>(periodCount, 1));
+  const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
     if (isMotionReduced) {
       return;
     }
     const animation = Animated.loop(
-      Animated.timing(periodCount, {
-        toValue: PERIODS_PER_ITERATION,
-        duration: PERIODS_PER_ITERATION * periodMs,
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: periodMs,
         easing: Easing.linear,
         useNativeDriver: true,
       }),
     );
     animation.start();
     return () => animation.stop();
-  }, [isMotionReduced, periodCount, periodMs]);
+  }, [isMotionReduced, periodMs, progress]);
 
   return progress;
 }

@@ -54,7 +54,7 @@ export function SwipeToDelete({
     });
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={panGesture}>
       <View>
         <Animated.View
           style={[styles.background, { backgroundColor: colors.error, opacity: backgroundOpacity }]}

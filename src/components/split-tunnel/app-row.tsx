@@ -7,14 +7,13 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/use-runtime';
 import { joinDetails } from '@/i18n/format';
 import { playToggleHaptic } from '@/native/haptics';
-import { includesPackage, toggleExcludedApp, type ListedApp } from '@/settings/app-list';
+import { includesPackage, setAppExclusion, type ListedApp } from '@/settings/app-list';
 import { getIsoTime } from '@/time/clock';
 import { IconBadge } from '@/ui/badge';
+import { Checkbox } from '@/ui/checkbox';
 import { Divider, Row } from '@/ui/row';
 import { radius, sizes, useColors } from '@/ui/theme';
 import { useSaveFailureToast } from '@/ui/toast';
-
-import { AppCheckbox } from './app-checkbox';
 
 interface AppRowProps {
   app: ListedApp;
@@ -40,11 +39,12 @@ export const AppRow = memo(function AppRow({
   const isExcluded = useStore(excludedApps, (state) => includesPackage(state.apps, packageName));
   const reportSaveFailure = useSaveFailureToast();
 
-  function toggleExclusion(): void {
+  function setExclusion(shouldExclude: boolean): void {
     playToggleHaptic();
-    const addedAt = getIsoTime(services.clock);
-    const apps = toggleExcludedApp(excludedApps.getState().apps, { packageName, label, addedAt });
-    excludedApps.update({ apps }).catch(reportSaveFailure);
+    const excludedApp = { packageName, label, addedAt: getIsoTime(services.clock) };
+    excludedApps
+      .update(({ apps }) => ({ apps: setAppExclusion(apps, excludedApp, shouldExclude) }))
+      .catch(reportSaveFailure);
   }
 
   function getDescription(): string {
@@ -78,8 +78,8 @@ export const AppRow = memo(function AppRow({
         title={label}
         description={getDescription()}
         maxDescriptionLines={1}
-        accessory={<AppCheckbox isChecked={isExcluded} />}
-        onPress={toggleExclusion}
+        accessory={<Checkbox value={isExcluded} onValueChange={setExclusion} />}
+        onPress={() => setExclusion(!isExcluded)}
       />
     </View>
   );
