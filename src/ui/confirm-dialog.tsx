@@ -1,78 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ActionBar } from './action-bar';
-import { Card } from './card';
-import { Pressable } from './pressable';
-import { Text } from './text';
-import { radius, spacing, useColors } from './theme';
-import { useReducedMotion } from './use-reduced-motion';
+import { Dialog, type DialogProps } from './dialog';
 
-interface ConfirmDialogProps {
-  isVisible: boolean;
-  title: string;
-  message: string;
+interface ConfirmDialogProps extends Omit<DialogProps, 'actions'> {
   confirmLabel: string;
   isDestructive?: boolean;
   onConfirm: () => void;
-  /** Also called for Android back and for a tap outside the dialog. */
-  onCancel: () => void;
 }
 
 export function ConfirmDialog({
-  isVisible,
-  title,
-  message,
   confirmLabel,
   isDestructive = false,
   onConfirm,
-  onCancel,
+  ...dialogProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
-  const isMotionReduced = useReducedMotion();
-  const confirmColor = isDestructive ? 'error' : 'accent';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={isVisible}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onCancel}
-    >
-      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onCancel} />
-        <Card style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.texts}>
-            <Text role="heading" variant="cardTitle">
-              {title}
-            </Text>
-            <Text color="textSecondary">{message}</Text>
-          </ScrollView>
-          <View>
-            <ActionBar
-              actions={[
-                { label: t('common.cancel'), onPress: onCancel },
-                { label: confirmLabel, color: confirmColor, onPress: onConfirm },
-              ]}
-            />
-          </View>
-        </Card>
-      </View>
-    </Modal>
+    <Dialog
+      {...dialogProps}
+      actions={[
+        { label: t('common.cancel'), onPress: dialogProps.onCancel },
+        { label: confirmLabel, color: isDestructive ? 'error' : 'accent', onPress: onConfirm },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
-  dialog: {
-    width: '100%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    padding: spacing.sm,
-    borderRadius: radius.dialog,
-  },
-  texts: { gap: spacing.sm, padding: spacing.sm },
-});
