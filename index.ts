@@ -33,7 +33,7 @@ const runtime = registerApp({
   getDeviceLanguageTags,
   uses24HourClock,
   premiumServices: config.premium && createDevicePremiumServices(config.premium, httpClient),
-  ...createDeviceSpeedTestServices(config.speedTest!),
+  ...createDeviceSpeedTestServices(config.speedTest),
 });
 
 AppRegistry.registerHeadlessTask(

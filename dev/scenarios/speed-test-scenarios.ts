@@ -1,7 +1,8 @@
 import { waitForState } from '@/storage/wait-for-state';
+import { sleep } from '@/time/sleep';
 
 import { connectAndWait, type ScenarioContext, type ScenarioGroup } from './scenario';
-import { NETWORKS } from '../fakes/fake-vpn-engine';
+import { NETWORKS } from '../fakes/sample-networks';
 import { DEFAULT_LINK } from '../speed-test/fake-speed-test-services';
 import { createSampleResults } from '../speed-test/sample-results';
 
@@ -43,6 +44,22 @@ export const speedTestScenarios: ScenarioGroup = {
       const slowLink = { ...DEFAULT_LINK, latencyMs: 900, downMbps: 1.6, upMbps: 0.4 };
       context.fakes.speedTestClient.link = slowLink;
       return runUntilDownload(context);
+    },
+
+    'speed-high-latency': (context) => {
+      context.fakes.speedTestClient.link.latencyMs = 1_800;
+      return runUntilDownload(context);
+    },
+
+    'speed-stalled': async (context) => {
+      await runUntilDownload(context);
+      await sleep(context.fakes.clock, 2_500);
+      context.fakes.speedTestClient.link.downMbps = 0;
+    },
+
+    'speed-failed-without-vpn': async ({ fakes, runtime }) => {
+      fakes.speedTestClient.link.isServerReachable = false;
+      await runtime.speedTest.runTest();
     },
 
     'speed-cancelled': async (context) => {

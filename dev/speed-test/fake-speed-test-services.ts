@@ -64,7 +64,9 @@ export class FakeSpeedTestClient implements SpeedTestClient {
           this.getBytesSince(startMs, this.link[rateName]),
         );
         remainingBytes -= chunkBytes;
-        onChunk?.(chunkBytes);
+        if (chunkBytes > 0) {
+          onChunk?.(chunkBytes);
+        }
       }
     } finally {
       this.activeTransferCount -= 1;

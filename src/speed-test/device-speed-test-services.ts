@@ -6,6 +6,6 @@ import { createSpeedTestClient } from './speed-test-client';
 import type { SpeedTestServices } from './speed-test-service';
 
 /** Uses `expo/fetch`, because axios buffers whole bodies. */
-export function createDeviceSpeedTestServices(config: SpeedTestConfig): SpeedTestServices {
-  return { speedTestClient: createSpeedTestClient(fetch, config) };
+export function createDeviceSpeedTestServices(config: SpeedTestConfig | null): SpeedTestServices {
+  return { speedTestClient: config && createSpeedTestClient(fetch, config) };
 }

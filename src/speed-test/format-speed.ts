@@ -6,11 +6,12 @@ import type { Locale } from '@/i18n/locale';
 
 import type { SpeedMeasurement } from './measure-speed';
 
+/** The limits are the values that round up to 100 and to 1. */
 function getFractionDigitCount(mbps: number): number {
-  if (mbps >= 100) {
+  if (mbps >= 99.95) {
     return 0;
   }
-  return mbps > 0 && mbps < 1 ? 2 : 1;
+  return mbps > 0 && mbps < 0.995 ? 2 : 1;
 }
 
 /** Returns the number alone, because each translation places the unit. */
@@ -42,14 +43,16 @@ export function formatResultTime(
   t: TFunction,
 ): string {
   const now = dayjs(nowMs);
+  const time = formatTime(isoTime, locale);
   if (now.isSame(isoTime, 'day')) {
-    return t('speedTest.history.today', { time: formatTime(isoTime, locale) });
+    return t('speedTest.history.today', { time });
   }
   if (now.subtract(1, 'day').isSame(isoTime, 'day')) {
-    return t('speedTest.history.yesterday', { time: formatTime(isoTime, locale) });
+    return t('speedTest.history.yesterday', { time });
   }
-  const details: Intl.DateTimeFormatOptions = now.isSame(isoTime, 'year')
-    ? { hour: 'numeric', minute: '2-digit' }
-    : { year: 'numeric' };
-  return formatDate(isoTime, locale, { month: 'short', day: 'numeric', ...details });
+  if (now.isSame(isoTime, 'year')) {
+    const date = formatDate(isoTime, locale, { month: 'short', day: 'numeric' });
+    return t('speedTest.history.earlier', { date, time });
+  }
+  return formatDate(isoTime, locale, { year: 'numeric', month: 'short', day: 'numeric' });
 }

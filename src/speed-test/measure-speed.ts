@@ -2,16 +2,24 @@ import type { Clock } from '@/time/clock';
 
 import type { SpeedTestClient } from './speed-test-client';
 import { ThroughputMeter } from './throughput-meter';
+import {
+  createIncompressiblePayload,
+  getUploadDurationMs,
+  runDownloadStream,
+  runUploadStream,
+  type Stream,
+} from './transfer-streams';
 
 export const PHASE_DURATION_MS = 10_000;
 export const READING_INTERVAL_MS = 250;
-export const MAX_UPLOAD_BYTES = 2 * 1024 * 1024;
 
 const LATENCY_SAMPLE_COUNT = 5;
+/** A request on a new connection takes up to five round trips, with its DNS lookup. */
+const REQUEST_TIMEOUT_MS = 15_000;
+/** A transfer has stalled when all of its streams are this much later than expected. */
+const STALL_TIMEOUT_MS = 3_000;
 /** Keeps the link busy while one stream waits for a reply. OkHttp allows five requests per host. */
 const STREAM_COUNT = 4;
-const MIN_UPLOAD_BYTES = 4 * 1024;
-const MAX_UPLOAD_GROWTH_FACTOR = 4;
 
 export type SpeedTestPhase = 'latency' | 'download' | 'upload';
 
@@ -29,53 +37,61 @@ interface MeasurementOptions {
   onProgress(phase: SpeedTestPhase, readings: Partial<SpeedMeasurement>): void;
 }
 
-interface Stream {
-  index: number;
-  signal: AbortSignal;
-  recordBytes(byteCount: number): void;
+interface Transfer {
+  /** The longest time between two `recordBytes` calls on a working link. */
+  expectedGapMs: number;
+  runStream(stream: Stream): Promise<void>;
+  onReading(mbps: number): void;
 }
 
-/** Measures latency, download and upload in turn. Rejects when a request fails or `signal` aborts. */
+/**
+ * Measures latency, download and upload in turn. Rejects when a request fails, a transfer stalls or
+ * `signal` aborts.
+ */
 export async function measureSpeed(options: MeasurementOptions): Promise<SpeedMeasurement> {
-  const { client, clock, onProgress } = options;
+  const { client, onProgress } = options;
 
   onProgress('latency', {});
-  const latencyMs = await runPhase(options, (signal) => measureLatency(client, clock, signal));
+  await openConnections(options);
+  const latencyMs = await measureLatency(options);
 
-  const downMbps = await measureThroughput(
-    options,
-    (stream) => runDownloadStream(client, stream),
-    (mbps) => onProgress('download', { latencyMs, downMbps: mbps }),
-  );
+  const downMbps = await measureThroughput(options, {
+    expectedGapMs: latencyMs,
+    runStream: (stream) => runDownloadStream(client, stream),
+    onReading: (mbps) => onProgress('download', { latencyMs, downMbps: mbps }),
+  });
 
+  // Aborting the downloads has closed their connections.
+  await openConnections(options);
   const payload = createIncompressiblePayload();
-  const upMbps = await measureThroughput(
-    options,
-    (stream) => runUploadStream(options, stream, payload, latencyMs),
-    (mbps) => onProgress('upload', { latencyMs, downMbps, upMbps: mbps }),
-  );
+  const upMbps = await measureThroughput(options, {
+    expectedGapMs: getUploadDurationMs(STREAM_COUNT - 1, latencyMs),
+    runStream: (stream) => runUploadStream(options, stream, payload, latencyMs),
+    onReading: (mbps) => onProgress('upload', { latencyMs, downMbps, upMbps: mbps }),
+  });
 
   return { latencyMs, downMbps, upMbps };
 }
 
-/** Runs `task` with a signal that aborts at the phase's deadline, or when the run is cancelled. */
-async function runPhase<T>(
+/** Runs `task` with a controller that aborts after `timeoutMs`, or when the run is cancelled. */
+async function runWithTimeout<T>(
   { clock, signal }: MeasurementOptions,
-  task: (phaseSignal: AbortSignal) => Promise<T>,
+  timeoutMs: number,
+  task: (controller: AbortController) => Promise<T>,
 ): Promise<T> {
   assertNotAborted(signal);
   const controller = new AbortController();
-  const abortPhase = (): void => controller.abort();
-  const cancelDeadline = clock.setTimer(abortPhase, PHASE_DURATION_MS);
-  signal.addEventListener('abort', abortPhase);
+  const abortTask = (): void => controller.abort();
+  const cancelTimeout = clock.setTimer(abortTask, timeoutMs);
+  signal.addEventListener('abort', abortTask);
   try {
-    const result = await task(controller.signal);
+    const result = await task(controller);
     assertNotAborted(signal);
     return result;
   } finally {
-    cancelDeadline();
-    signal.removeEventListener('abort', abortPhase);
-    abortPhase();
+    cancelTimeout();
+    signal.removeEventListener('abort', abortTask);
+    abortTask();
   }
 }
 
@@ -85,62 +101,79 @@ function assertNotAborted(signal: AbortSignal): void {
   }
 }
 
-/** Returns the median round trip of an empty upload. */
-async function measureLatency(
-  client: SpeedTestClient,
-  clock: Clock,
-  signal: AbortSignal,
-): Promise<number> {
-  const emptyBody = new Uint8Array(0);
-  // The first request includes the DNS lookup and the TCP and TLS handshakes.
-  await client.upload(emptyBody, signal);
+function sendEmptyRequest(options: MeasurementOptions): Promise<void> {
+  return runWithTimeout(options, REQUEST_TIMEOUT_MS, ({ signal }) =>
+    options.client.upload(new Uint8Array(0), signal),
+  );
+}
 
+/** Keeps the handshakes out of the measurement: on a distant link they would take most of it. */
+async function openConnections(options: MeasurementOptions): Promise<void> {
+  await Promise.all(Array.from({ length: STREAM_COUNT }, () => sendEmptyRequest(options)));
+}
+
+/** Returns the median round trip of an empty upload. */
+async function measureLatency(options: MeasurementOptions): Promise<number> {
+  const { clock } = options;
   const samplesMs: number[] = [];
   while (samplesMs.length < LATENCY_SAMPLE_COUNT) {
-    const startMs = clock.now();
-    await client.upload(emptyBody, signal);
-    samplesMs.push(clock.now() - startMs);
+    const startMs = clock.getElapsedMs();
+    await sendEmptyRequest(options);
+    samplesMs.push(clock.getElapsedMs() - startMs);
   }
   samplesMs.sort((first, second) => first - second);
-  return samplesMs[Math.floor(LATENCY_SAMPLE_COUNT / 2)]!;
+  return Math.round(samplesMs[Math.floor(LATENCY_SAMPLE_COUNT / 2)]!);
 }
 
 async function measureThroughput(
   options: MeasurementOptions,
-  runStream: (stream: Stream) => Promise<void>,
-  onReading: (mbps: number) => void,
+  { expectedGapMs, runStream, onReading }: Transfer,
 ): Promise<number> {
   const { clock } = options;
-  const startMs = clock.now();
+  const startMs = clock.getElapsedMs();
   const meters = Array.from({ length: STREAM_COUNT }, () => new ThroughputMeter());
-  const getElapsedMs = (): number => clock.now() - startMs;
+  let lastProgressMs = 0;
+  let hasStalled = false;
+  const getElapsedMs = (): number => clock.getElapsedMs() - startMs;
   const getTotalMbps = (): number =>
     meters.reduce((sum, meter) => sum + meter.getMbps(getElapsedMs()), 0);
 
-  async function runStreams(signal: AbortSignal): Promise<void> {
+  async function runStreams(controller: AbortController): Promise<void> {
+    const { signal } = controller;
+    const stopReadings = startInterval(clock, () => {
+      onReading(getTotalMbps());
+      if (getElapsedMs() - lastProgressMs > expectedGapMs + STALL_TIMEOUT_MS) {
+        hasStalled = true;
+        controller.abort();
+      }
+    });
     const streamRuns = meters.map((meter, index) =>
       runStream({
         index,
         signal,
-        recordBytes: (byteCount) => meter.recordBytes(byteCount, getElapsedMs()),
+        recordBytes(byteCount) {
+          lastProgressMs = getElapsedMs();
+          meter.recordBytes(byteCount, lastProgressMs);
+        },
       }),
     );
     try {
       await Promise.all(streamRuns);
     } catch (error) {
-      // The deadline ends the phase by aborting its requests.
+      // The timeout ends the phase by aborting its requests.
       if (!signal.aborted) {
         throw error;
       }
+    } finally {
+      stopReadings();
     }
   }
 
-  const stopReadings = startInterval(clock, () => onReading(getTotalMbps()));
-  await runPhase(options, runStreams).finally(stopReadings);
+  await runWithTimeout(options, PHASE_DURATION_MS, runStreams);
 
   const mbps = getTotalMbps();
-  if (mbps === 0) {
-    throw new Error(`The transfer stalled until its deadline of ${PHASE_DURATION_MS} ms`);
+  if (hasStalled || mbps === 0) {
+    throw new Error(`The transfer stalled after ${Math.round(lastProgressMs)} ms`);
   }
   return mbps;
 }
@@ -154,39 +187,4 @@ function startInterval(clock: Clock, callback: () => void): () => void {
   }
   handleTick();
   return () => cancelTimer();
-}
-
-async function runDownloadStream(client: SpeedTestClient, stream: Stream): Promise<void> {
-  while (!stream.signal.aborted) {
-    await client.download(stream.recordBytes, stream.signal);
-  }
-}
-
-/** `fetch` reports no upload progress, so each request is sized to complete in about a second. */
-async function runUploadStream(
-  { client, clock }: MeasurementOptions,
-  stream: Stream,
-  payload: Uint8Array<ArrayBuffer>,
-  latencyMs: number,
-): Promise<void> {
-  // Sizes differ by stream, so that the streams do not all wait for a reply at once.
-  const targetDurationMs = 400 + 150 * stream.index + 3 * latencyMs;
-  let byteCount = MIN_UPLOAD_BYTES * (stream.index + 1);
-  while (!stream.signal.aborted) {
-    const startMs = clock.now();
-    await client.upload(payload.subarray(0, byteCount), stream.signal);
-    stream.recordBytes(byteCount);
-
-    const factor = Math.min(targetDurationMs / (clock.now() - startMs), MAX_UPLOAD_GROWTH_FACTOR);
-    const scaledByteCount = Math.round(byteCount * factor);
-    byteCount = Math.min(Math.max(scaledByteCount, MIN_UPLOAD_BYTES), MAX_UPLOAD_BYTES);
-  }
-}
-
-function createIncompressiblePayload(): Uint8Array<ArrayBuffer> {
-  const words = new Uint32Array(MAX_UPLOAD_BYTES / Uint32Array.BYTES_PER_ELEMENT);
-  for (let index = 0; index < words.length; index += 1) {
-    words[index] = Math.random() * 2 ** 32;
-  }
-  return new Uint8Array(words.buffer);
 }

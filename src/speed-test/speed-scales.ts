@@ -1,4 +1,5 @@
 const GAUGE_MAX_MBPS = 500;
+export const GAUGE_TICKS_MBPS = [0, 2, 5, 10, 20, 50, 100, 200, GAUGE_MAX_MBPS];
 /** Each has a round half, for the chart's middle grid line. */
 const AXIS_MULTIPLIERS = [1, 2, 3, 4, 6, 8];
 

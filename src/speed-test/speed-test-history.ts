@@ -25,10 +25,12 @@ const resultSchema = z.object({
 
 export type SpeedTestResult = z.infer<typeof resultSchema>;
 
-/** Results, newest first. A change applies at once, and rejects if it could not be saved. */
+/** Results, newest first. A change applies immediately, and rejects if it could not be saved. */
 export interface SpeedTestHistory extends PersistentStore<{ results: SpeedTestResult[] }> {
   addResult(result: SpeedTestResult): Promise<void>;
   deleteResult(id: string): Promise<void>;
+  /** Undoes the deletion of `result`, which was at `index`. */
+  restoreResult(result: SpeedTestResult, index: number): Promise<void>;
   clearResults(): Promise<void>;
 }
 
@@ -40,10 +42,17 @@ export function createSpeedTestHistory(services: StorageServices): SpeedTestHist
     defaultValue: { results: [] },
   });
 
+  function insertResult(result: SpeedTestResult, index: number): Promise<void> {
+    return store.update(({ results }) => {
+      const allResults = [...results.slice(0, index), result, ...results.slice(index)];
+      return { results: allResults.slice(0, MAX_RESULT_COUNT) };
+    });
+  }
+
   return {
     ...store,
-    addResult: (result) =>
-      store.update(({ results }) => ({ results: [result, ...results].slice(0, MAX_RESULT_COUNT) })),
+    addResult: (result) => insertResult(result, 0),
+    restoreResult: insertResult,
     deleteResult: (id) =>
       store.update(({ results }) => ({ results: results.filter((result) => result.id !== id) })),
     clearResults: () => store.update({ results: [] }),

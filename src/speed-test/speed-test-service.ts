@@ -8,7 +8,8 @@ import type { SpeedTestClient } from './speed-test-client';
 import { createSpeedTestHistory, type SpeedTestHistory } from './speed-test-history';
 
 export interface SpeedTestServices {
-  speedTestClient: SpeedTestClient;
+  /** Null in a build without a speed test. */
+  speedTestClient: SpeedTestClient | null;
 }
 
 /** `interrupted`: the tunnel or the network changed, so the readings describe no single path. */
@@ -65,6 +66,8 @@ export function createSpeedTestService({
   const store = createStore<SpeedTestState>(() => ({ status: 'idle', readings: {} }));
   const history = createSpeedTestHistory({ storage, clock });
   let abortController: AbortController | null = null;
+  /** The last run's entry in the history, once it is saved. */
+  let savedResultId: string | null = null;
 
   function stopRun(reason: StopReason): void {
     if (isRunning(store.getState().status)) {
@@ -74,10 +77,13 @@ export function createSpeedTestService({
   }
 
   /** Resolves to null when the run was stopped. A stopped run no longer changes the store. */
-  async function runMeasurement(signal: AbortSignal): Promise<SpeedMeasurement | null> {
+  async function runMeasurement(
+    client: SpeedTestClient,
+    signal: AbortSignal,
+  ): Promise<SpeedMeasurement | null> {
     try {
       return await measureSpeed({
-        client: speedTestClient,
+        client,
         clock,
         signal,
         onProgress(status, readings) {
@@ -95,7 +101,27 @@ export function createSpeedTestService({
     }
   }
 
-  trafficPath.subscribe(() => stopRun('interrupted'));
+  function resetTest(): void {
+    stopRun('cancelled');
+    savedResultId = null;
+    store.setState(store.getInitialState());
+  }
+
+  trafficPath.subscribe(() => {
+    const { status } = store.getState();
+    // Advice that follows from an outcome does not apply to another path.
+    if (status === 'finished' || status === 'failed') {
+      resetTest();
+    } else {
+      stopRun('interrupted');
+    }
+  });
+
+  history.subscribe(({ results }) => {
+    if (savedResultId !== null && !results.some(({ id }) => id === savedResultId)) {
+      resetTest();
+    }
+  });
 
   return {
     store,
@@ -104,25 +130,23 @@ export function createSpeedTestService({
 
     async runTest() {
       const { serverId, countryCode, unavailableReason } = trafficPath.getState();
-      if (isRunning(store.getState().status) || unavailableReason) {
+      if (!speedTestClient || isRunning(store.getState().status) || unavailableReason) {
         return null;
       }
 
+      savedResultId = null;
       abortController = new AbortController();
-      const measurement = await runMeasurement(abortController.signal);
+      const measurement = await runMeasurement(speedTestClient, abortController.signal);
       if (measurement) {
         store.setState({ status: 'finished', readings: measurement });
         const at = getIsoTime(clock);
         await history.addResult({ id: at, at, ...measurement, serverId, countryCode });
+        savedResultId = at;
       }
       return measurement;
     },
 
     cancelTest: () => stopRun('cancelled'),
-
-    resetTest() {
-      stopRun('cancelled');
-      store.setState(store.getInitialState());
-    },
+    resetTest,
   };
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -25,6 +25,7 @@ interface ScreenProps extends PropsWithChildren {
   backdrop?: ReactNode;
   footer?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
+  scrollViewRef?: Ref<ScrollView>;
   /** False when the child is a list, which then takes `scrollContainerProps`. */
   isScrollable?: boolean;
 }
@@ -37,6 +38,7 @@ export function Screen({
   backdrop,
   footer,
   refreshControl,
+  scrollViewRef,
   isScrollable = true,
   children,
 }: ScreenProps): ReactElement {
@@ -65,7 +67,7 @@ export function Screen({
           {pinnedContent && <View style={styles.pinnedContent}>{pinnedContent}</View>}
         </View>
         {isScrollable ? (
-          <ScrollView {...scrollContainerProps} refreshControl={refreshControl}>
+          <ScrollView ref={scrollViewRef} {...scrollContainerProps} refreshControl={refreshControl}>
             <View style={styles.sections}>{children}</View>
           </ScrollView>
         ) : (

@@ -18,6 +18,7 @@ const darkColors = {
   scrim: withOpacity('#000000', 0.64),
   accent: '#45D6E6',
   onAccent: '#03171A',
+  inverseAccent: '#06717F',
   // Darker than the accent, because expo-checkbox's mark is always white.
   checkboxFill: '#1294A4',
   success: '#56D9A8',
@@ -46,6 +47,7 @@ const lightColors: ThemeColors = {
   scrim: withOpacity('#0F1D22', 0.48),
   accent: '#06717F',
   onAccent: '#FFFFFF',
+  inverseAccent: '#45D6E6',
   checkboxFill: '#06717F',
   success: '#0A7350',
   warning: '#835A00',

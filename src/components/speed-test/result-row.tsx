@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguage } from '@/hooks/use-language';
 import { useLocale } from '@/hooks/use-locale';
 import { useRuntime } from '@/hooks/use-runtime';
 import { getCountryName } from '@/i18n/countries';
@@ -15,35 +16,46 @@ import { FlagBadge, IconBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
 import { spacing } from '@/ui/theme';
-import { useSaveFailureToast } from '@/ui/toast';
+import { useSaveFailureToast, useToast } from '@/ui/toast';
 import { useLargeText } from '@/ui/use-large-text';
 
 import { SwipeToDelete } from './swipe-to-delete';
 
 interface ResultRowProps {
   result: SpeedTestResult;
+  index: number;
   nowMs: number;
 }
 
-export function ResultRow({ result, nowMs }: ResultRowProps): ReactElement {
+export function ResultRow({ result, index, nowMs }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const locale = useLocale();
   const isLargeText = useLargeText();
   const { history } = useRuntime().speedTest;
+  const showToast = useToast();
   const reportSaveFailure = useSaveFailureToast();
 
   const { countryCode } = result;
   const time = formatResultTime(result.at, nowMs, locale, t);
-  const location = countryCode ? getCountryName(countryCode, locale) : t('speedTest.withoutVpn');
+  const location = countryCode ? getCountryName(countryCode, language) : t('speedTest.withoutVpn');
+  const latency = t('common.milliseconds', { value: result.latencyMs });
   const badge = countryCode ? (
     <FlagBadge countryCode={countryCode} />
   ) : (
     <IconBadge icon={ShieldOff} color="textTertiary" />
   );
 
+  function offerUndo(): void {
+    showToast(t('speedTest.history.deleted'), 'info', {
+      label: t('common.undo'),
+      onPress: () => void history.restoreResult(result, index).catch(reportSaveFailure),
+    });
+  }
+
   function deleteResult(): void {
     playToggleHaptic();
-    history.deleteResult(result.id).catch(reportSaveFailure);
+    history.deleteResult(result.id).then(offerUndo, reportSaveFailure);
   }
 
   return (
@@ -58,7 +70,7 @@ export function ResultRow({ result, nowMs }: ResultRowProps): ReactElement {
               download: formatMbps(result.downMbps, locale),
               upload: formatMbps(result.upMbps, locale),
             })}
-            description={joinDetails([time, t('common.milliseconds', { value: result.latencyMs })])}
+            description={`${joinDetails([location, latency])}\n${time}`}
           />
         </View>
         <IconButton

@@ -5,37 +5,38 @@ import { Path, Svg } from 'react-native-svg';
 import { useLocale } from '@/hooks/use-locale';
 import { formatMbps } from '@/speed-test/format-speed';
 import { READING_INTERVAL_MS } from '@/speed-test/measure-speed';
-import { getGaugeFraction } from '@/speed-test/speed-scales';
+import { GAUGE_TICKS_MBPS, getGaugeFraction } from '@/speed-test/speed-scales';
 import { Text } from '@/ui/text';
 import { spacing, useColors, type ColorName } from '@/ui/theme';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 const STROKE_WIDTH = 10;
-const RADIUS = 104;
-const CENTER = RADIUS + STROKE_WIDTH / 2;
+const RADIUS = 100;
+const LABEL_RADIUS = RADIUS + 22;
+const LABEL_SIZE = { width: 32, height: 16 };
+const CENTER = { x: LABEL_RADIUS + LABEL_SIZE.width / 2, y: LABEL_RADIUS + LABEL_SIZE.height / 2 };
 const SWEEP_RADIANS = (240 * Math.PI) / 180;
 const ARC_LENGTH = RADIUS * SWEEP_RADIANS;
-const SIZE = { width: 2 * CENTER, height: CENTER + RADIUS / 2 + STROKE_WIDTH };
-const TICK_COUNT = 25;
+const SIZE = { width: 2 * CENTER.x, height: CENTER.y + (LABEL_RADIUS + LABEL_SIZE.height) / 2 };
 /** The text has to fit inside the arc. The figures below the gauge repeat it at full scale. */
 export const MAX_GAUGE_FONT_SCALE = 1.15;
 
-/** Returns SVG coordinates. `fraction` runs from 0 at the arc's left end to 1 at its right end. */
-function getPoint(fraction: number, radius: number): string {
+/** `fraction` runs from 0 at the arc's left end to 1 at its right end. */
+function getPoint(fraction: number, radius: number): [x: number, y: number] {
   const angle = (fraction - 0.5) * SWEEP_RADIANS;
-  return `${CENTER + radius * Math.sin(angle)} ${CENTER - radius * Math.cos(angle)}`;
+  return [CENTER.x + radius * Math.sin(angle), CENTER.y - radius * Math.cos(angle)];
 }
 
 const ARC_PROPS = {
-  d: `M${getPoint(0, RADIUS)} A${RADIUS} ${RADIUS} 0 1 1 ${getPoint(1, RADIUS)}`,
+  d: `M${getPoint(0, RADIUS).join()} A${RADIUS} ${RADIUS} 0 1 1 ${getPoint(1, RADIUS).join()}`,
   fill: 'none',
   strokeWidth: STROKE_WIDTH,
   strokeLinecap: 'round',
 } as const;
 
-const TICKS_PATH = Array.from({ length: TICK_COUNT }, (_, index) => {
-  const fraction = index / (TICK_COUNT - 1);
-  return `M${getPoint(fraction, RADIUS - 13)} L${getPoint(fraction, RADIUS - 17)}`;
+const TICKS_PATH = GAUGE_TICKS_MBPS.map((mbps) => {
+  const fraction = getGaugeFraction(mbps);
+  return `M${getPoint(fraction, RADIUS - 11).join()} L${getPoint(fraction, RADIUS - 15).join()}`;
 }).join(' ');
 
 interface SpeedGaugeProps extends PropsWithChildren {
@@ -50,6 +51,7 @@ export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps):
   return (
     <View accessible testID="speed-gauge" style={styles.gauge}>
       <GaugeArc fraction={getGaugeFraction(mbps ?? 0)} color={color} />
+      <ScaleLabels />
       <Text
         variant="display"
         color={mbps === undefined ? 'textTertiary' : 'textPrimary'}
@@ -73,6 +75,28 @@ export function SpeedGauge({ mbps, caption, color, children }: SpeedGaugeProps):
   );
 }
 
+function ScaleLabels(): ReactElement {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {GAUGE_TICKS_MBPS.map((mbps) => {
+        const [left, top] = getPoint(getGaugeFraction(mbps), LABEL_RADIUS);
+        return (
+          <Text
+            key={mbps}
+            variant="smallLabel"
+            color="textTertiary"
+            isCentered
+            allowFontScaling={false}
+            style={[styles.scaleLabel, { left, top }]}
+          >
+            {mbps}
+          </Text>
+        );
+      })}
+    </View>
+  );
+}
+
 function GaugeArc({ fraction, color }: { fraction: number; color: ColorName }): ReactElement {
   const colors = useColors();
   const filledLength = useEasedValue(fraction) * ARC_LENGTH;
@@ -91,7 +115,7 @@ function GaugeArc({ fraction, color }: { fraction: number; color: ColorName }): 
   );
 }
 
-/** Follows `targetValue` smoothly, or at once under reduced motion. */
+/** Follows `targetValue` smoothly, or immediately under reduced motion. */
 function useEasedValue(targetValue: number): number {
   const isMotionReduced = useReducedMotion();
   const [animatedValue] = useState(() => new Animated.Value(targetValue));
@@ -121,8 +145,14 @@ const styles = StyleSheet.create({
     ...SIZE,
     alignSelf: 'center',
     alignItems: 'center',
-    paddingTop: 66,
-    paddingHorizontal: spacing.xxl + spacing.xxs,
+    paddingTop: CENTER.y - 44,
+    paddingHorizontal: CENTER.x - RADIUS + spacing.xl,
   },
-  progress: { position: 'absolute', bottom: 0, height: 20, justifyContent: 'center' },
+  scaleLabel: {
+    ...LABEL_SIZE,
+    position: 'absolute',
+    marginLeft: -LABEL_SIZE.width / 2,
+    marginTop: -LABEL_SIZE.height / 2,
+  },
+  progress: { position: 'absolute', bottom: spacing.xs, height: 20, justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { StorageNotice } from '@/components/settings/storage-notice';
 import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/hooks/use-runtime';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -20,6 +21,7 @@ export function SpeedHistory(): ReactElement {
   const { t } = useTranslation();
   const { history } = useRuntime().speedTest;
   const results = useStore(history, (state) => state.results);
+  const readStatus = useStore(history.readStatus);
   const nowMs = useNow(DATE_REFRESH_INTERVAL_MS);
   const reportSaveFailure = useSaveFailureToast();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
@@ -27,6 +29,10 @@ export function SpeedHistory(): ReactElement {
   function clearResults(): void {
     setIsConfirmingClear(false);
     history.clearResults().catch(reportSaveFailure);
+  }
+
+  if (readStatus === 'failed') {
+    return <StorageNotice recordNames={['speedHistory']} />;
   }
 
   if (results.length === 0) {
@@ -46,8 +52,8 @@ export function SpeedHistory(): ReactElement {
     >
       <RowGroup>
         {results.length > 1 && <SpeedChart results={results} />}
-        {results.map((result) => (
-          <ResultRow key={result.id} result={result} nowMs={nowMs} />
+        {results.map((result, index) => (
+          <ResultRow key={result.id} result={result} index={index} nowMs={nowMs} />
         ))}
       </RowGroup>
       <ConfirmDialog

@@ -8,6 +8,7 @@ import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/hooks/use-runtime';
 import { formatNumber } from '@/i18n/format';
 import { formatMbps, formatResultTime } from '@/speed-test/format-speed';
+import { getSpeedRating } from '@/speed-test/speed-rating';
 import type { SpeedTestResult } from '@/speed-test/speed-test-history';
 import { isRunning, type SpeedTestState } from '@/speed-test/speed-test-service';
 import { MeasuredStat, StatStrip } from '@/ui/stat-strip';
@@ -21,7 +22,7 @@ import { MAX_GAUGE_FONT_SCALE, SpeedGauge } from './speed-gauge';
 
 const NO_READING = '–';
 
-/** The gauge and the three figures. Nothing else renders on each live reading. */
+/** The gauge, the three figures and their rating. Nothing else renders on each live reading. */
 export function SpeedReadings(): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -33,6 +34,14 @@ export function SpeedReadings(): ReactElement {
 
   const formatSpeed = (mbps: number | undefined): string =>
     mbps === undefined ? NO_READING : formatMbps(mbps, locale);
+
+  // Every state has a line here, so that the button below does not move.
+  function getSummary(): string {
+    const isComplete = downMbps !== undefined && upMbps !== undefined && latencyMs !== undefined;
+    return isComplete && !isRunning(state.status)
+      ? t(`speedTest.ratings.${getSpeedRating({ downMbps, upMbps, latencyMs })}`)
+      : t('speedTest.duration');
+  }
 
   return (
     <>
@@ -54,6 +63,9 @@ export function SpeedReadings(): ReactElement {
           unit={t('speedTest.latencyUnit')}
         />
       </StatStrip>
+      <Text color="textSecondary" isCentered>
+        {getSummary()}
+      </Text>
     </>
   );
 }
