@@ -1,11 +1,13 @@
 import { connectionScenarios } from './connection-scenarios';
 import { everydayScenarios } from './everyday-scenarios';
+import { helpScenarios } from './help-scenarios';
 import { premiumScenarios } from './premium-scenarios';
 import { recoveryScenarios } from './recovery-scenarios';
 import type { ScenarioContext, ScenarioGroup } from './scenario';
 import { serverListScenarios } from './server-list-scenarios';
 import { settingsScenarios } from './settings-scenarios';
 import { speedTestScenarios } from './speed-test-scenarios';
+import { storageScenarios } from './storage-scenarios';
 
 export const SCENARIO_GROUPS: ScenarioGroup[] = [
   // First, so that auto-connect is off before the next group resets the network.
@@ -16,6 +18,8 @@ export const SCENARIO_GROUPS: ScenarioGroup[] = [
   settingsScenarios,
   speedTestScenarios,
   premiumScenarios,
+  helpScenarios,
+  storageScenarios,
 ];
 
 export async function runScenario(name: string, context: ScenarioContext): Promise<void> {
@@ -28,6 +32,8 @@ export async function runScenario(name: string, context: ScenarioContext): Promi
   }
 
   await context.runtime.ready;
+  // The other groups' resets write to storage.
+  await storageScenarios.reset(context);
   for (const group of SCENARIO_GROUPS) {
     await group.reset(context);
   }

@@ -95,5 +95,6 @@ export const typography = {
   action: { fontSize: 15, lineHeight: 20, fontWeight: '500' },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
   caption: { fontSize: 13, lineHeight: 18 },
+  code: { fontSize: 12, lineHeight: 18, fontFamily: 'monospace' },
   smallLabel: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } satisfies Record<string, TextStyle>;

@@ -1,5 +1,6 @@
 import connection from './connection.json';
 import general from './general.json';
+import help from './help.json';
 import locations from './locations.json';
 import premium from './premium.json';
 import settings from './settings.json';
@@ -8,6 +9,7 @@ import speedTest from './speed-test.json';
 export const zh = {
   ...connection,
   ...general,
+  ...help,
   ...locations,
   ...premium,
   ...settings,

@@ -1,0 +1,1 @@
+export { ProblemReportScreen as default } from '@/screens/problem-report-screen';

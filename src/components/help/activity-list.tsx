@@ -1,0 +1,98 @@
+import dayjs from 'dayjs';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Power from 'lucide-react-native/icons/power';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldBan from 'lucide-react-native/icons/shield-ban';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Signal from 'lucide-react-native/icons/signal';
+import Timer from 'lucide-react-native/icons/timer';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { getRecentActivity, type Activity, type ActivityKind } from '@/diagnostics/recent-activity';
+import { useLanguage } from '@/hooks/use-language';
+import { useLocale } from '@/hooks/use-locale';
+import { useNow } from '@/hooks/use-now';
+import { useRuntime } from '@/hooks/use-runtime';
+import { getCountryName } from '@/i18n/countries';
+import { formatDate, formatTime } from '@/i18n/format';
+import { Icon, type IconProps } from '@/ui/icon';
+import { Row, RowGroup } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/theme';
+import { useLargeText } from '@/ui/use-large-text';
+
+const DATE_REFRESH_INTERVAL_MS = 15 * 60_000;
+
+const FAILURE_ICON: IconProps = { icon: CircleAlert, color: 'error' };
+
+const ICONS: Record<ActivityKind, IconProps> = {
+  connected: { icon: CircleCheck, color: 'success' },
+  disconnected: { icon: Power },
+  snoozed: { icon: Timer, color: 'warning' },
+  weak: { icon: Signal, color: 'warning' },
+  recovered: { icon: CircleCheck, color: 'success' },
+  serverLost: { icon: RefreshCw, color: 'warning' },
+  switchFailed: { icon: CircleAlert, color: 'warning' },
+  connectFailed: FAILURE_ICON,
+  listUnavailable: FAILURE_ICON,
+  noServerAnswered: FAILURE_ICON,
+  blocked: { icon: ShieldBan, color: 'warning' },
+  otherVpn: { icon: ShieldOff, color: 'warning' },
+  permissionMissing: { icon: ShieldOff, color: 'warning' },
+  publicWifi: { icon: Wifi },
+  privateWifi: { icon: Wifi },
+  mobileData: { icon: Signal },
+  captivePortal: { icon: Wifi, color: 'warning' },
+  offline: { icon: WifiOff },
+  storageFailed: FAILURE_ICON,
+  crashed: FAILURE_ICON,
+};
+
+export function ActivityList(): ReactElement {
+  const { t } = useTranslation();
+  const entries = useStore(useRuntime().eventLog.store, (state) => state.entries);
+  const nowMs = useNow(DATE_REFRESH_INTERVAL_MS);
+  const activities = getRecentActivity(entries);
+  return (
+    <RowGroup>
+      {activities.length === 0 && (
+        <Row title={t('help.noActivity.title')} description={t('help.noActivity.message')} />
+      )}
+      {activities.map((activity, index) => (
+        <ActivityRow key={index} activity={activity} nowMs={nowMs} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function ActivityRow({ activity, nowMs }: { activity: Activity; nowMs: number }): ReactElement {
+  const { at, kind, countryCode } = activity;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const locale = useLocale();
+  const isLargeText = useLargeText();
+  const country = countryCode && getCountryName(countryCode, language);
+  return (
+    <View accessible style={[styles.row, !isLargeText && styles.oneLineRow]}>
+      {!isLargeText && <Icon {...ICONS[kind]} size={20} />}
+      <Text style={styles.text}>{t(`help.activity.${kind}`, { country })}</Text>
+      <Text variant="caption" color="textTertiary" isTabular>
+        {dayjs(nowMs).isSame(at, 'day')
+          ? formatTime(at, locale)
+          : formatDate(at, locale, { month: 'short', day: 'numeric' })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  oneLineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1 },
+});
