@@ -4,6 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Crown from 'lucide-react-native/icons/crown';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Globe from 'lucide-react-native/icons/globe';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
@@ -12,12 +13,14 @@ import Search from 'lucide-react-native/icons/search';
 import Tv from 'lucide-react-native/icons/tv';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
+import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Wordmark } from '@/components/common/wordmark';
 import { ExplanationRow } from '@/components/settings/explanation-row';
+import type { AppConfig } from '@/config/app-config';
 import { getPrivacyPolicyUrl } from '@/config/help-pages';
 import { useRuntime } from '@/hooks/use-runtime';
 import { getAppVersion } from '@/native/app-version';
@@ -27,6 +30,13 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/theme';
 import { useWebPageOpener } from '@/ui/use-web-page-opener';
+
+const OBSERVERS = [
+  { name: 'network', icon: Wifi },
+  { name: 'volunteers', icon: Users },
+  { name: 'premium', icon: Crown, configGroup: 'premium' },
+  { name: 'websites', icon: Globe },
+] as const;
 
 const NOTE_SECTIONS = [
   {
@@ -41,8 +51,10 @@ const NOTE_SECTIONS = [
     name: 'data',
     notes: [
       { name: 'freeMode', icon: UserX },
-      { name: 'premium', icon: Crown },
+      { name: 'premium', icon: Crown, configGroup: 'premium' },
       { name: 'contacts', icon: ArrowLeftRight },
+      { name: 'speedTest', icon: Gauge, configGroup: 'speedTest' },
+      { name: 'helpSite', icon: LifeBuoy, configGroup: 'helpUrl' },
       { name: 'dns', icon: Search },
       { name: 'advertising', icon: MegaphoneOff },
     ],
@@ -67,6 +79,12 @@ const CREDITS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
+  const { config } = useRuntime().services;
+
+  function isInBuild({ configGroup }: { name: string; configGroup?: keyof AppConfig }): boolean {
+    return configGroup === undefined || config[configGroup] !== null;
+  }
+
   return (
     <Screen variant="stack" title={t('about.title')}>
       <View style={styles.summary}>
@@ -78,10 +96,22 @@ export function AboutScreen(): ReactElement {
           {t('about.introduction')}
         </Text>
       </View>
+      <Section title={t('about.sections.observers')}>
+        <RowGroup>
+          {OBSERVERS.filter(isInBuild).map(({ name, icon }) => (
+            <Row
+              key={name}
+              icon={icon}
+              title={t(`about.observers.${name}.title`)}
+              description={t(`about.observers.${name}.text`)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
       {NOTE_SECTIONS.map((section) => (
         <Section key={section.name} title={t(`about.sections.${section.name}`)}>
           <RowGroup>
-            {section.notes.map(({ name, icon }) => (
+            {section.notes.filter(isInBuild).map(({ name, icon }) => (
               <ExplanationRow
                 key={name}
                 icon={icon}
@@ -92,7 +122,7 @@ export function AboutScreen(): ReactElement {
           </RowGroup>
         </Section>
       ))}
-      <HelpSection />
+      {config.helpUrl !== null && <PrivacyPolicyLink helpUrl={config.helpUrl} />}
       <Section title={t('about.sections.credits')}>
         <RowGroup>
           {CREDITS.map(({ name, title }) => (
@@ -104,30 +134,19 @@ export function AboutScreen(): ReactElement {
   );
 }
 
-function HelpSection(): ReactElement {
+function PrivacyPolicyLink({ helpUrl }: { helpUrl: string }): ReactElement {
   const { t } = useTranslation();
-  const { helpUrl } = useRuntime().services.config;
   const openPage = useWebPageOpener();
-
   return (
-    <Section title={t('about.sections.help')}>
-      <RowGroup>
-        <LinkRow
-          isExternal
-          role="link"
-          icon={LifeBuoy}
-          title={t('about.help.home')}
-          onPress={() => openPage(helpUrl)}
-        />
-        <LinkRow
-          isExternal
-          role="link"
-          icon={FileText}
-          title={t('about.help.privacy')}
-          onPress={() => openPage(getPrivacyPolicyUrl(helpUrl))}
-        />
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      <LinkRow
+        isExternal
+        role="link"
+        icon={FileText}
+        title={t('about.help.privacy')}
+        onPress={() => openPage(getPrivacyPolicyUrl(helpUrl))}
+      />
+    </RowGroup>
   );
 }
 

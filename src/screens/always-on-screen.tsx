@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExplanationRow } from '@/components/settings/explanation-row';
-import { useOpenVpnSettingsAction } from '@/hooks/use-system-settings';
+import { useNoticeActions } from '@/hooks/use-notice-actions';
+import { useSystemOverrides } from '@/hooks/use-system-settings';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { RowGroup } from '@/ui/row';
@@ -16,18 +17,20 @@ import { Text } from '@/ui/text';
 
 export function AlwaysOnScreen(): ReactElement {
   const { t } = useTranslation();
-  const openVpnSettingsAction = useOpenVpnSettingsAction();
+  const { openVpnSettings } = useNoticeActions();
+  const { isAlwaysOnEnabled, isLockdownEnabled } = useSystemOverrides();
   return (
     <Screen
       variant="stack"
       title={t('alwaysOn.title')}
-      footer={<Button icon={ExternalLink} {...openVpnSettingsAction} />}
+      footer={<Button icon={ExternalLink} {...openVpnSettings} />}
     >
       <View>
         <EmptyState
           icon={InfinityIcon}
-          title={t('alwaysOn.headline')}
-          message={t('alwaysOn.introduction')}
+          color={isAlwaysOnEnabled ? 'success' : 'accent'}
+          title={t(isAlwaysOnEnabled ? 'alwaysOn.enabled.headline' : 'alwaysOn.headline')}
+          message={t(isAlwaysOnEnabled ? 'alwaysOn.enabled.introduction' : 'alwaysOn.introduction')}
         />
       </View>
       <RowGroup>
@@ -35,17 +38,21 @@ export function AlwaysOnScreen(): ReactElement {
           icon={Power}
           title={t('alwaysOn.alwaysOnSwitch.title')}
           text={t('alwaysOn.alwaysOnSwitch.description')}
+          status={isAlwaysOnEnabled ? t('alwaysOn.enabled.status') : undefined}
         />
         <ExplanationRow
           icon={Lock}
           title={t('alwaysOn.lockdownSwitch.title')}
           text={t('alwaysOn.lockdownSwitch.description')}
+          status={isLockdownEnabled ? t('alwaysOn.enabled.status') : undefined}
           warning={t('alwaysOn.lockdownSwitch.note')}
         />
       </RowGroup>
-      <Text variant="caption" color="textTertiary" isCentered>
-        {t('alwaysOn.notListedHint')}
-      </Text>
+      {!isAlwaysOnEnabled && (
+        <Text variant="caption" color="textTertiary" isCentered>
+          {t('alwaysOn.notListedHint')}
+        </Text>
+      )}
     </Screen>
   );
 }

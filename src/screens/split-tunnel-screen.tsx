@@ -2,10 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { RestartNotice, useIsTunnelRestarting } from '@/components/settings/restart-notice';
+import { StatusBanner } from '@/components/common/status-banner';
+import { StorageNotice } from '@/components/settings/storage-notice';
 import { AppSectionList } from '@/components/split-tunnel/app-section-list';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useSessionStatus } from '@/hooks/use-session-status';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
@@ -13,35 +16,41 @@ import { SkeletonRows } from '@/ui/skeleton';
 
 export function SplitTunnelScreen(): ReactElement {
   const { t } = useTranslation();
-  const { system } = useRuntime().services;
-  const isRestarting = useIsTunnelRestarting();
+  const { services, excludedApps } = useRuntime();
+  const readStatus = useStore(excludedApps.readStatus);
+  const sessionStatus = useSessionStatus();
   const [query, setQuery] = useState('');
   const {
     data: installedApps,
-    isPending,
     isLoadingError,
     refetch,
   } = useQuery({
     queryKey: ['installedApps'],
-    queryFn: () => system.listInstalledApps(),
+    queryFn: () => services.system.listInstalledApps(),
     // A cached list would show first and then move its rows when the current one arrives.
     gcTime: 0,
   });
+  // Without the stored exclusions, every app would be shown as protected.
+  const isListShown = installedApps !== undefined && readStatus === 'loaded';
+  const hasFailed = isLoadingError || readStatus === 'failed';
 
   return (
     <Screen
       variant="stack"
       title={t('splitTunnel.title')}
-      isScrollable={!installedApps}
+      isScrollable={!isListShown}
       pinnedContent={
-        !isLoadingError && (
+        !hasFailed && (
           <SearchField label={t('splitTunnel.search')} value={query} onChangeText={setQuery} />
         )
       }
-      footer={isRestarting && <RestartNotice />}
+      footer={sessionStatus && <StatusBanner status={sessionStatus} />}
     >
-      {installedApps && <AppSectionList installedApps={installedApps} query={query} />}
-      {isPending && <SkeletonRows label={t('splitTunnel.loading')} rowCount={8} isGrouped />}
+      <StorageNotice recordNames={['excludedApps']} />
+      {isListShown && <AppSectionList installedApps={installedApps} query={query} />}
+      {!isListShown && !hasFailed && (
+        <SkeletonRows label={t('splitTunnel.loading')} rowCount={8} isGrouped />
+      )}
       {isLoadingError && (
         <EmptyState
           icon={CircleAlert}

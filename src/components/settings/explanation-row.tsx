@@ -12,11 +12,19 @@ interface ExplanationRowProps {
   icon: LucideIcon;
   title: string;
   text: string;
+  /** Beside the title, in the success color. */
+  status?: string;
   warning?: string;
 }
 
 /** A row for a paragraph, which takes the full width at the body size. */
-export function ExplanationRow({ icon, title, text, warning }: ExplanationRowProps): ReactElement {
+export function ExplanationRow({
+  icon,
+  title,
+  text,
+  status,
+  warning,
+}: ExplanationRowProps): ReactElement {
   const isLargeText = useLargeText();
   return (
     <View accessible style={styles.row}>
@@ -25,6 +33,11 @@ export function ExplanationRow({ icon, title, text, warning }: ExplanationRowPro
         <Text variant="rowTitle" style={styles.title}>
           {title}
         </Text>
+        {status !== undefined && (
+          <Text variant="action" color="success">
+            {status}
+          </Text>
+        )}
       </View>
       <Text color="textSecondary">{text}</Text>
       {warning !== undefined && <InlineWarning text={warning} />}

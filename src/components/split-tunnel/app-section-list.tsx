@@ -7,17 +7,15 @@ import { useStore } from 'zustand';
 
 import { useLanguage } from '@/hooks/use-language';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useOpenVpnSettingsAction, useSystemOverrides } from '@/hooks/use-system-settings';
 import type { InstalledApp } from '@/native/system-integration';
-import { includesPackage, indexApps, searchApps } from '@/settings/app-list';
+import { includesPackage, indexApps, searchApps, type ListedApp } from '@/settings/app-list';
 import { EmptyState } from '@/ui/empty-state';
-import { Notice } from '@/ui/notice';
 import { scrollContainerProps } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section';
-import { Text } from '@/ui/text';
 import { spacing } from '@/ui/theme';
 
 import { AppRow } from './app-row';
+import { Introduction } from './introduction';
 
 interface AppSectionListProps {
   installedApps: InstalledApp[];
@@ -56,7 +54,9 @@ export function AppSectionList({ installedApps, query }: AppSectionListProps): R
       windowSize={11}
       ListHeaderComponent={query === '' ? <Introduction /> : null}
       ListEmptyComponent={<EmptyList hasApps={apps.length > 0} />}
-      renderSectionHeader={({ section }) => <AppSectionHeader isExcluded={section.isExcluded} />}
+      renderSectionHeader={({ section }) => (
+        <AppSectionHeader isExcluded={section.isExcluded} apps={section.data} />
+      )}
       renderItem={({ item, index, section }) => (
         <AppRow
           app={item}
@@ -69,30 +69,21 @@ export function AppSectionList({ installedApps, query }: AppSectionListProps): R
   );
 }
 
-function Introduction(): ReactElement {
-  const { t } = useTranslation();
-  const { isLockdownEnabled } = useSystemOverrides();
-  const openVpnSettingsAction = useOpenVpnSettingsAction();
-  return isLockdownEnabled ? (
-    <Notice
-      color="warning"
-      title={t('splitTunnel.lockdown.title')}
-      message={t('splitTunnel.lockdown.message')}
-      actions={[openVpnSettingsAction]}
-    />
-  ) : (
-    <Text color="textSecondary" style={styles.introduction}>
-      {t('splitTunnel.introduction')}
-    </Text>
-  );
+interface AppSectionHeaderProps {
+  isExcluded: boolean;
+  apps: ListedApp[];
 }
 
-function AppSectionHeader({ isExcluded }: { isExcluded: boolean }): ReactElement {
+/** Once a row differs from the rest of its section, the title makes no claim about protection. */
+function AppSectionHeader({ isExcluded, apps }: AppSectionHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const appCount = useStore(useRuntime().excludedApps, (state) => state.apps.length);
-  const title = isExcluded
-    ? t('splitTunnel.excludedSection', { appCount })
-    : t('splitTunnel.protectedSection');
+  const hasChanged = useStore(useRuntime().excludedApps, (state) =>
+    apps.some((app) => includesPackage(state.apps, app.packageName) !== isExcluded),
+  );
+  const name = isExcluded ? 'excludedSection' : 'protectedSection';
+  const title = hasChanged
+    ? t(`splitTunnel.changed.${name}`)
+    : t(`splitTunnel.${name}`, { appCount: apps.length });
   return (
     <View style={styles.sectionHeader}>
       <SectionHeader title={title} />
@@ -113,6 +104,5 @@ function EmptyList({ hasApps }: { hasApps: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.xxs },
   sectionHeader: { paddingTop: spacing.md },
 });
