@@ -40,6 +40,17 @@ export const settingsScenarios: ScenarioGroup = {
       await context.runtime.settings.update({ blockAds: true });
     },
 
+    'settings-restart-failed': async (context) => {
+      await connectAndWait(context);
+      context.fakes.engine.behavior.getServerBehavior = () => ({ probeFailure: 'unreachable' });
+      await context.runtime.settings.update({ blockAds: true });
+    },
+
+    'always-on-enabled': (context) => {
+      context.fakes.system.behavior.overrides = { isAlwaysOnEnabled: true };
+      return connectAndWait(context);
+    },
+
     'system-overrides': (context) => {
       context.fakes.system.behavior.overrides = {
         isPrivateDnsStrict: true,
@@ -53,6 +64,7 @@ export const settingsScenarios: ScenarioGroup = {
       widgetResult: 'unsupported',
     }),
     'tile-already-added': createSystemScenario({ tileResult: 'alreadyAdded' }),
+    'tile-failed': createSystemScenario({ tileResult: 'failed' }),
     'tile-declined': createSystemScenario({ tileResult: 'declined' }),
     'vpn-settings-missing': createSystemScenario({ canOpenVpnSettings: false }),
 

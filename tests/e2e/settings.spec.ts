@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { clickAgain, expect, test } from './support/fixtures';
 
 test('a switch keeps its value after a reload', async ({ page }) => {
   const adBlockingSwitch = page.getByRole('switch', { name: 'Block ads and trackers' });
@@ -25,7 +25,7 @@ test('a chosen language is still selected after a reload', async ({ page }) => {
   await page.goto('/settings');
 
   await page.getByRole('button', { name: 'Language' }).click();
-  await page.getByRole('radio', { name: /^Deutsch/ }).click();
+  await clickAgain(page.getByRole('radio', { name: /^Deutsch/ }));
   await page.reload();
 
   await expect(page.getByRole('radio', { name: /^Deutsch/ })).toBeChecked();
@@ -54,4 +54,22 @@ test('a search in a scrolled list of 500 apps starts at the first match', async 
   await page.getByLabel('Search apps').fill('weather');
 
   await expect(page.getByRole('checkbox', { name: 'Weather 1', exact: true })).toBeInViewport();
+});
+
+test("a small phone shows the tile's manual steps without scrolling", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/settings?scenario=shortcuts-unsupported');
+
+  await page.getByRole('button', { name: 'Add Quick Settings tile' }).click();
+
+  await expect(page.getByText(/drag Tern into your tiles/)).toBeInViewport({ ratio: 1 });
+});
+
+test("a click on an app's box checks it", async ({ page }) => {
+  const row = page.getByRole('checkbox', { name: 'Bank' });
+  await page.goto('/split-tunnel');
+
+  await row.locator('input').click();
+
+  await expect(row).toBeChecked();
 });

@@ -25,3 +25,11 @@ test('says when the system VPN settings cannot open', async () => {
 
   expect(await screen.findByText(/Couldn't open Android settings/)).toBeVisible();
 });
+
+test('says when always-on is set up', async () => {
+  const { startScenario } = await renderApp({ route: '/always-on' });
+
+  await startScenario('always-on-enabled');
+
+  expect(await screen.findByText('Always-on is set up')).toBeVisible();
+});

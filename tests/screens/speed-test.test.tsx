@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { pressButton } from './support/press-button';
@@ -120,4 +120,43 @@ test.each([
 
   expect(screen.getByText(expectedTitle)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Start test' })).toBeDisabled();
+});
+
+test('says what a result is good for', async () => {
+  await startTest();
+
+  await advanceTime(FULL_RUN_MS);
+
+  expect(screen.getByText('Great for 4K video and calls')).toBeVisible();
+});
+
+test('deleting the result of the last run clears the gauge', async () => {
+  await startTest();
+  await advanceTime(FULL_RUN_MS);
+
+  await pressButton(/^Delete result/);
+
+  expect(within(screen.getByTestId('speed-gauge')).getByText('0.0')).toBeVisible();
+});
+
+test('a slow result offers Change server, which moves the session', async () => {
+  const { runtime, startScenario } = await renderApp({ route: '/speed-test' });
+  await startScenario('speed-slow-relay', 40_000);
+  const { serverId } = runtime.connection.store.getState();
+
+  await pressButton('Change server', 10_000);
+
+  expect(runtime.connection.store.getState().serverId).not.toBe(serverId);
+  expect(screen.queryByText(/slow side/)).toBeNull();
+});
+
+test('a failure without the VPN blames no server', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const { startScenario } = await renderApp({ route: '/speed-test' });
+
+  await startScenario('speed-failed-without-vpn');
+  warn.mockRestore();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Check your Wi-Fi or mobile data/);
+  expect(screen.queryByText(/server|location/)).toBeNull();
 });

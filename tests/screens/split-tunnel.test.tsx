@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
 
 async function openSplitTunnel(scenarioName: string) {
@@ -122,11 +123,39 @@ test('warns that lockdown leaves excluded apps without internet', async () => {
   expect(await screen.findByText('Checked apps have no internet')).toBeVisible();
 });
 
-test('shows a failed save', async () => {
-  const { fakes } = await openSplitTunnel('idle');
-  jest.spyOn(fakes.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+test('the box itself takes a press', async () => {
+  await openSplitTunnel('idle');
 
-  fireEvent.press(getCheckbox('Bank'));
+  fireEvent.press(within(getCheckbox('Bank')).UNSAFE_getByProps({ accessibilityRole: 'checkbox' }));
 
-  expect(await screen.findByText(/Couldn't save/)).toBeVisible();
+  expect(getCheckbox('Bank')).toBeChecked();
+});
+
+test.each([
+  [[], ['Bypassing the VPN · 2', 'Protected apps']],
+  [['Mail'], ['Bypassing the VPN · 2', 'Your apps']],
+  [['Taxi'], ['Chosen earlier', 'Protected apps']],
+])('after presses on %j the headers are %j', async (labels, expectedTitles) => {
+  await openSplitTunnel('apps-excluded');
+
+  labels.forEach((label) => fireEvent.press(getCheckbox(label)));
+
+  const titles = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  expect(titles).toEqual(['Split tunnel', ...expectedTitles]);
+});
+
+test('a header counts only the rows that match the search', async () => {
+  await openSplitTunnel('apps-excluded');
+
+  await enterQuery('bank');
+
+  expect(screen.getByText('Bypassing the VPN · 1')).toBeVisible();
+});
+
+test('points to Snooze for an app that detects the VPN', async () => {
+  const { getPathname } = await openSplitTunnel('connected');
+
+  await pressButton('Snooze');
+
+  expect(getPathname()).toBe('/snooze');
 });

@@ -54,6 +54,18 @@ describe('searchApps', () => {
     expect(getLabels(searchApps(apps, query))).toEqual(expectedLabels);
   });
 
+  test.each([
+    ['us bank', 'U.S. Bank'],
+    ['mcdonalds', "McDonald's"],
+    ['att', 'myAT&T'],
+    ['yapi', 'Yapı Kredi'],
+    ['maps google', 'Google Maps'],
+  ])('the query "%s" finds the app %s', (query, label) => {
+    const listedApps = indexApps([createApp(label, 'org.test.app')], [], 'en');
+
+    expect(getLabels(searchApps(listedApps, query))).toEqual([label]);
+  });
+
   test('a blank query finds every app', () => {
     expect(searchApps(apps, ' ')).toEqual(apps);
   });

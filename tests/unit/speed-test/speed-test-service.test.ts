@@ -1,7 +1,7 @@
 import { getUnavailableReason } from '@/connection-status/traffic-path';
 import { type SpeedTestStatus } from '@/speed-test/speed-test-service';
 
-import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import { createSampleResults } from '../../../dev/speed-test/sample-results';
 import {
   MINUTE_MS,
