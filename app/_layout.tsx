@@ -70,6 +70,7 @@ function RuntimeLoader({ children }: PropsWithChildren): ReactNode {
 }
 
 function RootStack(): ReactElement {
+  const { config } = useRuntime().services;
   const { background } = useColors();
   const animation = useReducedMotion() ? 'none' : 'default';
   useAppLifecycle();
@@ -83,6 +84,13 @@ function RootStack(): ReactElement {
       <Stack screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="snooze" options={SHEET_OPTIONS} />
+        <Stack.Protected guard={config.speedTest !== null}>
+          <Stack.Screen name="speed-test" />
+        </Stack.Protected>
+        <Stack.Protected guard={config.premium !== null}>
+          <Stack.Screen name="premium" />
+          <Stack.Screen name="activation-code" />
+        </Stack.Protected>
       </Stack>
     </ThemeProvider>
   );

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExplanationRow } from '@/components/settings/explanation-row';
-import { useNoticeActions } from '@/hooks/use-notice-actions';
-import { useSystemOverrides } from '@/hooks/use-system-settings';
+import { useOpenVpnSettingsAction, useSystemOverrides } from '@/hooks/use-system-settings';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { RowGroup } from '@/ui/row';
@@ -17,13 +16,13 @@ import { Text } from '@/ui/text';
 
 export function AlwaysOnScreen(): ReactElement {
   const { t } = useTranslation();
-  const { openVpnSettings } = useNoticeActions();
+  const openVpnSettingsAction = useOpenVpnSettingsAction();
   const { isAlwaysOnEnabled, isLockdownEnabled } = useSystemOverrides();
   return (
     <Screen
       variant="stack"
       title={t('alwaysOn.title')}
-      footer={<Button icon={ExternalLink} {...openVpnSettings} />}
+      footer={<Button icon={ExternalLink} {...openVpnSettingsAction} />}
     >
       <View>
         <EmptyState

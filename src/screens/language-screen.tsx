@@ -1,15 +1,18 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/use-runtime';
-import { LANGUAGE_NAMES, LANGUAGES, resolveLanguage, type Language } from '@/i18n/languages';
-import { SYSTEM_LANGUAGE } from '@/i18n/languages';
-import { playToggleHaptic } from '@/native/haptics';
-import { Icon } from '@/ui/icon';
-import { Row, RowGroup } from '@/ui/row';
+import {
+  LANGUAGE_NAMES,
+  LANGUAGES,
+  resolveLanguage,
+  SYSTEM_LANGUAGE,
+  type Language,
+} from '@/i18n/languages';
+import { RadioRow } from '@/ui/radio-row';
+import { RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { spacing } from '@/ui/theme';
 import { useSaveFailureToast } from '@/ui/toast';
@@ -54,19 +57,12 @@ function LanguageRow({ value, title, description }: LanguageRowProps): ReactElem
   const isSelected = useStore(settings, (state) => state.language === value);
   const reportSaveFailure = useSaveFailureToast();
 
-  function selectLanguage(): void {
-    playToggleHaptic();
-    settings.update({ language: value }).catch(reportSaveFailure);
-  }
-
   return (
-    <Row
-      role="radio"
-      aria-checked={isSelected}
+    <RadioRow
       title={title}
       description={description}
-      accessory={isSelected && <Icon icon={Check} color="accent" />}
-      onPress={selectLanguage}
+      isSelected={isSelected}
+      onSelect={() => settings.update({ language: value }).catch(reportSaveFailure)}
     />
   );
 }

@@ -45,7 +45,13 @@ export function Row({
   const isLargeText = useLargeText();
   const content = (
     <>
-      <View style={[styles.row, icon && styles.rowWithIcon]}>
+      <View
+        style={[
+          styles.row,
+          icon && styles.rowWithIcon,
+          description === undefined && styles.titleOnlyRow,
+        ]}
+      >
         {leading}
         {icon && !isLargeText && <Icon icon={icon} color={iconColor} />}
         <View style={styles.texts}>
@@ -138,6 +144,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  titleOnlyRow: { minHeight: sizes.compactRow },
   rowWithIcon: { gap: spacing.md },
   texts: { flex: 1 },
   note: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },

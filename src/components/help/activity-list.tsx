@@ -11,7 +11,6 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getRecentActivity, type Activity, type ActivityKind } from '@/diagnostics/recent-activity';
@@ -23,9 +22,8 @@ import { getCountryName } from '@/i18n/countries';
 import { formatDate, formatTime } from '@/i18n/format';
 import { Icon, type IconProps } from '@/ui/icon';
 import { Row, RowGroup } from '@/ui/row';
-import { Text } from '@/ui/text';
-import { sizes, spacing } from '@/ui/theme';
 import { useLargeText } from '@/ui/use-large-text';
+import { ValueRow } from '@/ui/value-row';
 
 const DATE_REFRESH_INTERVAL_MS = 15 * 60_000;
 
@@ -78,21 +76,14 @@ function ActivityRow({ activity, nowMs }: { activity: Activity; nowMs: number })
   const locale = useLocale();
   const isLargeText = useLargeText();
   const country = countryCode && getCountryName(countryCode, language);
+  const time = dayjs(nowMs).isSame(at, 'day')
+    ? formatTime(at, locale)
+    : formatDate(at, locale, { month: 'short', day: 'numeric' });
   return (
-    <View accessible style={[styles.row, !isLargeText && styles.oneLineRow]}>
-      {!isLargeText && <Icon {...ICONS[kind]} size={20} />}
-      <Text style={styles.text}>{t(`help.activity.${kind}`, { country })}</Text>
-      <Text variant="caption" color="textTertiary" isTabular>
-        {dayjs(nowMs).isSame(at, 'day')
-          ? formatTime(at, locale)
-          : formatDate(at, locale, { month: 'short', day: 'numeric' })}
-      </Text>
-    </View>
+    <ValueRow
+      leading={!isLargeText && <Icon {...ICONS[kind]} size={20} />}
+      label={t(`help.activity.${kind}`, { country })}
+      value={time}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  oneLineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flexGrow: 1, flexShrink: 1 },
-});

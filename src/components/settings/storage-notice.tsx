@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/use-runtime';
-import type { StoredRecord } from '@/storage/persistent-store';
+import { combineReadStatuses, type StoredRecord } from '@/storage/persistent-store';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/toast';
@@ -22,41 +22,43 @@ export function StorageNotice({
   recordNames = RECORD_NAMES,
 }: StorageNoticeProps): ReactElement | null {
   const { settings, excludedApps, premium, speedTest } = useRuntime();
-  const records = {
-    settings,
-    excludedApps,
-    subscription: premium,
-    speedHistory: speedTest.history,
+  const records: Record<RecordName, StoredRecord[]> = {
+    settings: [settings],
+    excludedApps: [excludedApps],
+    subscription: premium?.records ?? [],
+    speedHistory: [speedTest.history],
   };
-  const readStatuses = {
-    settings: useStore(records.settings.readStatus),
-    excludedApps: useStore(records.excludedApps.readStatus),
-    subscription: useStore(records.subscription.readStatus),
-    speedHistory: useStore(records.speedHistory.readStatus),
-  };
-  const failedNames = RECORD_NAMES.filter((name) => readStatuses[name] === 'failed');
-  const shownName = failedNames.find((name) => recordNames.includes(name));
-  if (!shownName) {
+  const allRecords = Object.values(records).flat();
+
+  function subscribe(onChange: () => void): () => void {
+    const unsubscribers = allRecords.map((record) => record.readStatus.subscribe(onChange));
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  const failedName = useSyncExternalStore(subscribe, () =>
+    recordNames.find((name) => combineReadStatuses(records[name]) === 'failed'),
+  );
+  if (!failedName) {
     return null;
   }
   return (
     // The key closes an open dialog, so that its confirmation cannot reset the next record.
     <RecordNotice
-      key={shownName}
-      name={shownName}
-      record={records[shownName]}
-      reloadRecords={() => Promise.all(failedNames.map((name) => records[name].load()))}
+      key={failedName}
+      name={failedName}
+      records={records[failedName]}
+      reloadRecords={() => Promise.all(allRecords.map((record) => record.load()))}
     />
   );
 }
 
 interface RecordNoticeProps {
   name: RecordName;
-  record: StoredRecord;
+  records: StoredRecord[];
   reloadRecords: () => Promise<unknown>;
 }
 
-function RecordNotice({ name, record, reloadRecords }: RecordNoticeProps): ReactElement {
+function RecordNotice({ name, records, reloadRecords }: RecordNoticeProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
@@ -64,14 +66,14 @@ function RecordNotice({ name, record, reloadRecords }: RecordNoticeProps): React
 
   async function retryRead(): Promise<void> {
     await reloadRecords();
-    if (record.readStatus.getState() !== 'loaded') {
+    if (combineReadStatuses(records) !== 'loaded') {
       reportFailure();
     }
   }
 
-  function resetRecord(): void {
+  function resetRecords(): void {
     setIsConfirmingReset(false);
-    record.reset().catch(reportFailure);
+    Promise.all(records.map((record) => record.reset())).catch(reportFailure);
   }
 
   return (
@@ -91,7 +93,7 @@ function RecordNotice({ name, record, reloadRecords }: RecordNoticeProps): React
         title={t('storage.confirmTitle')}
         message={t(`storage.${name}.resetMessage`)}
         confirmLabel={t('storage.confirm')}
-        onConfirm={resetRecord}
+        onConfirm={resetRecords}
         onCancel={() => setIsConfirmingReset(false)}
       />
     </>

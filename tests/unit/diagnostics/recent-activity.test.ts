@@ -24,7 +24,7 @@ test.each<[string, (app: TestRuntime) => unknown]>([
   ['snoozed', (app) => app.connection.snooze(5)],
   ['offline', (app) => app.engine.setNetwork(NETWORKS.none)],
   ['captivePortal', (app) => app.engine.setNetwork(NETWORKS.captiveWifi)],
-  ['otherVpn', (app) => app.engine.revoke()],
+  ['otherVpn', (app) => app.engine.revokePermission()],
 ])('a session that is interrupted ends with the activity %s', async (kind, interruptSession) => {
   const app = await startConnectedRuntime();
 
