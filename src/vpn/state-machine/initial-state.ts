@@ -1,7 +1,13 @@
 import { isSameInterface } from '../engine/interface-config';
 import type { EngineSnapshot } from '../engine/vpn-engine';
 import type { TunnelRecord } from '../tunnel-record';
-import { createAttempt, createSession, IMMEDIATE_RECONNECT, isInLocation } from './attempt';
+import {
+  createAttempt,
+  createSession,
+  FIRST_CONNECT,
+  IMMEDIATE_RECONNECT,
+  isInLocation,
+} from './attempt';
 import { getInterfaceForSource } from './interface-policy';
 import { enterState, type Context, type Transition } from './transition';
 import { beginAttempt, enterConnected } from './transitions/attempt-steps';
@@ -19,7 +25,8 @@ export function enterInitialState(
   // An open interface proves consent, and must not close for a check of it.
   if (snapshot.interfaceConfig) {
     const session = { ...createSession(isAutoConnected, context), since: record.since };
-    const attempt = createAttempt(IMMEDIATE_RECONNECT);
+    // Native code also blocks for a tap on the tile that has to start JavaScript.
+    const attempt = createAttempt(isSessionRequested ? IMMEDIATE_RECONNECT : FIRST_CONNECT);
     return adoptTunnel(snapshot, record, context) ?? beginAttempt({ session, attempt }, context);
   }
   if (resumeAtMs !== null) {

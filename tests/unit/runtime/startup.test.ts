@@ -64,6 +64,20 @@ test('a runtime that starts while the tunnel is stalled reports a weak connectio
 });
 
 describe('a new process', () => {
+  test('that native code has blocked for a tap releases traffic when the connect fails', async () => {
+    const previousApp = await startRuntime();
+    const { engine } = previousApp;
+    engine.permission = 'granted';
+    await engine.openInterface(engine.startupPlan.interfaceConfig!);
+    previousApp.failAllServers();
+
+    const app = await restartRuntime(previousApp);
+    await app.advanceUntilStable();
+
+    expect(app.getState().status).toBe('error');
+    expect(engine.interfaceConfig).toBeNull();
+  });
+
   test('continues the session', async () => {
     const app = await restartProcess(await startConnectedRuntime());
 
