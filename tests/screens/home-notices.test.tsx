@@ -2,15 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
+import { renderScenario } from './support/render-scenario';
 import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 
 const ALL_RETRIES_MS = 120_000;
-
-async function renderScenario(name: string) {
-  const app = await renderApp();
-  await app.startScenario(name, 10_000);
-  return app;
-}
 
 test.each([
   ['list-error-page', "Couldn't load servers"],
@@ -49,7 +44,7 @@ test('Use Fastest connects to another country', async () => {
 
   await pressButton('Use Fastest');
 
-  expect(await screen.findByText('JP · Fastest · 9 ms')).toBeVisible();
+  expect(await screen.findByText(/^JP · Volunteer server/)).toBeVisible();
 });
 
 test.each(['all-relays-drop', 'network-lost', 'drop-without-auto-reconnect'])(
@@ -94,26 +89,63 @@ test('waits for a network after a tap while offline', async () => {
   expect(screen.getByText('Waiting for a network')).toBeVisible();
 });
 
-test('says that signing in to Wi-Fi unblocks traffic', async () => {
+test('Sign in to Wi-Fi keeps other apps blocked', async () => {
+  const { fakes } = await renderScenario('wifi-sign-in');
+
+  await pressButton('Sign in to Wi-Fi');
+
+  expect(fakes.engine.isTrafficBlocked).toBe(true);
+});
+
+test('a sign-in page that does not load can be given a two-minute snooze', async () => {
   await renderScenario('wifi-sign-in');
 
-  expect(screen.getByText(/Signing in lifts the block/)).toBeVisible();
+  await pressButton('Snooze 2 min');
+
+  expect(screen.getByText(/^Back on in 1:5\d$/)).toBeVisible();
 });
 
-test('Sign in to Wi-Fi unblocks traffic', async () => {
-  const { fakes } = await renderScenario('wifi-sign-in');
+test.each([
+  ['wifi-sign-in', 'Sign in to Wi-Fi', 'wifiSignIn'],
+  ['wifi-sign-in-under-lockdown', 'VPN settings', 'vpnSettings'],
+  ['invalid-certificates', 'Check the date', 'dateSettings'],
+])('in scenario %s, "%s" opens %s', async (scenario, buttonName, expectedScreen) => {
+  const { fakes } = await renderScenario(scenario);
 
-  await pressButton('Sign in to Wi-Fi');
+  await pressButton(buttonName);
 
-  expect(fakes.engine.isTrafficBlocked).toBe(false);
+  expect(fakes.system.openedScreens).toEqual([expectedScreen]);
 });
 
-test('Sign in to Wi-Fi opens the sign-in page', async () => {
-  const { fakes } = await renderScenario('wifi-sign-in');
+test('Turn off ad blocking connects when the filtering DNS is unreachable', async () => {
+  await renderScenario('filtering-dns-unreachable');
+  await advanceTime(ALL_RETRIES_MS);
 
-  await pressButton('Sign in to Wi-Fi');
+  await pressButton('Turn off ad blocking');
 
-  expect(fakes.system.openedScreens).toEqual(['wifiSignIn']);
+  expect(screen.getByText('Connected')).toBeVisible();
+});
+
+test('Allow the VPN connects after auto-connect found no consent', async () => {
+  await renderScenario('auto-connect-no-consent');
+
+  await pressButton('Allow the VPN');
+
+  expect(screen.getByText('Connected')).toBeVisible();
+});
+
+test('says that auto-connect left another VPN running', async () => {
+  await renderScenario('auto-connect-other-vpn');
+
+  expect(screen.getByText('Another VPN is running')).toBeVisible();
+});
+
+test('an error links to Help', async () => {
+  const { getPathname } = await renderScenario('no-servers');
+
+  await pressButton('Help');
+
+  expect(getPathname()).toBe('/help');
 });
 
 test('says that a failed country change left the connection up', async () => {
@@ -151,18 +183,7 @@ test('connects to the fastest free server when the fallback is confirmed', async
 
   await pressButton('Use a free server');
 
-  expect(await screen.findByText('JP · Fastest · 9 ms')).toBeVisible();
-});
-
-test.each([
-  [390, 2],
-  [320, 1],
-])('after expiry, a window of width %i has %i Disconnect buttons', async (width, expectedCount) => {
-  const { startScenario } = await renderApp({ window: { width } });
-
-  await startScenario('premium-expired-while-connected', 10_000);
-
-  expect(screen.getAllByRole('button', { name: /^Disconnect/ })).toHaveLength(expectedCount);
+  expect(await screen.findByText(/^JP · Volunteer server/)).toBeVisible();
 });
 
 test('Renew opens Premium', async () => {

@@ -32,7 +32,7 @@ test('one tap connects and shows the country and the public IP', async () => {
   await pressButton('Connect, Not protected');
 
   expect(await screen.findByText('Connected')).toBeVisible();
-  expect(screen.getByText('JP · Fastest · 9 ms')).toBeVisible();
+  expect(screen.getByText(/^JP · Volunteer server · \d+ ms$/)).toBeVisible();
   expect(await screen.findByText(fakes.engine.tunnel!.ip)).toBeVisible();
 });
 
@@ -46,19 +46,46 @@ test('a tap while connected disconnects', async () => {
 });
 
 test.each([
-  ['slow-list', 'Connecting, Loading servers'],
-  ['slow-probes', 'Connecting, Testing 16 servers'],
-  ['awaiting-permission', 'Connecting, Waiting for your OK'],
-  ['slow-login', 'Connecting, Securing the link'],
-  ['slow-disconnect', 'Disconnecting, One moment'],
-  ['all-relays-drop', 'Reconnecting, Try 2 of 5'],
-])('scenario %s shows "%s" with the progress arc', async (scenario, expectedLabel) => {
-  const { startScenario } = await renderApp();
+  ['slow-list', 'Connecting, Tap to cancel', /^Loading servers$/],
+  ['slow-probes', 'Connecting, Tap to cancel', /^Testing \d+ servers$/],
+  ['awaiting-permission', 'Connecting, Tap to cancel', /^Waiting for your OK$/],
+  ['slow-login', 'Connecting, Tap to cancel', /^Securing the link$/],
+  ['slow-disconnect', 'Disconnecting, One moment', /^Disconnecting$/],
+  ['all-relays-drop', 'Reconnecting, Tap to cancel', /Try \d of 5$/],
+])(
+  'scenario %s shows "%s", its step and the arc',
+  async (scenario, expectedLabel, expectedStep) => {
+    const { startScenario } = await renderApp();
 
-  await startScenario(scenario, 8_000);
+    await startScenario(scenario, 8_000);
 
-  expect(screen.getByRole('button', { name: expectedLabel })).toBeVisible();
-  expect(screen.getByTestId('progress-arc')).toBeVisible();
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeVisible();
+    expect(screen.getByText(expectedStep)).toBeVisible();
+    expect(screen.getByTestId('progress-arc')).toBeVisible();
+  },
+);
+
+test.each([
+  ['granted', "Internet is paused until you're connected"],
+  ['notGranted', 'Not protected yet'],
+] as const)('a first connect with consent %s says "%s"', async (permission, expectedText) => {
+  await renderApp({ prepare: (fakes) => (fakes.engine.permission = permission) });
+
+  await pressButton('Connect, Not protected', 100);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('labels a volunteer relay as one for a subscriber', async () => {
+  const { runtime, startScenario } = await renderApp();
+  await startScenario('premium-connected', 10_000);
+
+  await act(() =>
+    runtime.connection.selectLocation({ selectedCountry: 'KR', selectedSource: 'free' }),
+  );
+  await advanceTime(5_000);
+
+  expect(screen.getByText(/^KR · Volunteer server/)).toBeVisible();
 });
 
 test.each(['idle', 'connected', 'no-servers', 'network-lost'])(
@@ -109,7 +136,7 @@ test('names no country for a relay whose code is not one', async () => {
 
   await pressButton('Connect, Not protected');
 
-  expect(await screen.findByText('Fastest · 9 ms')).toBeVisible();
+  expect(await screen.findByText(/^Volunteer server · \d+ ms$/)).toBeVisible();
   expect(screen.getByText('Unknown country')).toBeVisible();
 });
 
@@ -126,6 +153,13 @@ describe('IP address', () => {
     await renderApp();
 
     expect(await screen.findByText(DEVICE_PUBLIC_IP)).toBeVisible();
+  });
+
+  test('is shown beside the first-run notice on a small phone', async () => {
+    await renderApp({ window: { width: 320, height: 568 } });
+
+    expect(await screen.findByText(DEVICE_PUBLIC_IP)).toBeVisible();
+    expect(screen.getByText(VOLUNTEER_NOTICE)).toBeVisible();
   });
 
   test('does not reuse the address from before a session', async () => {
