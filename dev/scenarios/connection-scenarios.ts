@@ -2,6 +2,7 @@ import { FASTEST_FREE } from '@/settings/location-selection';
 import { waitForState } from '@/storage/wait-for-state';
 import { isStable } from '@/vpn/connection-state';
 
+import { premiumScenarios } from './premium-scenarios';
 import {
   connectAndWait,
   SLOW_DELAY_MS,
@@ -10,6 +11,7 @@ import {
 } from './scenario';
 import { NETWORKS } from '../fakes/sample-networks';
 import { failCountry, type ServerBehavior } from '../fakes/server-behaviors';
+import { SAMPLE_GATEWAYS } from '../premium/sample-gateways';
 
 function connectToServers(context: ScenarioContext, behavior: ServerBehavior): Promise<void> {
   context.fakes.engine.behavior.getServerBehavior = () => behavior;
@@ -82,6 +84,15 @@ export const connectionScenarios: ScenarioGroup = {
     'no-internet': (context) => {
       context.fakes.engine.setNetwork(NETWORKS.wifiWithoutInternet);
       return connectToServers(context, { probeFailure: 'unreachable' });
+    },
+
+    'udp-blocked': async (context) => {
+      await premiumScenarios.scenarios['premium-active']?.(context);
+      context.fakes.engine.behavior.getServerBehavior = (ip) =>
+        SAMPLE_GATEWAYS.some(({ endpoint }) => endpoint.startsWith(`${ip}:`))
+          ? { tunnelFailure: 'noTraffic' }
+          : {};
+      await connectAndWait(context);
     },
 
     'dns-unreachable': (context) => connectToServers(context, { tunnelFailure: 'noTraffic' }),

@@ -15,13 +15,13 @@ export function getConnectionNotice(
   state: ConnectionState,
   context: StatusContext,
 ): ConnectionNotice | null {
-  const notice = getCauseNotice(state, context);
+  const notice = selectNotice(state, context);
   return notice && state.isTrafficBlocked && notice.actions.length < MAX_ACTION_COUNT
     ? { ...notice, actions: ['disconnect', ...notice.actions] }
     : notice;
 }
 
-function getCauseNotice(state: ConnectionState, context: StatusContext): ConnectionNotice | null {
+function selectNotice(state: ConnectionState, context: StatusContext): ConnectionNotice | null {
   const { errorCode, status } = state;
   const { t } = context;
   switch (errorCode) {
@@ -55,14 +55,14 @@ function getRecoveryNotice(state: ConnectionState, t: TFunction): ConnectionNoti
   if (isSwitchRunning(state)) {
     return null;
   }
-  const isOffline = state.errorCode === 'offline';
-  if (state.isTrafficBlocked) {
-    const message = t(isOffline ? 'notices.paused.offline' : 'notices.paused.reconnecting');
-    return { kind: 'paused', title: t('connection.internetPaused'), message, actions: [] };
+  if (state.errorCode === 'offline') {
+    const trafficKey = state.isTrafficBlocked ? 'paused' : 'unprotected';
+    const message = t(`notices.traffic.${trafficKey}`, { message: t('notices.offline') });
+    return { kind: 'offline', title: t('connection.waitingForNetwork'), message, actions: [] };
   }
-  if (isOffline) {
-    const title = t('connection.waitingForNetwork');
-    return { kind: 'offline', title, message: t('notices.offline'), actions: [] };
+  if (state.isTrafficBlocked) {
+    const message = t('notices.paused.reconnecting');
+    return { kind: 'paused', title: t('connection.internetPaused'), message, actions: [] };
   }
   const title = t('notices.unprotected.title');
   return { kind: 'unprotected', title, message: t('notices.unprotected.message'), actions: [] };

@@ -1,3 +1,4 @@
+import { describeLostAccess } from '@/premium/lost-access';
 import type { Settings } from '@/settings/settings-store';
 import type { ConnectionState, FailureCode } from '@/vpn/connection-state';
 
@@ -10,7 +11,7 @@ type FaultCode = FailureCode | 'storageUnavailable';
 /** A `FaultCode`, narrowed by the settings. */
 type Cause = FaultCode | 'udpBlocked' | 'filteringDnsUnreachable';
 
-const ACTIONS_BY_CAUSE: Record<Cause, NoticeAction[]> = {
+const ACTIONS_BY_CAUSE: Record<Exclude<Cause, 'subscriptionExpired'>, NoticeAction[]> = {
   noInternet: ['retry'],
   serverListUnavailable: ['retry'],
   noServersReachable: ['retry'],
@@ -22,7 +23,6 @@ const ACTIONS_BY_CAUSE: Record<Cause, NoticeAction[]> = {
   dnsUnreachable: ['retry'],
   filteringDnsUnreachable: ['retry', 'turnOffAdBlocking'],
   operatorUnreachable: ['retry'],
-  subscriptionExpired: ['restoreAccess', 'useFree'],
   connectionLost: ['retry'],
   engineFailure: ['retry'],
   storageUnavailable: ['openSettings'],
@@ -43,14 +43,23 @@ export function getFailureNotice(
 ): ConnectionNotice {
   const { t, settings } = context;
   const cause = getCause(errorCode, settings);
-  const { title, message } = describeCause(cause, context);
+  const notice = getCauseNotice(cause, context);
   const isRetrying = settings.autoReconnect && !CAUSES_AWAITING_USER.includes(cause);
   const blockedKey = isRetrying ? 'pausedAndRetrying' : 'paused';
+  const trafficKey = isTrafficBlocked ? blockedKey : 'unprotected';
+  return { ...notice, message: t(`notices.traffic.${trafficKey}`, { message: notice.message }) };
+}
+
+function getCauseNotice(cause: Cause, context: StatusContext): ConnectionNotice {
+  const { title, message } = describeCause(cause, context);
+  if (cause !== 'subscriptionExpired') {
+    return { kind: 'error', title, message, actions: ACTIONS_BY_CAUSE[cause] };
+  }
   return {
-    kind: cause === 'subscriptionExpired' ? 'subscription' : 'error',
+    kind: 'subscription',
     title,
-    message: t(`notices.traffic.${isTrafficBlocked ? blockedKey : 'unprotected'}`, { message }),
-    actions: ACTIONS_BY_CAUSE[cause],
+    message: context.t('notices.freeFallback', { message }),
+    actions: ['restoreAccess', 'useFree'],
   };
 }
 
@@ -87,7 +96,9 @@ function getCause(errorCode: FaultCode, { selectedSource, blockAds }: Settings):
 
 function describeCause(
   cause: Cause,
-  { t }: StatusContext,
+  { t, subscription }: StatusContext,
 ): Pick<ConnectionNotice, 'title' | 'message'> {
-  return { title: t(`notices.${cause}.title`), message: t(`notices.${cause}.message`) };
+  return cause === 'subscriptionExpired'
+    ? describeLostAccess(subscription, t)
+    : { title: t(`notices.${cause}.title`), message: t(`notices.${cause}.message`) };
 }

@@ -10,7 +10,8 @@ import { useSaveFailureToast } from '@/ui/toast';
 import { useRuntime } from './use-runtime';
 import { useOpenFailureToast } from './use-system-settings';
 
-export function useNoticeActions(): Record<NoticeAction, Action> {
+/** `useLostAccess` has the action `restoreAccess`. */
+export function useNoticeActions(): Record<Exclude<NoticeAction, 'restoreAccess'>, Action> {
   const { t } = useTranslation();
   const { connection, settings, services } = useRuntime();
   const { system } = services;
@@ -38,10 +39,6 @@ export function useNoticeActions(): Record<NoticeAction, Action> {
       onPress: () => connectToFastest(settings.getState().selectedSource),
     },
     useFree: { label: t('notices.actions.useFree'), onPress: () => connectToFastest('free') },
-    restoreAccess: {
-      label: t('notices.actions.renew'),
-      onPress: () => router.navigate('/premium'),
-    },
     signInToWifi: {
       label: t('notices.actions.signInToWifi'),
       onPress: () => system.openWifiSignIn().catch(reportOpenFailure),

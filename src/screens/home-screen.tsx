@@ -22,6 +22,7 @@ import { spacing } from '@/ui/theme';
 import { useCompactWindow, useLandscapePhone } from '@/ui/window-size';
 
 const TABLET_WINDOW_HEIGHT = 1_000;
+const CHIP_ROW_HEIGHT = 40;
 
 export function HomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -41,7 +42,7 @@ export function HomeScreen(): ReactElement {
     <MapBackdrop
       countryCode={country === FASTEST ? null : country}
       color={TONE_COLORS[tone]}
-      focus={{ top: insets.top + CONTENT_PADDING_TOP + mapArea.y, height: mapArea.height }}
+      focus={getMapFocus(mapArea, insets.top + CONTENT_PADDING_TOP)}
     />
   );
   const powerButton = <ConnectionRing state={state} />;
@@ -73,13 +74,22 @@ export function HomeScreen(): ReactElement {
   );
 }
 
+/** Leaves a row for chips also when there is none, so that a new chip does not move the map. */
+function getMapFocus(
+  { y, height }: LayoutRectangle,
+  contentTop: number,
+): { top: number; height: number } {
+  const reservedHeight = Math.min(CHIP_ROW_HEIGHT, height / 4);
+  return { top: contentTop + y + reservedHeight, height: height - reservedHeight };
+}
+
 /** Caps the space above the power button, so that the button does not move when the cards change. */
 function useMaxMapHeight(): number {
   const windowHeight = useWindowDimensions().height;
   if (useLandscapePhone()) {
     return spacing.xxl;
   }
-  return windowHeight * (windowHeight < TABLET_WINDOW_HEIGHT ? 0.25 : 0.32);
+  return windowHeight * (windowHeight < TABLET_WINDOW_HEIGHT ? 0.28 : 0.32);
 }
 
 const styles = StyleSheet.create({

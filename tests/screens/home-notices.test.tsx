@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
@@ -47,7 +47,7 @@ test('Use Fastest connects to another country', async () => {
   expect(await screen.findByText(/^JP · Volunteer server/)).toBeVisible();
 });
 
-test.each(['all-relays-drop', 'network-lost', 'drop-without-auto-reconnect'])(
+test.each(['all-relays-drop', 'drop-without-auto-reconnect'])(
   'scenario %s says that internet is paused',
   async (scenario) => {
     await renderScenario(scenario);
@@ -174,7 +174,7 @@ test('stays blocked after expiry until the fallback is confirmed', async () => {
 
   await advanceTime(ALL_RETRIES_MS);
 
-  expect(screen.getByText('Your subscription has ended')).toBeVisible();
+  expect(screen.getByText('Premium has ended')).toBeVisible();
   expect(fakes.engine.isTrafficBlocked).toBe(true);
 });
 
@@ -194,12 +194,33 @@ test('Renew opens Premium', async () => {
   expect(getPathname()).toBe('/premium');
 });
 
-test('returns to the paid location with Retry after a renewal', async () => {
-  const { runtime } = await renderScenario('premium-expired-while-connected');
-  await act(() => Promise.all([runtime.premium.purchase(), jest.advanceTimersByTimeAsync(5_000)]));
+test.each([
+  ['premium-revoked-while-connected', 'Premium was revoked'],
+  ['premium-replaced-while-connected', 'Premium moved to another phone'],
+  ['premium-expiring', 'Add time'],
+])('scenario %s shows "%s"', async (scenario, expectedText) => {
+  await renderScenario(scenario);
 
-  await pressButton('Retry');
+  await advanceTime(ALL_RETRIES_MS);
 
-  expect(await screen.findByText('Connected')).toBeVisible();
-  expect(screen.getByText('DE · Premium')).toBeVisible();
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('a replaced phone reconnects with Use on this phone', async () => {
+  await renderScenario('premium-replaced-while-connected');
+  await advanceTime(ALL_RETRIES_MS);
+
+  await pressButton('Use on this phone', 10_000);
+
+  expect(screen.getByText(/^DE · Premium/)).toBeVisible();
+  expect(screen.getByText('Connected')).toBeVisible();
+});
+
+test('a subscriber on a network that blocks UDP can choose a volunteer relay', async () => {
+  await renderScenario('udp-blocked');
+  await advanceTime(ALL_RETRIES_MS);
+
+  await pressButton('Use a free server');
+
+  expect(screen.getByText('Connected')).toBeVisible();
 });

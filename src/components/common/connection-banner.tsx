@@ -9,6 +9,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import type { ConnectionNotice } from '@/connection-status/notice';
+import { useLostAccess } from '@/hooks/use-lost-access';
 import { useNoticeActions } from '@/hooks/use-notice-actions';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { IconProps } from '@/ui/icon';
@@ -28,13 +29,14 @@ const KINDS_WITH_HELP: ConnectionNotice['kind'][] = ['error', 'paused', 'wifiSig
 
 export function ConnectionBanner({ notice }: { notice: ConnectionNotice }): ReactElement {
   const { connection } = useRuntime();
-  const actions = useNoticeActions();
+  // `restoreAccess` is null in a build without Premium.
+  const actions = { ...useNoticeActions(), restoreAccess: useLostAccess().action };
   return (
     <Notice
       {...APPEARANCES[notice.kind]}
       title={notice.title}
       message={notice.message}
-      actions={notice.actions.map((name) => actions[name])}
+      actions={notice.actions.flatMap((name) => actions[name] ?? [])}
       onDismiss={notice.isDismissible ? () => connection.dismissError() : undefined}
       onHelp={KINDS_WITH_HELP.includes(notice.kind) ? () => router.navigate('/help') : undefined}
     />

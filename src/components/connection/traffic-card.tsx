@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatBytes } from '@/connection-status/traffic-history';
+import { formatBytes, MAX_RATE_COUNT } from '@/connection-status/traffic-history';
 import { useLocale } from '@/hooks/use-locale';
 import { useTrafficHistory } from '@/hooks/use-traffic-history';
 import { formatMbps } from '@/speed-test/format-speed';
@@ -19,6 +19,8 @@ import { TrafficChart } from './traffic-chart';
 import { SERIES_COLORS } from '../speed-test/series-colors';
 
 const DIRECTION_ICONS = { download: ArrowDown, upload: ArrowUp };
+/** Polling starts with the screen, so the chart's span grows from this to one minute. */
+const MIN_SPAN_SECONDS = 5;
 
 /** Polls the counters itself, so that a new sample renders nothing else. */
 export function TrafficCard(): ReactElement {
@@ -28,23 +30,21 @@ export function TrafficCard(): ReactElement {
   const { downloadMbps = 0, uploadMbps = 0 } = rates.at(-1) ?? {};
   const { receivedBytes = 0, sentBytes = 0 } = lastSample ?? {};
   const hasNoTraffic = lastSample !== null && receivedBytes + sentBytes === 0;
+  const spanSeconds = Math.max(MIN_SPAN_SECONDS, rates.length);
+  const spanLabel =
+    spanSeconds < MAX_RATE_COUNT
+      ? t('connectionDetails.lastSeconds', { seconds: spanSeconds })
+      : t('connectionDetails.lastMinute');
   return (
     <Card>
       <View style={[styles.readings, { flexDirection }]}>
         <Reading direction="download" mbps={downloadMbps} totalBytes={receivedBytes} />
         <Reading direction="upload" mbps={uploadMbps} totalBytes={sentBytes} />
       </View>
-      <View>
-        <TrafficChart rates={rates} />
-        <Text
-          variant="smallLabel"
-          color="textTertiary"
-          maxFontSizeMultiplier={1.5}
-          style={styles.chartLabel}
-        >
-          {t(hasNoTraffic ? 'connectionDetails.noTraffic' : 'connectionDetails.lastMinute')}
-        </Text>
-      </View>
+      <Text variant="smallLabel" color="textTertiary" isTabular style={styles.chartLabel}>
+        {hasNoTraffic ? t('connectionDetails.noTraffic') : spanLabel}
+      </Text>
+      <TrafficChart rates={rates} spanSeconds={spanSeconds} />
     </Card>
   );
 }
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   readings: { gap: spacing.xs, padding: spacing.md, paddingBottom: spacing.xs },
   reading: { width: '100%', flexShrink: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  chartLabel: { position: 'absolute', top: spacing.sm, left: spacing.md },
+  chartLabel: { paddingHorizontal: spacing.md, paddingTop: spacing.xxs },
 });

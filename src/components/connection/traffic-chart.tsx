@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line, Polygon, Polyline, Svg } from 'react-native-svg';
 
-import { MAX_RATE_COUNT, type TrafficRate } from '@/connection-status/traffic-history';
+import type { TrafficRate } from '@/connection-status/traffic-history';
 import { opacity, useColors } from '@/ui/theme';
 
 import { SERIES_COLORS } from '../speed-test/series-colors';
 
-const HEIGHT = 96;
+const HEIGHT = 80;
 /** Keeps the highest rate below the top edge, and zero above the card's rounded corners. */
 const PLOT_TOP = 4;
 const PLOT_BOTTOM = HEIGHT - 10;
@@ -15,14 +15,20 @@ const GRID_LINE_YS = [PLOT_TOP, (PLOT_TOP + PLOT_BOTTOM) / 2, PLOT_BOTTOM];
 /** Keeps keepalive traffic from filling the chart. */
 const MIN_SCALE_MBPS = 0.5;
 
-/** The last minute's rates, with the newest at the right edge. */
-export function TrafficChart({ rates }: { rates: TrafficRate[] }): ReactElement {
+interface TrafficChartProps {
+  /** One a second. The newest is drawn at the right edge. */
+  rates: TrafficRate[];
+  /** The time that the chart's width stands for. */
+  spanSeconds: number;
+}
+
+export function TrafficChart({ rates, spanSeconds }: TrafficChartProps): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const downloadRates = rates.map((rate) => rate.downloadMbps);
   const uploadRates = rates.map((rate) => rate.uploadMbps);
   const scaleMbps = Math.max(MIN_SCALE_MBPS, ...downloadRates, ...uploadRates);
-  const stepWidth = width / (MAX_RATE_COUNT - 1);
+  const stepWidth = width / (spanSeconds - 1);
   const startX = width - (rates.length - 1) * stepWidth;
 
   function formatPoints(ratesMbps: number[]): string {

@@ -15,10 +15,10 @@ import { HALO_WIDTH, ProgressArc, RingArc } from './ring-arc';
 
 /** A title above `maxTitleLength` characters takes a smaller type size. */
 const RING_SIZES = {
-  regular: { diameter: 192, iconSize: 52, maxTitleLength: 14 },
-  compact: { diameter: 164, iconSize: 40, maxTitleLength: 12 },
-  iconOnly: { diameter: 120, iconSize: 52, maxTitleLength: 20 },
-};
+  regular: { diameter: 192, iconSize: 52, maxTitleLength: 13, countdownVariant: 'headerTitle' },
+  compact: { diameter: 164, iconSize: 40, maxTitleLength: 12, countdownVariant: 'action' },
+  iconOnly: { diameter: 120, iconSize: 52, maxTitleLength: 20, countdownVariant: 'cardTitle' },
+} as const;
 const HALO_OPACITY = 0.2;
 const PRESSED_SCALE = 0.96;
 
@@ -57,11 +57,11 @@ export function PowerButton({
   const [scale] = useState(() => new Animated.Value(1));
 
   const labelledSize = isCompact ? RING_SIZES.compact : RING_SIZES.regular;
-  const { diameter, iconSize, maxTitleLength } = isLabelOutside
+  const { diameter, iconSize, maxTitleLength, countdownVariant } = isLabelOutside
     ? RING_SIZES.iconOnly
     : labelledSize;
   const haloSize = diameter + 2 * HALO_WIDTH;
-  const visibleTitle = countdown?.text ?? title;
+  const titleVariant = title.length > maxTitleLength ? 'action' : 'cardTitle';
   const isLabelOnFill = isFilled && !isLabelOutside;
   const haloColor = withOpacity(colors[color], HALO_OPACITY);
   const glowColor = withOpacity(colors[color], opacity.selected);
@@ -92,7 +92,7 @@ export function PowerButton({
       ]}
     >
       <Text
-        variant={visibleTitle.length > maxTitleLength ? 'action' : 'cardTitle'}
+        variant={countdown ? countdownVariant : titleVariant}
         color={isLabelOnFill ? 'onAccent' : 'textPrimary'}
         isCentered
         isTabular
@@ -100,7 +100,7 @@ export function PowerButton({
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.5}
       >
-        {visibleTitle}
+        {countdown?.text ?? title}
       </Text>
       <Text
         variant="caption"

@@ -7,6 +7,7 @@ import { shouldOfferAutoConnect } from '@/connection-status/auto-connect-offer';
 import { getProgressStep } from '@/connection-status/connection-presentation';
 import { useConnectionNotice } from '@/hooks/use-connection-notice';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useIsExpiring } from '@/hooks/use-subscription';
 import { Stat, StatStrip } from '@/ui/stat-strip';
 import { sizes, spacing } from '@/ui/theme';
 import { useCompactWindow } from '@/ui/window-size';
@@ -17,6 +18,7 @@ import { IdleStats, SessionStats } from './connection-stats';
 import { LocationCard } from './location-card';
 import { VolunteerNotice } from './volunteer-notice';
 import { ConnectionBanner } from '../common/connection-banner';
+import { ExpiryCard } from '../premium/expiry-card';
 
 interface StatusCardsProps {
   /** A country code or `FASTEST`. */
@@ -46,11 +48,15 @@ export function StatusCards({ country, state }: StatusCardsProps): ReactElement 
 function useHomeNotice(state: ConnectionState): ReactElement | null {
   const settings = useStore(useRuntime().settings);
   const connectionNotice = useConnectionNotice();
+  const isExpiring = useIsExpiring();
   if (connectionNotice) {
     return <ConnectionBanner notice={connectionNotice} />;
   }
   if (!settings.volunteerNoticeDismissed && settings.selectedSource === 'free') {
     return <VolunteerNotice />;
+  }
+  if (isExpiring) {
+    return <ExpiryCard />;
   }
   return shouldOfferAutoConnect(state, settings) ? <AutoConnectOffer /> : null;
 }
