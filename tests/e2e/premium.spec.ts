@@ -16,7 +16,7 @@ test('a new subscriber buys Premium and connects to a paid location', async ({ p
 test('a corrected activation code restores Premium', async ({ page }) => {
   const codeField = page.getByLabel('Your code');
   await page.goto('/premium');
-  await page.getByRole('button', { name: 'Restore purchase' }).click();
+  await page.getByRole('button', { name: 'Restore with a code' }).click();
   await codeField.fill('tern');
   await codeField.press('Enter');
   await expect(page.getByText('Enter the whole code.')).toBeVisible();
@@ -24,18 +24,18 @@ test('a corrected activation code restores Premium', async ({ page }) => {
   await codeField.fill('tern test active');
   await codeField.press('Enter');
 
-  await expect(page.getByText('Premium is on')).toBeVisible();
+  await expect(page.getByText('30 days left')).toBeVisible();
 });
 
 test('a subscription survives a reload', async ({ page }) => {
   await page.goto('/premium');
   await page.getByRole('button', { name: 'Subscribe' }).click();
-  await page.getByText('Premium is on').waitFor();
+  await page.getByText('30 days left').waitFor();
 
   await page.reload();
 
-  await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
-  await expect(page.getByText('Premium is on')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Copy code' })).toBeVisible();
+  await expect(page.getByText('30 days left')).toBeVisible();
 });
 
 test('a connection whose subscription has ended moves to a free server on request', async ({

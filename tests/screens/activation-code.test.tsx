@@ -1,12 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
 
 import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
 import { TEST_PURCHASE_TOKENS } from '../../dev/operator/test-purchase-tokens';
+import { createErrorResponse } from '../../dev/premium/stub-operator';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 async function openCodeEntry() {
   const app = await renderApp({ route: '/premium' });
-  await pressButton('Restore purchase');
+  await pressButton('Restore with a code');
   return app;
 }
 
@@ -26,7 +30,7 @@ test('a code in lowercase with spaces turns Premium on', async () => {
   typeCode(' tern test active ');
   await pressButton('Activate');
 
-  expect(screen.getByText('Premium is on')).toBeOnTheScreen();
+  expect(screen.getByText('30 days left')).toBeOnTheScreen();
 });
 
 test("the keyboard's action key submits the code", async () => {
@@ -53,14 +57,37 @@ test.each([
   expect(screen.getByLabelText('Your code')).toHaveDisplayValue(code);
 });
 
-test('an unreachable operator is not reported as a wrong code', async () => {
+test.each([
+  [/^Couldn't check the code/, { isReachable: false }],
+  [/^Too many tries/, { forcedResponse: createErrorResponse(429, 'tooManyRequests') }],
+  [/^Tern's service has a problem/, { forcedResponse: createErrorResponse(500, 'internalError') }],
+])('a failed request shows its cause as %s', async (expectedError, behavior) => {
   const { fakes } = await openCodeEntry();
-  fakes.operator.behavior.isReachable = false;
+  Object.assign(fakes.operator.behavior, behavior);
 
   typeCode(TEST_PURCHASE_TOKENS.active);
   await pressButton('Activate');
 
-  expect(screen.getByText(/^Couldn't check the code/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
+test('Paste fills the field from the clipboard', async () => {
+  jest.mocked(getStringAsync).mockResolvedValue('TERN-TEST-ACTIVE\n');
+  await openCodeEntry();
+
+  await pressButton('Paste');
+
+  expect(screen.getByLabelText('Your code')).toHaveDisplayValue('TERN-TEST-ACTIVE');
+});
+
+test('Paste with an empty clipboard keeps the typed text', async () => {
+  jest.mocked(getStringAsync).mockResolvedValue('');
+  await openCodeEntry();
+  typeCode('7K2M');
+
+  await pressButton('Paste');
+
+  expect(screen.getByLabelText('Your code')).toHaveDisplayValue('7K2M');
 });
 
 test('editing the code clears its error', async () => {
@@ -70,7 +97,7 @@ test('editing the code clears its error', async () => {
   typeCode('T');
   await advanceTime(0);
 
-  expect(screen.getByText("Capitals, spaces and dashes don't matter.")).toBeOnTheScreen();
+  expect(screen.getByText("Capitals, spaces and punctuation don't matter.")).toBeOnTheScreen();
 });
 
 test('going back with an empty field asks no question', async () => {
@@ -92,4 +119,16 @@ test.each([
   await pressButton(choice);
 
   expect(getPathname()).toBe(expectedPathname);
+});
+
+test('Discard during a slow request does not activate the code', async () => {
+  const { fakes } = await openCodeEntry();
+  fakes.operator.behavior.responseDelayMs = 8_000;
+  typeCode(TEST_PURCHASE_TOKENS.active);
+  await pressButton('Activate');
+
+  await pressButton('Back');
+  await pressButton('Discard', 20_000);
+
+  expect(screen.getByText('Not subscribed')).toBeOnTheScreen();
 });

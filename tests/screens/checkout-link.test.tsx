@@ -8,6 +8,7 @@ import { createDevicePremiumServices } from '@/premium/device-premium-services';
 
 import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
+import { SAMPLE_CONFIG } from '../../dev/fakes/sample-config';
 import { buildReturnLink } from '../unit/premium/test-phone';
 
 const mockSecureValues = new Map<string, string>();
@@ -34,8 +35,8 @@ async function payInBrowser() {
   const app = await renderApp({
     route: '/settings',
     prepare(fakes) {
-      const { billing } = createDevicePremiumServices(fakes.config, create());
-      Object.assign(fakes, { billing });
+      const { billing } = createDevicePremiumServices(SAMPLE_CONFIG.premium, create());
+      fakes.premiumServices.billing = billing;
     },
   });
   await pressButton(/^Premium/);
@@ -46,7 +47,7 @@ async function payInBrowser() {
 test('the return link turns Premium on', async () => {
   await payInBrowser();
 
-  expect(screen.getByText('Premium is on')).toBeOnTheScreen();
+  expect(screen.getByText('30 days left')).toBeOnTheScreen();
 });
 
 test('the return link opens no second Premium screen', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { pressButton } from './support/press-button';
@@ -37,14 +37,36 @@ describe('Premium section', () => {
     expect(getPathname()).toBe('/premium');
   });
 
-  test('has one row per country for a subscriber', async () => {
+  test('has one row per country for a subscriber, with its measured ping', async () => {
     const { startScenario } = await renderLocations();
 
     await startScenario('premium-active');
 
     expect(await screen.findByRole('button', { name: 'Germany' })).toHaveTextContent(
-      /Frankfurt · Berlin/,
+      /Frankfurt · Berlin · 27 ms/,
     );
+  });
+
+  test('is searched by city', async () => {
+    const { startScenario } = await renderLocations();
+    await startScenario('premium-active');
+    await screen.findByText('Switzerland');
+
+    fireEvent.changeText(screen.getByLabelText(/^Search/), 'zurich');
+
+    expect(screen.getByText('Switzerland')).toBeVisible();
+    expect(screen.queryByText('Germany')).toBeNull();
+  });
+
+  test('keeps its rows after a failed refresh', async () => {
+    const { fakes, startScenario } = await renderLocations();
+    await startScenario('premium-active');
+    await screen.findByText('Switzerland');
+    fakes.operator.behavior.isReachable = false;
+
+    await pressButton(/^(Refresh|Updated)/);
+
+    expect(screen.getByText('Switzerland')).toBeVisible();
   });
 
   test('loads with Retry after the operator was unreachable', async () => {
@@ -60,7 +82,7 @@ describe('Premium section', () => {
 
   test('shows a notice when the gateway list is empty', async () => {
     const { runtime, startScenario } = await renderLocations();
-    jest.spyOn(runtime.premium, 'listServers').mockResolvedValue([]);
+    jest.spyOn(runtime.premium!, 'listServers').mockResolvedValue([]);
 
     await startScenario('premium-active');
 
