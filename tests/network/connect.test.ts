@@ -61,7 +61,7 @@ test('starts the tunnel to the live relay while nine dead candidates are still p
   const connection = app.connect();
   await app.waitForState({ status: 'connecting', candidateCount: 10 });
 
-  expect(await app.sendCommand('listFailedServerIps')).toEqual([]);
+  expect(await app.listFailedServers()).toEqual([]);
   expect(await connection).toMatchObject({ publicIp: liveRelay.ip });
 });
 

@@ -47,7 +47,7 @@ test.each(INVALID_CERTIFICATES)(
     const state = await testbed.app.connect();
 
     expect(state.publicIp).toBe(trustedRelay.ip);
-    expect(await testbed.app.sendCommand('listFailedServerIps')).toContain(untrustedRelay.ip);
+    expect(await testbed.app.listFailedServers()).toContain(untrustedRelay.ip);
   },
 );
 
@@ -94,7 +94,7 @@ test.each(FAULTS)('a relay that %s is marked failed and the next one is used', a
   const state = await testbed.app.connect();
 
   expect(state.publicIp).toBe(workingRelay.ip);
-  expect(await testbed.app.sendCommand('listFailedServerIps')).toContain(faultyRelay.ip);
+  expect(await testbed.app.listFailedServers()).toContain(faultyRelay.ip);
 });
 
 test('a failed first connect leaves direct traffic working', async () => {

@@ -1,6 +1,6 @@
 import type { Settings } from '@/settings/settings-store';
 
-import { BROWSER_APP } from './app/app-options';
+import { BROWSER_APP } from './app/installed-apps';
 import { AD_HOST_NAME, UPLINKS } from './testbed/addresses';
 import { countLeakedPackets, NO_LEAKED_PACKETS } from './testbed/leak-detector';
 import { Operator } from './testbed/operator';

@@ -1,6 +1,6 @@
 import type { Settings } from '@/settings/settings-store';
 
-import { BROWSER_APP } from './app/app-options';
+import { BROWSER_APP } from './app/installed-apps';
 import { AD_HOST_NAME, ECHO_IP, ECHO_IPV6, LOCAL_DEVICE_IP, UPLINKS } from './testbed/addresses';
 import { Testbed } from './testbed/testbed';
 
@@ -41,7 +41,7 @@ test('acceptance 9: with blocking on, an ad domain resolves to a blocked answer'
 test('IPv6 is blocked by default', async () => {
   const { client } = await connectWithSettings();
 
-  expect(await client.isRequestBlocked(`[${ECHO_IPV6}]`)).toBe(true);
+  expect(await client.isRequestBlocked({ echoHost: `[${ECHO_IPV6}]` })).toBe(true);
 });
 
 test('IPv6 goes out directly with IPv6 blocking off', async () => {
@@ -55,7 +55,7 @@ test('IPv6 goes out directly with IPv6 blocking off', async () => {
 test('a local device is unreachable by default', async () => {
   const { client } = await connectWithSettings();
 
-  expect(await client.isRequestBlocked(LOCAL_DEVICE_IP)).toBe(true);
+  expect(await client.isRequestBlocked({ echoHost: LOCAL_DEVICE_IP })).toBe(true);
 });
 
 test('local network access reaches a local device', async () => {

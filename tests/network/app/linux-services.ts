@@ -6,44 +6,60 @@ import { createOperatorApi } from '@/api/operator-api';
 import { createRelayListClient } from '@/api/relay-list-client';
 import type { AppConfig } from '@/config/app-config';
 import type { Services } from '@/runtime/services';
-import { type Clock, runtimeClock } from '@/time/clock';
-import type { VpnEngine } from '@/vpn/engine/vpn-engine';
-import { RETRY_DELAYS_MS } from '@/vpn/retry-policy';
+import { createDerivedStore } from '@/storage/derived-store';
+import type { ReadonlyStore } from '@/storage/persistent-store';
+import { create } from 'axios';
 
-import type { AppOptions } from './app-options';
+import { APP_DATA_DIRECTORY } from './phone-paths';
+import { sendWithCallTimeout } from './call-timeout-adapter';
+import type { LinuxBridge } from './linux-bridge';
+import { PhoneClock } from './phone-clock';
+import type { PhoneState } from './phone-state';
+import { FileStorage } from './file-storage';
 import { createFakeServices } from '../../../dev/fakes/fake-services';
 import { SAMPLE_CONFIG } from '../../../dev/fakes/sample-config';
+import { createNativeSystemIntegration } from '../../../modules/vpn-engine/src/native-system-integration';
+import { createNativeVpnEngine } from '../../../modules/vpn-engine/src/native-vpn-engine';
 import * as addresses from '../testbed/addresses';
+
+const OPERATOR_API_URL = `https://${addresses.OPERATOR_API_HOST_NAME}`;
 
 const config: AppConfig = {
   ...SAMPLE_CONFIG,
-  relayListUrl: `https://${addresses.RELAY_LIST_HOST_NAME}/relay-list`,
+  // The echo host serves as the mirror.
+  relayListUrls: [addresses.RELAY_LIST_HOST_NAME, addresses.ECHO_HOST_NAME].map(
+    (hostName) => `https://${hostName}/relay-list`,
+  ),
   ipLookupUrl: `https://${addresses.ECHO_HOST_NAME}/ip`,
-  operatorApiUrl: `https://${addresses.OPERATOR_API_HOST_NAME}`,
+  premium: { ...SAMPLE_CONFIG.premium, operatorApiUrl: OPERATOR_API_URL },
   standardDnsServers: [addresses.STANDARD_DNS_IP],
   filteringDnsServers: [addresses.FILTERING_DNS_IP],
 };
 
-const shortBackoffClock: Clock = {
-  now: runtimeClock.now,
-  setTimer: (callback, delayMs) =>
-    runtimeClock.setTimer(callback, RETRY_DELAYS_MS.includes(delayMs) ? 100 : delayMs),
-};
-
-/** The production HTTP clients on `engine`. Storage and the phone's system features are fakes. */
-export function createLinuxServices(engine: VpnEngine, options: AppOptions): Services {
-  const clock = options.hasShortBackoff ? shortBackoffClock : runtimeClock;
-  const httpClient = createHttpClient(engine);
-  const fakes = createFakeServices({ clock });
+/** The production bindings and HTTP clients. Billing and the speed test are fakes. */
+export function createLinuxServices(
+  bridge: LinuxBridge,
+  phone: ReadonlyStore<PhoneState>,
+): Services {
+  const clock = new PhoneClock(phone);
+  const engine = createNativeVpnEngine(bridge);
+  const httpClient = createHttpClient(engine, sendWithCallTimeout);
+  const fakes = createFakeServices({
+    clock,
+    storage: new FileStorage(`${APP_DATA_DIRECTORY}/storage`),
+  });
   return {
     ...fakes,
     config,
     engine,
-    relayListClient: createRelayListClient(httpClient, config.relayListUrl),
-    ipLookup: createIpLookup(config.ipLookupUrl),
+    system: createNativeSystemIntegration(bridge),
+    secureStorage: new FileStorage(`${APP_DATA_DIRECTORY}/secure-storage`),
+    relayListClient: createRelayListClient(httpClient, config.relayListUrls[0]!),
+    ipLookup: createIpLookup(config.ipLookupUrl, create({ adapter: sendWithCallTimeout })),
+    isInForeground: createDerivedStore(phone, (state) => state.isAppInFront),
     premiumServices: {
       billing: fakes.billing,
-      operatorApi: createOperatorApi(httpClient, `https://${addresses.OPERATOR_API_HOST_NAME}`),
+      operatorApi: createOperatorApi(httpClient, OPERATOR_API_URL),
       random: webcrypto,
     },
   };

@@ -1,38 +1,75 @@
-// The app without its screens. It runs in the client's network namespace, so that its own requests
-// take the same routes as any other program's. `AppProcess` is the other end of its standard streams.
+// The app's process, without its screens. It runs in the client's network namespace, so that its own
+// requests take the same routes as any other program's. `AppProcess` is the other end of its
+// standard streams.
+import { globalAgent } from 'node:https';
 import { createInterface } from 'node:readline';
 
+import type { LogEntry } from '@/diagnostics/event-log';
 import { createAppRuntime } from '@/runtime/app-runtime';
+import { runHeadlessTask } from '@/runtime/headless-task';
+import { createStore } from 'zustand/vanilla';
 
-import { type AppCommands, createAppCommands } from './app-commands';
-import { BROWSER_APP, ROOT_CERTIFICATE_PATH } from './app-options';
-import { spawnLinuxHost } from './linux-host';
+import { createPhoneCommands, createRuntimeCommands } from './app-commands';
+import { LinuxBridge } from './linux-bridge';
+import { getLinuxHostCommand } from './linux-host';
 import { createLinuxServices } from './linux-services';
-import { createLinuxVpnEngine } from './linux-vpn-engine';
-import { UPLINK_DNS_IP } from '../testbed/addresses';
+import type { PhoneState } from './phone-state';
+import { spawnChild } from '../testbed/processes';
 
-const hostProcess = spawnLinuxHost({
-  rootCertificatePath: ROOT_CERTIFICATE_PATH,
-  resolvConfPath: '/run/resolv.conf',
-  uplinkDnsServer: UPLINK_DNS_IP,
-  uidsByPackage: { [BROWSER_APP.packageName]: BROWSER_APP.uid },
-});
-const engine = createLinuxVpnEngine(hostProcess);
-const runtime = createAppRuntime(createLinuxServices(engine, JSON.parse(process.argv[2]!)));
-const commands = createAppCommands(runtime, hostProcess.pid!);
+const phoneState: PhoneState = JSON.parse(process.argv[2]!);
+const hostProcess = spawnChild(getLinuxHostCommand(phoneState), {
+  stdio: ['pipe', 'pipe', 'inherit'],
+}).on('exit', () => process.exit(1));
+const bridge = new LinuxBridge(hostProcess);
+const phone = createStore(() => phoneState);
+const services = createLinuxServices(bridge, phone);
+const phoneCommands = createPhoneCommands(bridge, services.engine, phone, hostProcess.pid!);
+let app: ReturnType<typeof startRuntime> | null = null;
 
 function writeMessage(message: object): void {
   process.stdout.write(`${JSON.stringify(message)}\n`);
 }
 
-runtime.connection.store.subscribe((state) => writeMessage({ event: state }));
+function printLogEntry({ at, event }: LogEntry): void {
+  console.error(at, ...Object.values(event));
+}
+
+function startRuntime() {
+  const runtime = createAppRuntime(services);
+  writeMessage({ event: runtime.connection.store.getState() });
+  runtime.connection.store.subscribe((state) => writeMessage({ event: state }));
+  runtime.eventLog.store.subscribe(({ entries }) => entries.slice(-1).forEach(printLogEntry));
+  void bridge.reportRuntimeReady();
+  return { runtime, commands: createRuntimeCommands(runtime) };
+}
+
+/** As on a phone, JavaScript starts only when native code or the user needs it. */
+function getApp() {
+  return (app ??= startRuntime());
+}
+
+async function runCommand(name: string, args: unknown[]): Promise<unknown> {
+  if (name in phoneCommands) {
+    return Reflect.get(phoneCommands, name)(...args);
+  }
+  const { runtime, commands } = getApp();
+  await runtime.ready;
+  return Reflect.get(commands, name)(...args);
+}
+
+bridge.events
+  .on('startRuntime', getApp)
+  .on('startTask', (data) => void runHeadlessTask(getApp().runtime, data))
+  .on('evictHttpConnections', () => {
+    for (const socket of Object.values(globalAgent.freeSockets).flat()) {
+      socket?.destroy();
+    }
+  });
 
 createInterface(process.stdin).on('line', (line) => {
   const { id, method, args } = JSON.parse(line);
-  runtime.ready
-    .then(() => Reflect.apply(commands[method as keyof AppCommands], undefined, args))
-    .then(
-      (result) => writeMessage({ id, result }),
-      (error: Error) => writeMessage({ id, error: error.stack }),
-    );
+  runCommand(method, args).then(
+    (result) => writeMessage({ id, result }),
+    (error: Error) => writeMessage({ id, error: error.stack }),
+  );
 });

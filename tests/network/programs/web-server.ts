@@ -1,11 +1,12 @@
 // The relay list, the IP echo and the transfer host, over HTTP and HTTPS. It is also the TLS proxy
-// in front of the operator API.
+// in front of the operator API, and a TCP echo service.
 import { createHash, randomBytes } from 'node:crypto';
 import { appendFileSync, readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
+import net from 'node:net';
 
-import { OPERATOR_API_PORT } from '../testbed/addresses';
+import { ECHO_PORT, OPERATOR_API_PORT } from '../testbed/addresses';
 
 function sendRandomBytes(response: http.ServerResponse, byteCount: number): void {
   const body = randomBytes(byteCount);
@@ -47,6 +48,9 @@ function handleRequest(request: http.IncomingMessage, response: http.ServerRespo
   }
 }
 
+net
+  .createServer((socket) => socket.pipe(socket).on('error', () => socket.destroy()))
+  .listen(ECHO_PORT);
 http.createServer(handleRequest).listen(80);
 https
   .createServer({ cert: process.env.CERTIFICATE, key: process.env.PRIVATE_KEY }, handleRequest)

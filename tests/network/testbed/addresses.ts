@@ -6,6 +6,8 @@ export const ROUTER_IPV6 = '2001:2::1';
 
 export const ECHO_IP = '198.18.0.10';
 export const ECHO_IPV6 = '2001:2::10';
+/** The TCP echo service of RFC 862. */
+export const ECHO_PORT = 7;
 export const RELAY_LIST_IP = '198.18.0.11';
 export const OPERATOR_API_IP = '198.18.0.12';
 /** The API's own loopback port, behind the TLS proxy. */
@@ -34,6 +36,9 @@ export const UPLINKS = {
 };
 
 export type UplinkName = keyof typeof UPLINKS;
+
+/** Another device on the Wi-Fi. */
+export const NEIGHBOR_IP = '198.19.1.3';
 
 /** Stands in for a printer: a private address of the echo host that only Wi-Fi reaches. */
 export const LOCAL_DEVICE_IP = '192.168.77.10';

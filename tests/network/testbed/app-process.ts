@@ -1,30 +1,51 @@
+import type { ChildProcess } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 
 import type { ConnectionState } from '@/vpn/connection-state';
+import type { StartupPlan } from '@/vpn/engine/vpn-engine';
 
-import type { Host } from './host';
+import type { Client } from './client';
 import { JsonLineClient } from './json-line-client';
-import { getNodeCommand } from './processes';
-import { WAIT_TIMEOUT_MS } from './wait-until';
+import { getNodeCommand, killChild } from './processes';
+import { WAIT_TIMEOUT_MS, waitUntil } from './wait-until';
 import type { AppCommands } from '../app/app-commands';
-import { type AppOptions, ROOT_CERTIFICATE_PATH } from '../app/app-options';
+import { ROOT_CERTIFICATE_PATH } from '../app/phone-paths';
+
+const LOG_LINE_COUNT = 30;
 
 /** The production runtime, running on a client host. */
 export class AppProcess {
   /** Every state that the controller has published, oldest first. */
   readonly stateHistory: ConnectionState[] = [];
   private readonly stateEvents = new EventEmitter();
-  private readonly client: JsonLineClient<ConnectionState>;
+  private process: { child: ChildProcess; calls: JsonLineClient<ConnectionState> } | null = null;
 
-  constructor(host: Host, options: AppOptions) {
-    const child = host.spawn(getNodeCommand('tests/network/app/main.ts', JSON.stringify(options)), {
+  constructor(private readonly client: Client) {}
+
+  /** Starts the process as the system does. The first command of a screen starts the runtime. */
+  start(): void {
+    const command = getNodeCommand('tests/network/app/main.ts', JSON.stringify(this.client.state));
+    const child = this.client.host.spawn(command, {
       variables: { NODE_EXTRA_CA_CERTS: ROOT_CERTIFICATE_PATH },
-      stdio: ['pipe', 'pipe', 'inherit'],
     });
-    this.client = new JsonLineClient(child, (state) => {
+    const calls = new JsonLineClient<ConnectionState>(child, (state) => {
       this.stateHistory.push(state);
       this.stateEvents.emit('change');
     });
+    this.process = { child, calls };
+    this.client.onStateChange = (state) => this.sendCommand('setPhoneState', state);
+  }
+
+  /** Ends the process with no warning, as the system does. Resolves when its interface is gone. */
+  async kill(): Promise<void> {
+    this.client.onStateChange = null;
+    await killChild(this.process!.child);
+    await this.client.waitForInterface('closed');
+  }
+
+  /** What the current process has written to its standard error. */
+  get logLines(): string[] {
+    return this.process!.calls.errorOutput.split('\n');
   }
 
   get state(): ConnectionState {
@@ -42,7 +63,7 @@ export class AppProcess {
     name: Name,
     ...args: Parameters<AppCommands[Name]>
   ): Promise<Awaited<ReturnType<AppCommands[Name]>>> {
-    return this.client.callMethod(name, ...args);
+    return this.process!.calls.callMethod(name, ...args);
   }
 
   /**
@@ -51,7 +72,7 @@ export class AppProcess {
    */
   async waitForState(
     expected: Partial<ConnectionState>,
-    startIndex = this.stateHistory.length - 1,
+    startIndex = Math.max(0, this.stateHistory.length - 1),
   ): Promise<ConnectionState> {
     const keys = Object.keys(expected) as (keyof ConnectionState)[];
     const findState = () =>
@@ -63,7 +84,8 @@ export class AppProcess {
     while (!findState()) {
       await once(this.stateEvents, 'change', { signal }).catch(() => {
         const details = { expected, state: this.state, statusHistory: this.statusHistory };
-        throw new Error(`Timed out waiting for a state: ${JSON.stringify(details)}`);
+        const log = this.logLines.slice(-LOG_LINE_COUNT).join('\n');
+        throw new Error(`Timed out waiting for a state: ${JSON.stringify(details)}\n${log}`);
       });
     }
     return findState()!;
@@ -78,6 +100,18 @@ export class AppProcess {
       { status: 'connected', isPublicIpPending: false },
       this.stateHistory.indexOf(connectedState),
     );
+  }
+
+  waitForStartupPlan(predicate: (plan: StartupPlan) => boolean): Promise<void> {
+    return waitUntil('the startup plan is stored', async () =>
+      predicate((await this.sendCommand('getSnapshot')).startupPlan),
+    );
+  }
+
+  /** Returns the IP of each relay, and the ID of each gateway, that is marked failed. */
+  async listFailedServers(): Promise<string[]> {
+    const relayIps = await this.sendCommand('listFailedRelayIps');
+    return [...relayIps, ...(await this.sendCommand('listFailedGatewayIds'))];
   }
 
   connect(): Promise<ConnectionState> {

@@ -13,6 +13,8 @@ interface PendingCall {
  * `{id, result}`, `{id, error}` or `{event}`.
  */
 export class JsonLineClient<Event> {
+  /** Stays empty when the child inherits its standard error. */
+  errorOutput = '';
   private readonly pendingCalls = new Map<number, PendingCall>();
   private callCount = 0;
 
@@ -31,6 +33,7 @@ export class JsonLineClient<Event> {
       }
       this.pendingCalls.delete(id);
     });
+    child.stderr?.on('data', (text) => (this.errorOutput += text));
     child.stdin!.on('error', () => this.rejectPendingCalls());
     child.on('exit', () => this.rejectPendingCalls());
   }
@@ -48,7 +51,7 @@ export class JsonLineClient<Event> {
   }
 
   private rejectPendingCalls(): void {
-    const error = new Error(`"${this.child.spawnargs.join(' ')}" has ended`);
+    const error = new Error(`Process ${this.child.pid} has ended:\n${this.errorOutput}`);
     this.pendingCalls.forEach((call) => call.reject(error));
     this.pendingCalls.clear();
   }

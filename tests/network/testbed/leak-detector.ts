@@ -3,9 +3,13 @@ import { once } from 'node:events';
 import { OPERATOR_API_IP, RELAY_LIST_IP, UPLINK_DNS_IP, VPN_SERVER_SUBNET } from './addresses';
 import type { Client } from './client';
 import { getNodeCommand, isRunning, killChild } from './processes';
+import { MAIL_APP, SIGN_IN_APP } from '../app/installed-apps';
 
 /** `PolicyRouting.RESOLVER_UID`, the user that looks up host names for protected requests. */
 const RESOLVER_UID = 60000;
+
+/** Keeps the generated traffic from filling a link of a few Mbit/s. */
+export const SPARSE_TRAFFIC = { intervalMs: 20 };
 
 export const NO_LEAKED_PACKETS = { tcp: 0, udp: 0, dns: 0, ipv6: 0, other: 0 };
 
@@ -23,6 +27,9 @@ const COUNTING_RULES = `table inet leaks {
     ip daddr ${VPN_SERVER_SUBNET} accept
     ip daddr { ${RELAY_LIST_IP}, ${OPERATOR_API_IP} } tcp dport 443 accept
     ip daddr ${UPLINK_DNS_IP} meta skuid ${RESOLVER_UID} accept
+    # The last packets of a closed socket have no user, so its connection is marked.
+    meta skuid ${SIGN_IN_APP.uid} ct mark set 1
+    ct mark 1 accept
     icmpv6 type { nd-neighbor-solicit, nd-neighbor-advert, nd-router-solicit, mld2-listener-report } accept
 
     meta nfproto ipv6 counter name ipv6_packets return
@@ -43,10 +50,14 @@ async function readCounters({ host }: Client): Promise<typeof NO_LEAKED_PACKETS>
 }
 
 /** Sends traffic of every kind while `action` runs, and counts what leaves outside the tunnel. */
-export async function countLeakedPackets(client: Client, action: () => Promise<unknown>) {
+export async function countLeakedPackets(
+  client: Client,
+  action: () => Promise<unknown>,
+  { uid = MAIL_APP.uid, intervalMs = 1 } = {},
+) {
   await client.host.runCommand(['nft', COUNTING_RULES]);
   const generator = client.host.spawn(
-    getNodeCommand('tests/network/programs/traffic-generator.ts'),
+    getNodeCommand('tests/network/programs/traffic-generator.ts', String(uid), String(intervalMs)),
     { stdio: ['ignore', 'pipe', 'inherit'] },
   );
   await once(generator.stdout!, 'readable');

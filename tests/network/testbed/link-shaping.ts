@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ECHO_IP, UPLINKS } from './addresses';
+import type { Host } from './host';
 import { LINK_PROFILES, type LinkProfile } from './link-profiles';
+import type { Router } from './router';
 import type { Testbed } from './testbed';
 import { waitUntil } from './wait-until';
 
@@ -55,8 +57,12 @@ export async function shapeWifi(testbed: Testbed, profile: LinkProfile): Promise
     ...['wirefilter', '--vde-plug', '/run/vde:tap://router_side'],
     ...['--delay', String(profile.roundTripMs / 2), '--loss', String(profile.lossPercent)],
   ]);
-  await addStaticArpEntries(testbed);
-  await checkRoundTrip(testbed, profile.roundTripMs);
+  await addStaticArpEntries(testbed.router, testbed.client.host, UPLINKS.wifi.clientIp);
+
+  const roundTripMs = await measureWifiPingMs(testbed.client.host);
+  if (roundTripMs < profile.roundTripMs * 0.95) {
+    throw new Error(`The round trip takes ${roundTripMs} ms, expected ${profile.roundTripMs} ms`);
+  }
 }
 
 /** Delays the Wi-Fi link, and leaves it as fast as wirefilter allows. */
@@ -78,25 +84,24 @@ export async function measurePingsMs({ client }: Testbed, pingCount: number): Pr
   return parsePingTimesMs(await client.host.runScript(`ping -i 0.1 -c ${pingCount} ${ECHO_IP}`));
 }
 
-/** A real router answers ARP on the near side of the slow link. */
-async function addStaticArpEntries({ client, router }: Testbed): Promise<void> {
-  const { clientIp, routerIp } = UPLINKS.wifi;
-  const clientMac = await client.host.readMacAddress('wifi');
-  const routerMac = await router.host.readMacAddress('router_side');
-  await router.host.runScript(
-    `ip neighbour replace ${clientIp} lladdr ${clientMac} dev router_side`,
-  );
-  await client.host.runScript(`ip neighbour replace ${routerIp} lladdr ${routerMac} dev wifi`);
+/** Returns the round-trip time between `station` and the router. */
+export async function measureWifiPingMs(station: Host): Promise<number> {
+  const output = await station.runScript(`ping -I wifi -i 0.2 -c 1 -w 30 ${UPLINKS.wifi.routerIp}`);
+  return parsePingTimesMs(output)[0]!;
 }
 
-async function checkRoundTrip({ client }: Testbed, expectedMs: number): Promise<void> {
-  const output = await client.host.runScript(
-    `ping -I wifi -i 0.2 -c 1 -w 30 ${UPLINKS.wifi.routerIp}`,
+/** A real router answers ARP on the near side of the slow link. */
+export async function addStaticArpEntries(
+  { host }: Router,
+  station: Host,
+  stationIp: string,
+): Promise<void> {
+  const stationMac = await station.readMacAddress('wifi');
+  const routerMac = await host.readMacAddress('router_side');
+  await host.runScript(`ip neighbor replace ${stationIp} lladdr ${stationMac} dev router_side`);
+  await station.runScript(
+    `ip neighbor replace ${UPLINKS.wifi.routerIp} lladdr ${routerMac} dev wifi`,
   );
-  const [roundTripMs = 0] = parsePingTimesMs(output);
-  if (roundTripMs < expectedMs * 0.95) {
-    throw new Error(`The round trip takes ${roundTripMs} ms, expected ${expectedMs} ms`);
-  }
 }
 
 function parsePingTimesMs(pingOutput: string): number[] {

@@ -35,6 +35,7 @@ export class Router {
       ip route add ${LOCAL_DEVICE_IP} via ${ECHO_IP}
       nft 'table ip faults {
         set black_holes { type ipv4_addr; flags timeout; }
+        chain dropped_packets { type filter hook forward priority filter; }
         chain forward {
           type filter hook forward priority filter
           ip saddr @black_holes drop
@@ -65,6 +66,15 @@ export class Router {
         ip address add ${uplink.ipv6Prefix}1/64 dev ${name}
       `);
     }
+  }
+
+  /** Silently drops the packets that match `filter`, which is an nftables expression. */
+  async dropPackets(filter: string): Promise<void> {
+    await this.host.runCommand(['nft', `add rule ip faults dropped_packets ${filter} drop`]);
+  }
+
+  async stopDroppingPackets(): Promise<void> {
+    await this.host.runCommand(['nft', 'flush chain ip faults dropped_packets']);
   }
 
   /** Silently drops every packet to and from `ip`. The kernel times `durationMs`, whatever the load. */

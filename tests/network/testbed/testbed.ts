@@ -10,9 +10,10 @@ import { Relay, type RelayFault, type RelayListing } from './relay';
 import { Router } from './router';
 import type { RelayMode } from './softether-config';
 import { WAIT_TIMEOUT_MS } from './wait-until';
-import type { AppOptions } from '../app/app-options';
+import type { PhoneState } from '../app/phone-state';
 
-interface TestbedOptions extends AppOptions {
+export interface TestbedOptions {
+  phone?: Partial<PhoneState>;
   settings?: Partial<Settings>;
 }
 
@@ -49,15 +50,23 @@ export class Testbed {
     readonly app: AppProcess,
   ) {}
 
-  static async start({ settings = {}, ...appOptions }: TestbedOptions = {}): Promise<Testbed> {
+  /** Builds the network, and leaves the app's process stopped. */
+  static async create(): Promise<Testbed> {
     const router = await Router.create(await Host.create());
     const authority = await CertificateAuthority.create(router.host);
     const client = await Client.create(await Host.create(), router, authority.rootCertificate);
-    const app = new AppProcess(client.host, appOptions);
     const services = await InternetServices.create(await Host.create(), router, authority);
+    return new Testbed(router, authority, services, client, new AppProcess(client));
+  }
+
+  static async start({ settings = {}, phone = {} }: TestbedOptions = {}): Promise<Testbed> {
+    const testbed = await Testbed.create();
+    const { app, client } = testbed;
+    await client.updateState(phone);
+    app.start();
     await app.sendCommand('updateSettings', settings);
     await preloadTlsClasses(app);
-    return new Testbed(router, authority, services, client, app);
+    return testbed;
   }
 
   async addServerHost(): Promise<{ host: Host; ip: string }> {

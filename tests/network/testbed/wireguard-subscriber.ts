@@ -8,7 +8,7 @@ import type { Host } from './host';
 import type { Testbed } from './testbed';
 import { waitUntil } from './wait-until';
 import { startWireGuardDevice, WIREGUARD_DEVICE } from './wireguard-device';
-import { ROOT_CERTIFICATE_PATH } from '../app/app-options';
+import { ROOT_CERTIFICATE_PATH } from '../app/phone-paths';
 
 async function postToApi(host: Host, path: string, body: object, curlOptions: string[] = []) {
   const output = await host.runCommand([
