@@ -11,6 +11,7 @@ import { StatusBanner } from '@/components/common/status-banner';
 import { ProtectionSection } from '@/components/connection/protection-section';
 import { ServerSection } from '@/components/connection/server-section';
 import { TrafficCard } from '@/components/connection/traffic-card';
+import { isSwitchRunning } from '@/connection-status/connection-presentation';
 import { useConnectionNotice } from '@/hooks/use-connection-notice';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useSessionStatus } from '@/hooks/use-session-status';
@@ -27,6 +28,8 @@ export function ConnectionScreen(): ReactElement {
   const state = useStore(connection.store);
   const isCompact = useCompactWindow();
   const isConnected = state.status === 'connected';
+  // A switch that blocks traffic keeps the protection that the details describe.
+  const hasDetails = isConnected || (isSwitchRunning(state) && state.isTrafficBlocked);
 
   const speedTestButton = services.config.speedTest && (
     <Button
@@ -39,26 +42,32 @@ export function ConnectionScreen(): ReactElement {
 
   return (
     <Screen variant="stack" title={t('connectionDetails.title')} footer={isConnected && footer}>
-      <SessionNotice isWeak={state.isWeak} />
-      {isSessionActive(state) ? (
-        <TrafficCard />
-      ) : (
-        <EmptyState
-          icon={ShieldOff}
-          color="textTertiary"
-          title={t('connectionDetails.ended.title')}
-          message={t('connectionDetails.ended.message')}
-          action={{ label: t('connection.connect'), onPress: () => connection.connect() }}
-        />
-      )}
-      {isConnected && (
+      {state.resumeAt === null && <SessionNotice isWeak={state.isWeak} />}
+      {isSessionActive(state) ? <TrafficCard /> : <NoSession isSnoozed={state.resumeAt !== null} />}
+      {hasDetails && (
         <>
           <ServerSection state={state} />
           <ProtectionSection />
-          {isCompact && speedTestButton}
         </>
       )}
+      {isConnected && isCompact && speedTestButton}
     </Screen>
+  );
+}
+
+function NoSession({ isSnoozed }: { isSnoozed: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { connection } = useRuntime();
+  const textKey = isSnoozed ? 'notices.snoozed' : 'connectionDetails.ended';
+  const label = t(isSnoozed ? 'snooze.resume' : 'connection.connect');
+  return (
+    <EmptyState
+      icon={ShieldOff}
+      color={isSnoozed ? 'warning' : 'textTertiary'}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
+      action={{ label, onPress: () => connection.connect() }}
+    />
   );
 }
 

@@ -87,7 +87,7 @@ function getMapFocus(
 function useMaxMapHeight(): number {
   const windowHeight = useWindowDimensions().height;
   if (useLandscapePhone()) {
-    return spacing.xxl;
+    return CHIP_ROW_HEIGHT + spacing.xs;
   }
   return windowHeight * (windowHeight < TABLET_WINDOW_HEIGHT ? 0.28 : 0.32);
 }

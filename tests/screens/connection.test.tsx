@@ -107,6 +107,12 @@ test('says when the session has ended', async () => {
   expect(await screen.findByText('This session has ended')).toBeVisible();
 });
 
+test('does not call a snoozed session ended', async () => {
+  await renderScenario('snoozed', { route: '/connection' });
+
+  expect(screen.getByRole('heading', { name: 'The VPN is snoozed' })).toBeVisible();
+});
+
 test('has no Test speed button in a build without the speed test', async () => {
   await openConnectionScreen('connected', {
     prepare: (fakes) => (fakes.config = { ...fakes.config, speedTest: null }),

@@ -140,6 +140,16 @@ test('says that auto-connect left another VPN running', async () => {
   expect(screen.getByText('Another VPN is running')).toBeVisible();
 });
 
+test('unreadable settings lead to Settings', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const { getPathname } = await renderScenario('unreadable-settings-blocked');
+
+  await pressButton('Open Settings');
+  warn.mockRestore();
+
+  expect(getPathname()).toBe('/settings');
+});
+
 test('an error links to Help', async () => {
   const { getPathname } = await renderScenario('no-servers');
 

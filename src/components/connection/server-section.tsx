@@ -46,7 +46,7 @@ export function ServerSection({ state }: { state: ConnectionState }): ReactEleme
 }
 
 function PublicIpRow({
-  state: { publicIp, isPublicIpPending },
+  state: { status, publicIp, isPublicIpPending },
 }: {
   state: ConnectionState;
 }): ReactElement {
@@ -61,7 +61,8 @@ function PublicIpRow({
   }
 
   if (publicIp === null) {
-    return <ValueRow label={t('home.publicIp')} value={describeIp(null, isPublicIpPending, t)} />;
+    const isPending = isPublicIpPending || status !== 'connected';
+    return <ValueRow label={t('home.publicIp')} value={describeIp(null, isPending, t)} />;
   }
   return (
     <ValueRow

@@ -19,8 +19,6 @@ import { TrafficChart } from './traffic-chart';
 import { SERIES_COLORS } from '../speed-test/series-colors';
 
 const DIRECTION_ICONS = { download: ArrowDown, upload: ArrowUp };
-/** Polling starts with the screen, so the chart's span grows from this to one minute. */
-const MIN_SPAN_SECONDS = 5;
 
 /** Polls the counters itself, so that a new sample renders nothing else. */
 export function TrafficCard(): ReactElement {
@@ -30,7 +28,8 @@ export function TrafficCard(): ReactElement {
   const { downloadMbps = 0, uploadMbps = 0 } = rates.at(-1) ?? {};
   const { receivedBytes = 0, sentBytes = 0 } = lastSample ?? {};
   const hasNoTraffic = lastSample !== null && receivedBytes + sentBytes === 0;
-  const spanSeconds = Math.max(MIN_SPAN_SECONDS, rates.length);
+  // Polling starts with the screen, so the chart's span takes a minute to reach its full length.
+  const spanSeconds = Math.max(1, rates.length);
   const spanLabel =
     spanSeconds < MAX_RATE_COUNT
       ? t('connectionDetails.lastSeconds', { seconds: spanSeconds })
@@ -44,7 +43,7 @@ export function TrafficCard(): ReactElement {
       <Text variant="smallLabel" color="textTertiary" isTabular style={styles.chartLabel}>
         {hasNoTraffic ? t('connectionDetails.noTraffic') : spanLabel}
       </Text>
-      <TrafficChart rates={rates} spanSeconds={spanSeconds} />
+      <TrafficChart rates={rates} />
     </Card>
   );
 }

@@ -15,26 +15,19 @@ const GRID_LINE_YS = [PLOT_TOP, (PLOT_TOP + PLOT_BOTTOM) / 2, PLOT_BOTTOM];
 /** Keeps keepalive traffic from filling the chart. */
 const MIN_SCALE_MBPS = 0.5;
 
-interface TrafficChartProps {
-  /** One a second. The newest is drawn at the right edge. */
-  rates: TrafficRate[];
-  /** The time that the chart's width stands for. */
-  spanSeconds: number;
-}
-
-export function TrafficChart({ rates, spanSeconds }: TrafficChartProps): ReactElement {
+/** Spreads `rates` over the full width, with the newest at the right edge. */
+export function TrafficChart({ rates }: { rates: TrafficRate[] }): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const downloadRates = rates.map((rate) => rate.downloadMbps);
   const uploadRates = rates.map((rate) => rate.uploadMbps);
   const scaleMbps = Math.max(MIN_SCALE_MBPS, ...downloadRates, ...uploadRates);
-  const stepWidth = width / (spanSeconds - 1);
-  const startX = width - (rates.length - 1) * stepWidth;
+  const stepWidth = width / (rates.length - 1);
 
   function formatPoints(ratesMbps: number[]): string {
     const getY = (mbps: number): number =>
       PLOT_BOTTOM - (mbps / scaleMbps) * (PLOT_BOTTOM - PLOT_TOP);
-    return ratesMbps.map((mbps, index) => `${startX + index * stepWidth},${getY(mbps)}`).join(' ');
+    return ratesMbps.map((mbps, index) => `${index * stepWidth},${getY(mbps)}`).join(' ');
   }
 
   const downloadColor = colors[SERIES_COLORS.download];
@@ -60,7 +53,7 @@ export function TrafficChart({ rates, spanSeconds }: TrafficChartProps): ReactEl
         {rates.length > 1 && (
           <>
             <Polygon
-              points={`${startX},${HEIGHT} ${formatPoints(downloadRates)} ${width},${HEIGHT}`}
+              points={`0,${HEIGHT} ${formatPoints(downloadRates)} ${width},${HEIGHT}`}
               fill={downloadColor}
               fillOpacity={opacity.tint}
             />
