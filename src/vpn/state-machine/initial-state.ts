@@ -31,7 +31,8 @@ export function enterInitialState(
   }
   if (resumeAtMs !== null) {
     const snoozedAtMs = record.snoozedAtMs ?? context.nowMs;
-    return enterState({ name: 'snoozed', snoozedAtMs, resumeAtMs, isAutoConnected });
+    const isForSignIn = context.network.status === 'captivePortal';
+    return enterState({ name: 'snoozed', snoozedAtMs, resumeAtMs, isForSignIn, isAutoConnected });
   }
   return isSessionRequested
     ? resumeSession(isAutoConnected, context)

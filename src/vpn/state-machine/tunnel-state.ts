@@ -37,6 +37,8 @@ export interface SnoozedState {
   /** Both are epoch milliseconds, because a snooze outlasts a reboot. */
   snoozedAtMs: number;
   resumeAtMs: number;
+  /** It began behind a sign-in page, and ends as soon as the network works. */
+  isForSignIn: boolean;
   isAutoConnected: boolean;
 }
 

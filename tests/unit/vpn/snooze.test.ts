@@ -131,3 +131,14 @@ test('releases traffic for a sign-in page that will not load', async () => {
 
   expect(app.engine.interfaceConfig).toBeNull();
 });
+
+test('for a sign-in page ends with the sign-in', async () => {
+  const app = await startConnectedRuntime();
+  app.engine.setNetwork(NETWORKS.captiveWifi);
+  app.connection.snooze(2);
+
+  app.engine.setNetwork(NETWORKS.signedInWifi);
+  await app.clock.advanceBy(5_000);
+
+  expect(app.getState().status).toBe('connected');
+});

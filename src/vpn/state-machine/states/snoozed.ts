@@ -17,6 +17,10 @@ export function handleSnoozed(
   switch (event.type) {
     case 'timerElapsed':
       return resumeSession(state.isAutoConnected, context);
+    case 'networkChanged':
+      return state.isForSignIn && context.network.status === 'online'
+        ? resumeSession(state.isAutoConnected, context)
+        : keepState(state);
     case 'connect': {
       const session = createSession(state.isAutoConnected, context);
       const next = { session, attempt: createAttempt(FIRST_CONNECT) };
@@ -32,7 +36,6 @@ export function handleSnoozed(
     case 'changeServer':
     case 'dismissError':
     case 'locationSelected':
-    case 'networkChanged':
     case 'contextChanged':
     case 'wokeUp':
     case 'subscriptionEnded':

@@ -60,6 +60,7 @@ export function endSession(
         name: 'snoozed',
         snoozedAtMs: context.nowMs,
         resumeAtMs: context.nowMs + event.durationMs,
+        isForSignIn: context.network.status === 'captivePortal',
         isAutoConnected: session.isAutoConnected,
       });
     case 'revoked':
