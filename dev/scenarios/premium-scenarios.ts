@@ -13,7 +13,7 @@ import type { CheckoutOutcome } from '../premium/fake-billing';
 import { createErrorResponse, type StubOperator } from '../premium/stub-operator';
 
 const DAY_MS = 24 * 60 * 60_000;
-const SHORT_SUBSCRIPTION_MS = 2_500;
+const SHORT_SUBSCRIPTION_MS = 2_000;
 /** Just below the timeout of an operator request. */
 const SLOW_RESPONSE_DELAY_MS = 9_500;
 
@@ -104,7 +104,9 @@ export const premiumScenarios: ScenarioGroup = {
     }),
 
     'premium-unverified': async (context) => {
-      await buySubscription(context, SHORT_SUBSCRIPTION_MS);
+      await createIdleScenario(({ behavior }) => {
+        behavior.expiresAtMs = Date.now() + SHORT_SUBSCRIPTION_MS;
+      })(context);
       blockOperator(context.fakes.operator);
       await sleep(context.fakes.clock, SHORT_SUBSCRIPTION_MS);
       await requirePremium(context.runtime).restore();

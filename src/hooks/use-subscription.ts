@@ -9,7 +9,8 @@ import { useLocale } from './use-locale';
 import { useNow } from './use-now';
 import { useRuntime } from './use-runtime';
 
-const UPDATE_INTERVAL_MS = 60_000;
+const SUMMARY_INTERVAL_MS = 5_000;
+const WARNING_INTERVAL_MS = 60_000;
 const NO_SUBSCRIPTION_STORE = createStore(() => null);
 
 /** Null in a build without Premium. */
@@ -21,13 +22,13 @@ export function useSubscription(): Subscription | null {
 
 export function useSubscriptionSummary(subscription: Subscription): SubscriptionSummary {
   const { t } = useTranslation();
-  return summarizeSubscription(subscription, useNow(UPDATE_INTERVAL_MS), useLocale(), t);
+  return summarizeSubscription(subscription, useNow(SUMMARY_INTERVAL_MS), useLocale(), t);
 }
 
 /** True in the last three days, until the user dismisses the warning. */
 export function useIsExpiring(): boolean {
   const subscription = useSubscription();
-  const nowMs = useNow(UPDATE_INTERVAL_MS);
+  const nowMs = useNow(WARNING_INTERVAL_MS);
   if (subscription?.status !== 'active') {
     return false;
   }

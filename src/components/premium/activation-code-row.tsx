@@ -31,6 +31,7 @@ export function ActivationCodeRow({ purchaseToken }: { purchaseToken: string }):
   const visibleText = isRevealed ? purchaseToken : purchaseToken.slice(-VISIBLE_CHARACTER_COUNT);
   // TalkBack would read the groups as words and numbers.
   const spelling = [...visibleText].join(' ');
+  const spokenCode = isRevealed ? spelling : t('activationCode.maskedCode', { ending: spelling });
 
   function copyCode(): void {
     setStringAsync(formatActivationCode(purchaseToken))
@@ -41,13 +42,21 @@ export function ActivationCodeRow({ purchaseToken }: { purchaseToken: string }):
   return (
     <View style={styles.row}>
       {!isLargeText && <Icon icon={KeyRound} color="accent" />}
-      <View accessible style={[styles.texts, !isLargeText && styles.textsBesideIcon]}>
-        <Text
-          aria-label={isRevealed ? spelling : t('activationCode.maskedCode', { ending: spelling })}
-          variant="rowTitle"
-        >
-          {isRevealed ? formatActivationCode(purchaseToken) : `${MASK} ${visibleText}`}
-        </Text>
+      <View
+        accessible
+        aria-label={`${t('activationCode.yourCode')}, ${spokenCode}`}
+        style={[styles.texts, !isLargeText && styles.textsBesideIcon]}
+      >
+        {isRevealed ? (
+          <Text variant="rowTitle">{formatActivationCode(purchaseToken)}</Text>
+        ) : (
+          <View style={styles.maskedCode}>
+            <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="clip" style={styles.mask}>
+              {MASK}
+            </Text>
+            <Text variant="rowTitle">{visibleText}</Text>
+          </View>
+        )}
         <Text variant="caption" color="textTertiary">
           {t('activationCode.yourCode')}
         </Text>
@@ -75,5 +84,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, paddingVertical: spacing.sm },
   textsBesideIcon: { paddingLeft: spacing.md },
+  maskedCode: { flexDirection: 'row', gap: spacing.xxs },
+  mask: { flexShrink: 1, letterSpacing: -1 },
   buttons: { flexDirection: 'row' },
 });

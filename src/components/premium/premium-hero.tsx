@@ -8,6 +8,7 @@ import type { Subscription } from '@/premium/subscription';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { opacity, radius, spacing, useColors, withOpacity } from '@/ui/theme';
+import { useNarrowWindow } from '@/ui/window-size';
 
 const EMBLEM_SIZE = 72;
 
@@ -16,6 +17,7 @@ export function PremiumHero({ subscription }: { subscription: Subscription }): R
   const { title, message } = useSubscriptionSummary(subscription);
   const { status } = subscription;
   const colors = useColors();
+  const titleVariant = useNarrowWindow() ? 'headline' : 'screenTitle';
   const isActive = status === 'active';
   const emblemColors = {
     borderColor: colors.premiumFill,
@@ -36,7 +38,7 @@ export function PremiumHero({ subscription }: { subscription: Subscription }): R
         </View>
       </View>
       <View accessible role="heading" aria-live="polite">
-        <Text variant="screenTitle" maxFontSizeMultiplier={1.3} isCentered>
+        <Text variant={titleVariant} maxFontSizeMultiplier={1.3} isCentered>
           {title}
         </Text>
         <Text color="textSecondary" isCentered>

@@ -57,12 +57,12 @@ export function SubscriptionDetails({
           )}
         </RowGroup>
       </Card>
-      <RemovePremiumCard />
       {!needsSupport && (
         <Text variant="caption" color="textTertiary" style={styles.advice}>
           {t('activationCode.keepSafe')}
         </Text>
       )}
+      <RemovePremiumCard />
     </View>
   );
 }
