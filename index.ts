@@ -27,7 +27,7 @@ const runtime = registerApp({
   clock: nativeClock,
   storage: AsyncStorage,
   secureStorage,
-  relayListClient: createRelayListClient(httpClient, config.relayListUrls[0]!),
+  relayListClient: createRelayListClient(nativeVpnEngine),
   ipLookup: createIpLookup(config.ipLookupUrl),
   isInForeground: createForegroundStore(),
   getDeviceLanguageTags,

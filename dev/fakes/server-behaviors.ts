@@ -86,7 +86,7 @@ export function planWireGuardLogin(
 
 function getSampleLatencyMs(ip: string): number {
   return (
-    SAMPLE_RELAYS.find((relay) => relay.ip === ip)?.pingMs ??
+    SAMPLE_RELAYS.find((relay) => relay.ip === ip)?.latencyMs ??
     SAMPLE_GATEWAYS.find((gateway) => gateway.address === ip)?.latencyMs ??
     UNLISTED_LATENCY_MS
   );

@@ -14,8 +14,8 @@ const DEFAULT_TIMEOUT_MS = 10_000;
 const DEFAULT_MAX_RESPONSE_BYTES = 1024 * 1024;
 
 /**
- * The client for the relay list and the operator API. While traffic is blocked, it sends requests
- * on the engine's protected sockets, because a reconnect depends on their responses.
+ * The client for the operator API. While traffic is blocked, it sends requests on the engine's
+ * protected sockets, because a reconnect depends on their responses.
  */
 export function createHttpClient(
   engine: HttpTransport,

@@ -1,31 +1,71 @@
-import type { AxiosInstance } from 'axios';
+import type { ConnectionFailureReason, DownloadFailure, HttpTransport } from './http-transport';
 
-export const MAX_RELAY_LIST_BYTES = 16 * 1024 * 1024;
-/** Enough for the list's 1.3 MB at 350 kbit/s. */
-const TIMEOUT_MS = 30_000;
+/** The list's 1.3 MB can take minutes on a lossy link, so only silence ends a download. */
+export const LIST_INACTIVITY_TIMEOUT_MS = 12_000;
 
-export interface RelayListClient {
-  fetchCsv(): Promise<string>;
+const HTTP_OK = 200;
+
+export type RelayListFailureReason = ConnectionFailureReason | 'httpError' | 'invalidList';
+
+export class RelayListError extends Error {
+  constructor(
+    readonly code: RelayListFailureReason,
+    message = `The relay list download failed with reason ${code}`,
+  ) {
+    super(message);
+  }
 }
 
-export function createRelayListClient(httpClient: AxiosInstance, url: string): RelayListClient {
+export interface RelayListRequest {
+  url: string;
+  signal: AbortSignal;
+  /** Receives each chunk of the body. The next is not read until the result has resolved. */
+  onText(text: string): Promise<void>;
+}
+
+export interface RelayListClient {
+  /** Resolves at the end of the body. A network or HTTP failure rejects with `RelayListError`. */
+  downloadList(request: RelayListRequest): Promise<void>;
+}
+
+export function createRelayListClient(transport: HttpTransport): RelayListClient {
+  let downloadCount = 0;
+
+  async function readResponse(
+    downloadId: string,
+    { url, onText }: RelayListRequest,
+  ): Promise<void> {
+    const request = { downloadId, url, inactivityTimeoutMs: LIST_INACTIVITY_TIMEOUT_MS };
+    const { status } = requireSuccess(await transport.openDownload(request));
+    if (status !== HTTP_OK) {
+      throw new RelayListError('httpError', `The relay list host responded with status ${status}`);
+    }
+    let chunk = requireSuccess(await transport.readDownload(downloadId));
+    while (chunk.text !== null) {
+      await onText(chunk.text);
+      chunk = requireSuccess(await transport.readDownload(downloadId));
+    }
+  }
+
   return {
-    async fetchCsv() {
-      const abortController = new AbortController();
-      const response = await httpClient.get<string>(url, {
-        responseType: 'text',
-        headers: { 'Cache-Control': 'no-cache' },
-        timeout: TIMEOUT_MS,
-        maxContentLength: MAX_RELAY_LIST_BYTES,
-        signal: abortController.signal,
-        // XMLHttpRequest, which axios uses on the phone, ignores maxContentLength.
-        onDownloadProgress({ loaded, total = 0 }) {
-          if (Math.max(loaded, total) > MAX_RELAY_LIST_BYTES) {
-            abortController.abort();
-          }
-        },
-      });
-      return response.data;
+    async downloadList(request) {
+      downloadCount += 1;
+      const downloadId = `relay-list-${downloadCount}`;
+      const closeDownload = (): Promise<void> => transport.closeDownload(downloadId);
+      request.signal.addEventListener('abort', closeDownload);
+      try {
+        await readResponse(downloadId, request);
+      } finally {
+        request.signal.removeEventListener('abort', closeDownload);
+        await closeDownload();
+      }
     },
   };
+}
+
+function requireSuccess<Success extends { ok: true }>(result: Success | DownloadFailure): Success {
+  if (!result.ok) {
+    throw new RelayListError(result.reason);
+  }
+  return result;
 }

@@ -22,6 +22,7 @@ import { createNetworkStore } from '@/vpn/engine/network-store';
 import { AvoidedServers } from '@/vpn/search/avoided-servers';
 import { createGatewayProbes, type GatewayProbes } from '@/vpn/search/gateway-probes';
 import { createGatewaySearch } from '@/vpn/search/gateway-search';
+import { RelayProber } from '@/vpn/search/relay-prober';
 import { createRelaySearch } from '@/vpn/search/relay-search';
 
 import { startPremiumSelection } from './premium-selection';
@@ -59,6 +60,8 @@ export function createAppRuntime(services: Services): AppRuntime {
   const settings = createSettingsStore(dependencies);
   const excludedApps = createExcludedAppsStore(dependencies);
   const serverList = createServerList(dependencies);
+  const prober = new RelayProber({ ...dependencies, serverList });
+  const relayServices = { ...dependencies, serverList, prober };
   const { premiumServices } = services;
   const premium = premiumServices && createPremiumService({ ...dependencies, ...premiumServices });
   const premiumAccess = premium ?? NO_PREMIUM_ACCESS;
@@ -70,7 +73,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     premium: premiumAccess,
     avoidedServers: new AvoidedServers(services.clock),
     searches: {
-      free: createRelaySearch({ ...dependencies, serverList }),
+      free: createRelaySearch(relayServices),
       premium: createGatewaySearch({ ...dependencies, premium: premiumAccess, gatewayProbes }),
     },
   });

@@ -68,7 +68,7 @@ export function LocationsScreen(): ReactElement {
     setIsRefreshRequested(true);
     await Promise.all([serverList.refresh(), premium.refresh()]);
     setIsRefreshRequested(false);
-    if (serverList.refreshState.getState().hasRefreshFailed) {
+    if (serverList.refreshState.getState().failureCauses.length > 0) {
       showToast(t('locations.refreshFailed'), 'error');
     }
   }

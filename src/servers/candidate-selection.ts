@@ -1,65 +1,109 @@
-import { matchesCountry } from '@/settings/location-selection';
-
 import { HTTPS_PORT } from './relay-list-parser';
-import { isMarkedFailed, type Server } from './server';
+import { groupByIndexInCountry, isMarkedFailed, type Server } from './server';
 
 const BATCH_SIZE = 10;
-const OTHER_COUNTRY_COUNT = 6;
-const MEASURED_FALLBACK_COUNT = 3;
+/** For the first batch and its reserves together. */
+const MAX_FIRST_BATCH_SIZE = 26;
+const MEASURED_RELAY_COUNT = 3;
+const HTTPS_RELAY_COUNT = 3;
+const MIN_SPEED_BPS = 10_000_000;
 
-/** Returns up to three batches of relays to probe, best first. */
+/** The relays to probe, in the order of the fields. A batch may be empty. */
+export interface CandidateBatches {
+  first: Server[];
+  /** The second relay of each country, and known relays. About half of all listed relays are dead. */
+  reserves: Server[];
+  second: Server[];
+  third: Server[];
+  /** Relays that are avoided or marked failed. */
+  lastResort: Server[];
+}
+
 export function selectCandidateBatches(
   servers: Server[],
-  selectedCountry: string,
+  avoidedServerIds: string[],
   nowMs: number,
-): Server[][] {
-  const selection = servers
-    .filter((server) => matchesCountry(selectedCountry, server))
-    .sort((first, second) => second.score - first.score);
-  const unmarkedServers = selection.filter((server) => !isMarkedFailed(server, nowMs));
-  // When every relay is marked failed, probing them again is the only way to connect.
-  const rankedServers = unmarkedServers.length > 0 ? unmarkedServers : selection;
+): CandidateBatches {
+  const isSkipped = (server: Server): boolean =>
+    isMarkedFailed(server, nowMs) || avoidedServerIds.includes(server.id);
+  const rankedServers = rankServers(servers, nowMs);
+  const eligibleServers = rankedServers.filter((server) => !isSkipped(server));
 
-  const firstBatch = selectFirstBatch(rankedServers);
-  const remainingServers = rankedServers.filter((server) => !firstBatch.includes(server));
-  return [
-    firstBatch,
-    remainingServers.slice(0, BATCH_SIZE),
-    remainingServers.slice(BATCH_SIZE, 2 * BATCH_SIZE),
-  ].filter((batch) => batch.length > 0);
+  const first = selectFirstBatch(eligibleServers).slice(0, MAX_FIRST_BATCH_SIZE);
+  const reserves = excludeServers(selectReserves(eligibleServers), first).slice(
+    0,
+    MAX_FIRST_BATCH_SIZE - first.length,
+  );
+  const remainingServers = excludeServers(eligibleServers, [...first, ...reserves]);
+  return {
+    first,
+    reserves,
+    second: remainingServers.slice(0, BATCH_SIZE),
+    third: remainingServers.slice(BATCH_SIZE, 2 * BATCH_SIZE),
+    lastResort: rankedServers.filter(isSkipped).slice(0, BATCH_SIZE),
+  };
+}
+
+/** Orders `servers` by how likely each is to answer, and those that have answered by latency. */
+export function rankByMeasurement(servers: Server[], nowMs: number): Server[] {
+  return [...new Set([...sortMeasuredServers(servers), ...rankServers(servers, nowMs)])];
+}
+
+/** By falling score, except that slow relays follow the others, and marked ones follow those. */
+function rankServers(servers: Server[], nowMs: number): Server[] {
+  return [...servers].sort(
+    (first, second) =>
+      Number(isMarkedFailed(first, nowMs)) - Number(isMarkedFailed(second, nowMs)) ||
+      Number(isSlow(first)) - Number(isSlow(second)) ||
+      second.score - first.score,
+  );
 }
 
 function selectFirstBatch(rankedServers: Server[]): Server[] {
-  const topServers = rankedServers.slice(0, BATCH_SIZE);
-  // Some Wi-Fi networks allow no other port.
-  const httpsServers = rankedServers.filter((server) => server.port === HTTPS_PORT);
+  const servers = preferFastServers(rankedServers);
   return [
     ...new Set([
-      ...selectLowestMeasuredLatency(rankedServers),
-      ...topServers,
-      ...selectBestOfOtherCountries(rankedServers, topServers),
-      ...httpsServers.slice(0, 1),
+      ...sortMeasuredServers(servers).slice(0, MEASURED_RELAY_COUNT),
+      ...servers.slice(0, BATCH_SIZE),
+      ...listHttpsServers(rankedServers).slice(0, 1),
+      // The top relays by score are usually one Japanese subnet, which is far from most users.
+      ...(groupByIndexInCountry(servers)[0] ?? []),
     ]),
   ];
 }
 
-function selectLowestMeasuredLatency(servers: Server[]): Server[] {
+function selectReserves(rankedServers: Server[]): Server[] {
+  const servers = preferFastServers(rankedServers);
+  return [
+    ...new Set([
+      ...(groupByIndexInCountry(servers)[1] ?? []),
+      ...listHttpsServers(servers).slice(0, HTTPS_RELAY_COUNT),
+      ...servers.filter((server) => server.lastProbeAt !== null),
+    ]),
+  ];
+}
+
+function preferFastServers(servers: Server[]): Server[] {
+  const fastServers = servers.filter((server) => !isSlow(server));
+  return fastServers.length > 0 ? fastServers : servers;
+}
+
+function isSlow({ speedBps }: Server): boolean {
+  return speedBps < MIN_SPEED_BPS;
+}
+
+/** Some Wi-Fi networks allow no other port. */
+function listHttpsServers(servers: Server[]): Server[] {
+  return servers.filter((server) => server.port === HTTPS_PORT);
+}
+
+function sortMeasuredServers(servers: Server[]): Server[] {
   const getLatencyMs = (server: Server): number => server.probeLatencyMs ?? Infinity;
   return servers
     .filter((server) => server.probeLatencyMs !== null)
-    .sort((first, second) => getLatencyMs(first) - getLatencyMs(second))
-    .slice(0, MEASURED_FALLBACK_COUNT);
+    .sort((first, second) => getLatencyMs(first) - getLatencyMs(second));
 }
 
-/** The top relays by score are usually one Japanese subnet, which is far from most users. */
-function selectBestOfOtherCountries(rankedServers: Server[], topServers: Server[]): Server[] {
-  const coveredCountries = new Set(topServers.map((server) => server.countryCode));
-  const bestServers: Server[] = [];
-  for (const server of rankedServers) {
-    if (!coveredCountries.has(server.countryCode)) {
-      coveredCountries.add(server.countryCode);
-      bestServers.push(server);
-    }
-  }
-  return bestServers.slice(0, OTHER_COUNTRY_COUNT);
+function excludeServers(servers: Server[], excludedServers: Server[]): Server[] {
+  return servers.filter((server) => !excludedServers.includes(server));
 }

@@ -1,10 +1,12 @@
 import { parse } from 'papaparse';
 
-import { MAX_RELAY_LIST_BYTES } from '@/api/relay-list-client';
+import { RelayListError } from '@/api/relay-list-client';
 
 import type { Server } from './server';
 
 export const HTTPS_PORT = 443;
+/** In characters. A real list has about 1.3 million. */
+export const MAX_LIST_LENGTH = 16 * 1024 * 1024;
 
 const COLUMN_NAMES = {
   hostName: '#hostname',
@@ -18,6 +20,8 @@ const COLUMN_NAMES = {
   openVpnConfig: 'openvpn_configdata_base64',
 } as const;
 
+const REQUIRED_NAMES = Object.values(COLUMN_NAMES);
+
 type Column = keyof typeof COLUMN_NAMES;
 
 const DNS_LABEL_PATTERN = /^[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?$/;
@@ -28,37 +32,61 @@ const IPV4_PATTERN = /^((25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)\.){3}(25[0-5]|2[0-4]\d
  * Throws when `csvText` is oversized or is not a relay list.
  */
 export function parseRelayList(csvText: string): Server[] {
-  if (csvText.length > MAX_RELAY_LIST_BYTES) {
-    throw new Error(`csvText length ${csvText.length} exceeds the limit ${MAX_RELAY_LIST_BYTES}`);
-  }
-
-  // fastMode turns quote handling off: fields are never quoted, and free text holds bare quotes.
-  const rows = parse<string[]>(csvText.replaceAll('\r', '\n'), {
-    delimiter: ',',
-    newline: '\n',
-    fastMode: true,
-  }).data;
-  const header = findHeader(rows);
-
-  const serversById = new Map<string, Server>();
-  for (const row of rows) {
-    const server = parseRow(row, header);
-    if (server) {
-      serversById.set(server.id, server);
-    }
-  }
-  return [...serversById.values()];
+  const parser = new RelayListParser();
+  parser.appendText(csvText);
+  return parser.finishList();
 }
 
-function findHeader(rows: string[][]): string[] {
-  const requiredNames = Object.values(COLUMN_NAMES);
-  for (const row of rows) {
-    const names = row.map((field) => field.trim().toLowerCase());
-    if (requiredNames.every((name) => names.includes(name))) {
-      return names;
+/** Parses a list while it downloads. The text may be split at any position. */
+export class RelayListParser {
+  private readonly serversById = new Map<string, Server>();
+  private header: string[] | null = null;
+  private incompleteLine = '';
+  private textLength = 0;
+
+  /** Returns the relays of all complete lines so far. */
+  appendText(text: string): Server[] {
+    this.textLength += text.length;
+    if (this.textLength > MAX_LIST_LENGTH) {
+      const message = `csvText length ${this.textLength} exceeds the limit ${MAX_LIST_LENGTH}`;
+      throw new RelayListError('invalidList', message);
+    }
+    const lines = text.replaceAll('\r', '\n');
+    const lineEndIndex = lines.lastIndexOf('\n');
+    if (lineEndIndex >= 0) {
+      this.parseLines(this.incompleteLine + lines.slice(0, lineEndIndex));
+      this.incompleteLine = '';
+    }
+    this.incompleteLine += lines.slice(lineEndIndex + 1);
+    return [...this.serversById.values()];
+  }
+
+  /** Returns all relays. Throws when the text was not a relay list. */
+  finishList(): Server[] {
+    this.parseLines(this.incompleteLine);
+    if (!this.header) {
+      const message = `csvText has no comma-separated header with ${REQUIRED_NAMES.join(', ')}`;
+      throw new RelayListError('invalidList', message);
+    }
+    return [...this.serversById.values()];
+  }
+
+  private parseLines(lines: string): void {
+    // fastMode turns quote handling off: fields are never quoted, and free text holds bare quotes.
+    const rows = parse<string[]>(lines, { delimiter: ',', newline: '\n', fastMode: true }).data;
+    for (const row of rows) {
+      this.header ??= parseHeader(row);
+      const server = this.header && parseRow(row, this.header);
+      if (server) {
+        this.serversById.set(server.id, server);
+      }
     }
   }
-  throw new Error(`csvText has no comma-separated header with ${requiredNames.join(', ')}`);
+}
+
+function parseHeader(row: string[]): string[] | null {
+  const names = row.map((field) => field.trim().toLowerCase());
+  return REQUIRED_NAMES.every((name) => names.includes(name)) ? names : null;
 }
 
 function parseRow(row: string[], header: string[]): Server | null {

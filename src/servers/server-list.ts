@@ -1,123 +1,104 @@
-import { createStore } from 'zustand/vanilla';
-
-import type { RelayListClient } from '@/api/relay-list-client';
 import type { KeyValueStorage, ReadonlyStore } from '@/storage/persistent-store';
-import { getIsoTime, type Clock } from '@/time/clock';
+import { getIsoTime } from '@/time/clock';
 
-import { parseRelayList } from './relay-list-parser';
-import { isMarkedFailed, type Server } from './server';
 import {
+  createListRefresher,
+  type ListRefresher,
+  type ListRefresherDependencies,
+} from './list-refresher';
+import { removeDuplicateServers, type Server } from './server';
+import {
+  clearMeasurements,
+  copyMeasurements,
   createServerListCache,
   FRESH_LIST_MAX_AGE_MS,
   getCacheAgeMs,
+  getUsableServers,
+  hasUsableList,
+  listStoredServers,
+  replaceList,
+  storeServer,
   type ServerListCache,
 } from './server-list-cache';
 
 const FAILURE_DURATION_MS = 30 * 60_000;
 
-export interface RefreshState {
-  isRefreshing: boolean;
-  /** The last fetch failed, so any displayed list comes from the cache. */
-  hasRefreshFailed: boolean;
-}
-
-/** The free relays, with what probes and tunnels have shown about each. */
-export interface ServerList {
+/** The free relays, with what probes and tunnels have shown about each on the current network. */
+export interface ServerList extends ListRefresher {
   cache: ReadonlyStore<ServerListCache>;
-  refreshState: ReadonlyStore<RefreshState>;
   load(): Promise<void>;
-  /** Concurrent calls share one fetch. Never rejects: a failure sets `hasRefreshFailed`. */
-  refresh(): Promise<void>;
   refreshIfStale(maxAgeMs?: number): Promise<void>;
+  /** The usable relays of the cache, and the rows that an unfinished download has received. */
+  listCandidates(): Server[];
   recordProbe(serverId: string, latencyMs: number): void;
-  recordFailure(serverId: string): void;
-  /** Removes the failures that were recorded within the last `durationMs`. */
-  clearRecentFailures(durationMs: number): void;
+  markFailed(serverId: string): void;
 }
 
-interface Dependencies {
-  relayListClient: RelayListClient;
+interface Dependencies extends ListRefresherDependencies {
   storage: KeyValueStorage;
-  clock: Clock;
 }
 
-export function createServerList({ relayListClient, storage, clock }: Dependencies): ServerList {
-  const cache = createServerListCache({ storage, clock });
-  const refreshState = createStore<RefreshState>(() => ({
-    isRefreshing: false,
-    hasRefreshFailed: false,
-  }));
-  let pendingRefresh: Promise<void> | null = null;
+export function createServerList(dependencies: Dependencies): ServerList {
+  const { network, clock } = dependencies;
+  const cache = createServerListCache(dependencies);
+  /** A probe can finish after a new list has replaced its relay. */
+  let replacedServers: Server[] = [];
 
-  async function fetchList(): Promise<void> {
-    refreshState.setState({ isRefreshing: true });
-    try {
-      const fetchedServers = parseRelayList(await relayListClient.fetchCsv());
-      if (fetchedServers.length === 0) {
-        throw new Error('The relay list holds no usable relay');
-      }
-      const servers = copyMeasurements(cache.getState().servers, fetchedServers);
-      cache.updateInBackground({ fetchedAt: getIsoTime(clock), servers });
-      refreshState.setState({ isRefreshing: false, hasRefreshFailed: false });
-    } catch {
-      refreshState.setState({ isRefreshing: false, hasRefreshFailed: true });
+  const refresher = createListRefresher(dependencies, (servers) => {
+    const nowMs = clock.now();
+    replacedServers = listCandidates();
+    cache.updateInBackground((current) => replaceList(current, servers, nowMs));
+  });
+
+  network.subscribe(({ networkId, status }, previous) => {
+    const isNewNetwork = networkId !== null && networkId !== cache.getState().networkId;
+    // A sign-in page answers for every relay, with a certificate for its own name.
+    const hasSignedIn = previous.status === 'captivePortal' && status === 'online';
+    if (isNewNetwork || hasSignedIn) {
+      cache.updateInBackground((current) => ({ ...clearMeasurements(current), networkId }));
     }
+  });
+
+  function listCandidates(): Server[] {
+    const { receivedServers } = refresher.refreshState.getState();
+    return removeDuplicateServers([
+      ...copyMeasurements(cache.getState(), receivedServers),
+      ...getUsableServers(cache.getState(), clock.now()),
+    ]);
   }
 
-  function refresh(): Promise<void> {
-    pendingRefresh ??= fetchList().finally(() => {
-      pendingRefresh = null;
-    });
-    return pendingRefresh;
-  }
-
-  function updateServers(isAffected: (server: Server) => boolean, changes: Partial<Server>): void {
-    const { servers } = cache.getState();
-    if (servers.some(isAffected)) {
-      cache.updateInBackground({
-        servers: servers.map((server) => (isAffected(server) ? { ...server, ...changes } : server)),
-      });
+  function updateServer(serverId: string, changes: Partial<Server>): void {
+    const nowMs = clock.now();
+    const { receivedServers } = refresher.refreshState.getState();
+    const server = [receivedServers, listStoredServers(cache.getState()), replacedServers]
+      .flat()
+      .find(({ id }) => id === serverId);
+    if (server) {
+      cache.updateInBackground((current) => storeServer(current, { ...server, ...changes }, nowMs));
     }
   }
 
   return {
+    ...refresher,
     cache,
-    refreshState,
     load: cache.load,
-    refresh,
+    listCandidates,
 
     async refreshIfStale(maxAgeMs = FRESH_LIST_MAX_AGE_MS) {
-      if (getCacheAgeMs(cache.getState(), clock.now()) > maxAgeMs) {
-        await refresh();
+      const list = cache.getState();
+      if (!hasUsableList(list, clock.now()) || getCacheAgeMs(list, clock.now()) > maxAgeMs) {
+        await refresher.refresh();
       }
     },
 
     recordProbe(serverId, latencyMs) {
-      updateServers((server) => server.id === serverId, {
-        probeLatencyMs: latencyMs,
-        lastProbeAt: getIsoTime(clock),
-        failedUntil: null,
-      });
+      const lastProbeAt = getIsoTime(clock);
+      updateServer(serverId, { probeLatencyMs: latencyMs, lastProbeAt, failedUntil: null });
     },
 
-    recordFailure(serverId) {
-      updateServers((server) => server.id === serverId, {
-        probeLatencyMs: null,
-        failedUntil: new Date(clock.now() + FAILURE_DURATION_MS).toISOString(),
-      });
-    },
-
-    clearRecentFailures(durationMs) {
-      const oldestFailedUntilMs = clock.now() - durationMs + FAILURE_DURATION_MS;
-      updateServers((server) => isMarkedFailed(server, oldestFailedUntilMs), { failedUntil: null });
+    markFailed(serverId) {
+      const failedUntil = new Date(clock.now() + FAILURE_DURATION_MS).toISOString();
+      updateServer(serverId, { probeLatencyMs: null, lastProbeAt: null, failedUntil });
     },
   };
-}
-
-function copyMeasurements(previousServers: Server[], fetchedServers: Server[]): Server[] {
-  const previousById = new Map(previousServers.map((server) => [server.id, server]));
-  return fetchedServers.map((server) => {
-    const { probeLatencyMs, lastProbeAt, failedUntil } = previousById.get(server.id) ?? server;
-    return { ...server, probeLatencyMs, lastProbeAt, failedUntil };
-  });
 }

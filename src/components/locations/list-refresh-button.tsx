@@ -28,10 +28,10 @@ export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps
   const isLargeText = useLargeText();
   const nowMs = useNow(30_000);
   const { connection, serverList } = useRuntime();
-  const { isRefreshing, hasRefreshFailed } = useStore(serverList.refreshState);
+  const { isRefreshing, failureCauses } = useStore(serverList.refreshState);
   const isOnline = useStore(connection.store, (state) => state.network.status === 'online');
 
-  const isCached = hasRefreshFailed || !isOnline;
+  const isCached = failureCauses.length > 0 || !isOnline;
   const ageKey = isCached ? 'locations.cached' : 'locations.updated';
   const ageLabel =
     nowMs - Date.parse(fetchedAt) < JUST_NOW_MAX_AGE_MS

@@ -1,125 +1,108 @@
-import { selectCandidateBatches } from '@/servers/candidate-selection';
-import type { Server } from '@/servers/server';
-import type { ServerList } from '@/servers/server-list';
-import {
-  FRESH_LIST_MAX_AGE_MS,
-  getUsableServers,
-  USABLE_LIST_MAX_AGE_MS,
-} from '@/servers/server-list-cache';
-import type { Clock } from '@/time/clock';
+import { RepeatedFailureLog } from '@/diagnostics/repeated-failure-log';
+import { rankByMeasurement } from '@/servers/candidate-selection';
+import { FRESH_LIST_MAX_AGE_MS } from '@/servers/server-list-cache';
+import { matchesCountry } from '@/settings/location-selection';
 import { sleep } from '@/time/sleep';
 
 import {
-  getNoServerCause,
-  type SearchRequest,
-  type SearchResult,
-  type ServerSearch,
-  type TunnelTarget,
-} from './server-search';
-import type { FailureReason, ProbeResult, RelayEndpoint, VpnEngine } from '../engine/vpn-engine';
+  getRelayEndpoint,
+  PROBE_TIMEOUT_MS,
+  type PassedProbe,
+  type RelayServices,
+} from './relay-prober';
+import { RelaySearchRun } from './relay-search-run';
+import type { ServerSearch, TunnelTarget } from './server-search';
+import type { ProbeResult } from '../engine/vpn-engine';
 
-const PROBE_TIMEOUT_MS = 3_000;
+/** Covers a login and the first requests through the tunnel. */
+const LOGIN_DURATION = { baseMs: 2_000, roundTripCount: 12 };
+/** Web servers close a connection that is not read for about a minute. */
+const MAX_DOWNLOAD_PAUSE_MS = 20_000;
 
-interface Dependencies {
-  engine: VpnEngine;
-  serverList: ServerList;
-  clock: Clock;
-}
+const OUTAGE_REFRESH_INTERVAL_MS = 60_000;
+/** The apps that were blocked catch up first. */
+const FIRST_SESSION_REFRESH_DELAY_MS = 5_000;
+const SESSION_REFRESH_INTERVAL_MS = 15 * 60_000;
+/** An hourly download would cost 31 MB of mobile data a day. */
+const METERED_SESSION_LIST_MAX_AGE_MS = 6 * FRESH_LIST_MAX_AGE_MS;
 
-interface FinishedProbe {
-  server: Server;
-  result: ProbeResult;
-}
-
-export function createRelaySearch({ engine, serverList, clock }: Dependencies): ServerSearch {
+export function createRelaySearch(services: RelayServices): ServerSearch {
+  const { engine, serverList, prober, network, clock, eventLog } = services;
+  const failureLog = new RepeatedFailureLog(eventLog, 'probe');
   let referenceIndex = 0;
+  let nextOutageRefreshAtMs = -Infinity;
 
-  function listServers(excludedServerIds: (string | null)[]): Server[] {
-    const servers = getUsableServers(serverList.cache.getState(), clock.now());
-    return servers.filter((server) => !excludedServerIds.includes(server.id));
+  function pauseDownloadForLogin(latencyMs: number): void {
+    const durationMs = LOGIN_DURATION.baseMs + LOGIN_DURATION.roundTripCount * latencyMs;
+    serverList.pauseDownload(Math.min(durationMs, MAX_DOWNLOAD_PAUSE_MS));
   }
 
-  /** Probes that finish after the tunnel is up still record their latency, to rank the fallbacks. */
-  async function probeServer(server: Server): Promise<FinishedProbe> {
-    const result = await engine.probeRelay(getRelayEndpoint(server), PROBE_TIMEOUT_MS);
+  function recordPeriodicProbe(result: ProbeResult): void {
     if (result.ok) {
-      serverList.recordProbe(server.id, result.latencyMs);
+      // The next stall starts with the reference that is most likely to answer.
+      referenceIndex = 0;
+      failureLog.recordSuccess();
+      pauseDownloadForLogin(result.latencyMs);
+    } else {
+      failureLog.recordFailure(result.reason);
     }
-    return { server, result };
-  }
-
-  async function findTarget(request: SearchRequest): Promise<SearchResult> {
-    const { selectedCountry, excludedServerIds, avoidedServerIds, signal } = request;
-    await serverList.refreshIfStale(
-      request.isFirstSearch ? FRESH_LIST_MAX_AGE_MS : USABLE_LIST_MAX_AGE_MS,
-    );
-    if (listServers([]).length === 0) {
-      return { ok: false, cause: 'serverListUnavailable' };
-    }
-    const batches = [
-      listServers([...excludedServerIds, ...avoidedServerIds]),
-      listServers(excludedServerIds).filter((server) => avoidedServerIds.includes(server.id)),
-    ].flatMap((servers) => selectCandidateBatches(servers, selectedCountry, clock.now()));
-
-    const failureReasons = new Map<string, FailureReason>();
-    for (const batch of batches) {
-      if (signal.aborted) {
-        break;
-      }
-      request.onBatchStart(batch.length);
-      const pendingProbes = new Map(batch.map((server) => [server, probeServer(server)]));
-
-      // The first probe to pass has the lowest latency, so nothing waits for the others.
-      while (pendingProbes.size > 0) {
-        const { server, result } = await Promise.race([...pendingProbes.values()]);
-        if (result.ok) {
-          failureReasons.forEach((_, serverId) => serverList.recordFailure(serverId));
-          return { ok: true, target: createTarget(server, result.latencyMs) };
-        }
-        pendingProbes.delete(server);
-        failureReasons.set(server.id, result.reason);
-      }
-    }
-    const hasUnverifiedRelay = [...failureReasons.values()].includes('certificateInvalid');
-    return {
-      ok: false,
-      cause: hasUnverifiedRelay ? 'certificateInvalid' : getNoServerCause(selectedCountry),
-    };
   }
 
   return {
-    findTarget,
-    markFailed: serverList.recordFailure,
-    refreshStaleServers: () => void serverList.refreshIfStale(),
+    markFailed: serverList.markFailed,
 
-    probeTarget: async (target) =>
-      target.source === 'free' && (await engine.probeRelay(target.relay, PROBE_TIMEOUT_MS)).ok,
+    async findTarget(request) {
+      const result = await new RelaySearchRun(request, services).findRelay();
+      if (!result.ok) {
+        return result;
+      }
+      pauseDownloadForLogin(result.latencyMs);
+      return { ok: true, target: createTarget(result) };
+    },
+
+    async probeTarget(target) {
+      if (target.source !== 'free') {
+        return false;
+      }
+      const result = await engine.probeRelay(target.relay, PROBE_TIMEOUT_MS);
+      recordPeriodicProbe(result);
+      return result.ok;
+    },
 
     async probeReference(selectedCountry, excludedServerId) {
-      const [batch = []] = selectCandidateBatches(
-        listServers([excludedServerId]),
-        selectedCountry,
-        clock.now(),
+      const servers = rankByMeasurement(serverList.listCandidates(), clock.now()).filter(
+        (server) => matchesCountry(selectedCountry, server) && server.id !== excludedServerId,
       );
-      const server = batch[referenceIndex++ % batch.length];
-      return server !== undefined && (await probeServer(server)).result.ok;
+      const server = servers[referenceIndex % servers.length];
+      if (!server) {
+        return false;
+      }
+      referenceIndex += 1;
+      const result = await prober.startProbe(server);
+      recordPeriodicProbe(result);
+      return result.ok;
+    },
+
+    refreshStaleServers() {
+      if (clock.getElapsedMs() >= nextOutageRefreshAtMs) {
+        nextOutageRefreshAtMs = clock.getElapsedMs() + OUTAGE_REFRESH_INTERVAL_MS;
+        void serverList.refreshIfStale();
+      }
     },
 
     async maintainSession(signal) {
-      await sleep(clock, FRESH_LIST_MAX_AGE_MS, signal);
+      await sleep(clock, FIRST_SESSION_REFRESH_DELAY_MS, signal);
       while (!signal.aborted) {
-        await serverList.refreshIfStale();
-        await sleep(clock, FRESH_LIST_MAX_AGE_MS, signal);
+        await serverList.refreshIfStale(
+          network.getState().isMetered ? METERED_SESSION_LIST_MAX_AGE_MS : FRESH_LIST_MAX_AGE_MS,
+        );
+        await sleep(clock, SESSION_REFRESH_INTERVAL_MS, signal);
       }
     },
   };
 }
 
-function getRelayEndpoint({ ip, port, hostName }: Server): RelayEndpoint {
-  return { ip, port, tlsServerName: `${hostName}.opengw.net` };
-}
-
-function createTarget(server: Server, latencyMs: number): TunnelTarget {
+function createTarget({ server, latencyMs }: PassedProbe): TunnelTarget {
   return {
     source: 'free',
     serverId: server.id,

@@ -66,7 +66,6 @@ export function createRuntimeCommands(runtime: AppRuntime) {
     clearExcludedPackages: () => excludedApps.update({ apps: [] }),
 
     refreshServerList: serverList.refresh,
-    clearRecentFailures: serverList.clearRecentFailures,
     listFailedRelayIps: () =>
       serverList.cache
         .getState()

@@ -54,7 +54,7 @@ export function createLinuxServices(
     engine,
     system: createNativeSystemIntegration(bridge),
     secureStorage: new FileStorage(`${APP_DATA_DIRECTORY}/secure-storage`),
-    relayListClient: createRelayListClient(httpClient, config.relayListUrls[0]!),
+    relayListClient: createRelayListClient(engine),
     ipLookup: createIpLookup(config.ipLookupUrl, create({ adapter: sendWithCallTimeout })),
     isInForeground: createDerivedStore(phone, (state) => state.isAppInFront),
     premiumServices: {

@@ -1,24 +1,64 @@
-import { create, type AxiosProgressEvent } from 'axios';
+import type { HttpTransport } from '@/api/http-transport';
+import { createRelayListClient } from '@/api/relay-list-client';
 
-import { createRelayListClient, MAX_RELAY_LIST_BYTES } from '@/api/relay-list-client';
-
-function fetchListWithProgress(progress: Pick<AxiosProgressEvent, 'loaded' | 'total'>) {
-  const httpClient = create({
-    async adapter(config) {
-      config.onDownloadProgress?.({ ...progress, bytes: 1, lengthComputable: 'total' in progress });
-      return { status: 200, statusText: 'OK', data: 'list', headers: {}, config };
-    },
-  });
-  return createRelayListClient(httpClient, 'https://relays.tern.example').fetchCsv();
+function createTransport(chunks: string[]) {
+  return {
+    getSnapshot: jest.fn(),
+    sendProtectedRequest: jest.fn(),
+    openDownload: jest.fn().mockResolvedValue({ ok: true, status: 200 }),
+    readDownload: jest
+      .fn()
+      .mockImplementation(async () => ({ ok: true, text: chunks.shift() ?? null })),
+    closeDownload: jest.fn(),
+  };
 }
 
-test('returns a list of up to 16 MB', async () => {
-  await expect(fetchListWithProgress({ loaded: MAX_RELAY_LIST_BYTES })).resolves.toBe('list');
+function downloadList(
+  transport: HttpTransport,
+  onText: (text: string) => Promise<void> = jest.fn(),
+  signal = new AbortController().signal,
+) {
+  const url = 'https://relays.tern.example';
+  return createRelayListClient(transport).downloadList({ url, signal, onText });
+}
+
+test('hands on each chunk in order', async () => {
+  const onText = jest.fn();
+
+  await downloadList(createTransport(['first', 'second']), onText);
+
+  expect(onText.mock.calls).toEqual([['first'], ['second']]);
 });
 
-test.each([{ loaded: MAX_RELAY_LIST_BYTES + 1 }, { loaded: 1, total: MAX_RELAY_LIST_BYTES + 1 }])(
-  'aborts a download at progress %j',
-  async (progress) => {
-    await expect(fetchListWithProgress(progress)).rejects.toMatchObject({ code: 'ERR_CANCELED' });
-  },
-);
+test('rejects with the reason of a failed connection', async () => {
+  const transport = createTransport([]);
+  transport.openDownload.mockResolvedValue({ ok: false, reason: 'certificateInvalid' });
+
+  await expect(downloadList(transport)).rejects.toMatchObject({ code: 'certificateInvalid' });
+});
+
+test('rejects with the reason of a failed read', async () => {
+  const transport = createTransport([]);
+  transport.readDownload.mockResolvedValue({ ok: false, reason: 'timeout' });
+
+  await expect(downloadList(transport)).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test('rejects an error status, and closes the download', async () => {
+  const transport = createTransport(['Service Unavailable']);
+  transport.openDownload.mockResolvedValue({ ok: true, status: 503 });
+
+  await expect(downloadList(transport)).rejects.toMatchObject({ code: 'httpError' });
+  expect(transport.closeDownload).toHaveBeenCalledTimes(1);
+});
+
+test('an abort closes the download immediately', async () => {
+  const transport = createTransport([]);
+  const abortController = new AbortController();
+  const download = downloadList(transport, jest.fn(), abortController.signal);
+
+  abortController.abort();
+
+  expect(transport.closeDownload).toHaveBeenCalledTimes(1);
+  await download;
+});

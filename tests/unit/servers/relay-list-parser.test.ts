@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
-import { MAX_RELAY_LIST_BYTES } from '@/api/relay-list-client';
-import { parseRelayList } from '@/servers/relay-list-parser';
+import { MAX_LIST_LENGTH, parseRelayList, RelayListParser } from '@/servers/relay-list-parser';
 import { serverSchema } from '@/servers/server';
 
 import { formatRelayList, type RelayRow } from '../../../dev/fakes/relay-list-csv';
@@ -95,7 +94,7 @@ test.each(['', 'Server error', '<html><body>Sign in</body></html>'])('refuses %j
 });
 
 test('refuses a list above 16 MB', () => {
-  const csvText = ONE_RELAY_CSV.padEnd(MAX_RELAY_LIST_BYTES + 1);
+  const csvText = ONE_RELAY_CSV.padEnd(MAX_LIST_LENGTH + 1);
 
   expect(() => parseRelayList(csvText)).toThrow('exceeds the limit');
 });
@@ -147,5 +146,25 @@ describe('properties', () => {
     );
 
     fc.assert(property, parameters);
+  });
+});
+
+describe('a list that arrives in chunks', () => {
+  const csvText = formatRelayList([createRelayRow(), createRelayRow({ hostName: 'vpn2' })]);
+
+  test('gives the same relays wherever it is split', () => {
+    for (let index = 0; index <= csvText.length; index += 1) {
+      const parser = new RelayListParser();
+      parser.appendText(csvText.slice(0, index));
+      parser.appendText(csvText.slice(index));
+
+      expect(parser.finishList()).toEqual(parseRelayList(csvText));
+    }
+  });
+
+  test('yields a relay as soon as its line is complete', () => {
+    const servers = new RelayListParser().appendText(csvText.slice(0, -20));
+
+    expect(servers.map((server) => server.hostName)).toEqual(['vpn1']);
   });
 });

@@ -6,6 +6,23 @@ import { ManualClock } from '../support/manual-clock';
 
 const PURCHASE_TOKEN = 'ABCD2345EFGH6789';
 
+const RELEASED_RELAY = {
+  id: 'vpn7@192.0.2.7',
+  source: 'free',
+  hostName: 'vpn7',
+  ip: '192.0.2.7',
+  countryCode: 'KR',
+  countryName: 'Korea Republic of',
+  score: 5000,
+  listPingMs: null,
+  speedBps: 90_000_000,
+  sessions: 3,
+  port: 995,
+  probeLatencyMs: 38,
+  lastProbeAt: '2027-01-01T00:00:00.000Z',
+  failedUntil: null,
+};
+
 // Records as released versions wrote them. Never edit one: add the next version beside it.
 const RELEASED_RECORDS = [
   {
@@ -40,26 +57,11 @@ const RELEASED_RECORDS = [
     key: 'tern.serverList',
     version: 1,
     readValue: (runtime: AppRuntime) => runtime.serverList.cache.getState(),
+    // This version did not store the network on which it measured a latency.
+    migratedFields: { servers: [{ ...RELEASED_RELAY, probeLatencyMs: null }] },
     data: {
       fetchedAt: '2027-01-01T00:00:00.000Z',
-      servers: [
-        {
-          id: 'vpn7@192.0.2.7',
-          source: 'free',
-          hostName: 'vpn7',
-          ip: '192.0.2.7',
-          countryCode: 'KR',
-          countryName: 'Korea Republic of',
-          score: 5000,
-          listPingMs: null,
-          speedBps: 90_000_000,
-          sessions: 3,
-          port: 995,
-          probeLatencyMs: 38,
-          lastProbeAt: '2027-01-01T00:00:00.000Z',
-          failedUntil: null,
-        },
-      ],
+      servers: [RELEASED_RELAY],
     },
   },
   {
@@ -123,10 +125,10 @@ async function startRuntimeWithCorruptRecord(key: string) {
 
 test.each(RELEASED_RECORDS)(
   '$key version $version loads with every field',
-  async ({ readValue, data }) => {
+  async ({ readValue, data, migratedFields }) => {
     const runtime = await startRuntimeWithStorage(createReleasedStorage());
 
-    expect(readValue(runtime)).toMatchObject(data);
+    expect(readValue(runtime)).toMatchObject({ ...data, ...migratedFields });
   },
 );
 
@@ -158,8 +160,10 @@ test.each([
 ])('with a corrupt %s, the app starts and every other record is intact', async (corruptKey) => {
   const { runtime, storage } = await startRuntimeWithCorruptRecord(corruptKey);
 
-  for (const { key, readValue, data } of RELEASED_RECORDS.filter(({ key }) => key !== corruptKey)) {
-    expect(readValue(runtime)).toMatchObject(data);
+  for (const { key, readValue, data, migratedFields } of RELEASED_RECORDS.filter(
+    ({ key }) => key !== corruptKey,
+  )) {
+    expect(readValue(runtime)).toMatchObject({ ...data, ...migratedFields });
     expect(storage.values.get(key)).toBe(createReleasedStorage().values.get(key));
   }
 });
