@@ -32,7 +32,7 @@ const runtime = registerApp({
   isInForeground: createForegroundStore(),
   getDeviceLanguageTags,
   uses24HourClock,
-  premiumServices: config.premium && createDevicePremiumServices(config.premium, httpClient),
+  premiumServices: config.premium && createDevicePremiumServices(config.premium, nativeVpnEngine),
   ...createDeviceSpeedTestServices(config.speedTest),
 });
 

@@ -40,7 +40,11 @@ export function createFakePremiumServices({
         ? getAdapter(['xhr', 'http'])(request)
         : operator.handleRequest(request),
   });
-  const operatorApi = createOperatorApi(httpClient, operatorApiUrl ?? config.operatorApiUrl);
+  const operatorApi = createOperatorApi(
+    httpClient,
+    operatorApiUrl ?? config.operatorApiUrl,
+    operator,
+  );
   // Test tokens are no secret. In `storage`, a simulated purchase survives a reload.
   const billing = new FakeBilling(config, clock, storage, operator);
 

@@ -1,5 +1,6 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
+import type { ConnectionFailureReason, DownloadFailure } from '@/api/http-transport';
 import {
   peerRequestSchema,
   verifyRequestSchema,
@@ -41,6 +42,8 @@ interface OperatorBehavior {
   /** The stub gets the requests also when the preview has a real API. */
   replacesRealApi: boolean;
   isReachable: boolean;
+  /** What the engine reports while `isReachable` is false. */
+  connectionFailure: ConnectionFailureReason;
   /** Beyond the request's timeout, the request times out. */
   responseDelayMs: number;
   /** Sent in place of every response, as a failing API or a proxy does. */
@@ -127,6 +130,13 @@ export class StubOperator {
     const response = this.behavior.forcedResponse ?? this.routeRequest(request);
     return { ...response, statusText: '', headers: {}, config };
   }
+
+  /** The client opens a download only to learn why a request has failed. */
+  async openDownload(): Promise<DownloadFailure> {
+    return { ok: false, reason: this.behavior.connectionFailure };
+  }
+
+  async closeDownload(): Promise<void> {}
 
   private routeRequest(request: RecordedRequest): StubResponse {
     const json: unknown = request.body && JSON.parse(request.body);
@@ -245,6 +255,7 @@ function createDefaultBehavior(clock: Clock): OperatorBehavior {
   return {
     replacesRealApi: false,
     isReachable: true,
+    connectionFailure: 'unreachable',
     responseDelayMs: 250,
     forcedResponse: null,
     expiresAtMs: clock.now() + PERIOD_MS,

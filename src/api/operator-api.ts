@@ -1,6 +1,7 @@
 import { AxiosError, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod/v3';
 
+import type { HttpTransport } from './http-transport';
 import {
   errorResponseSchema,
   peerResponseSchema,
@@ -18,10 +19,16 @@ import {
 } from './operator-schemas';
 
 const TIMEOUT_MS = 10_000;
+const DIAGNOSIS_TIMEOUT_MS = 3_000;
 
 /** `unexpectedResponse` is not the API's: a proxy or a sign-in page can send a 401 or 403 too. */
 export type OperatorFailureReason =
-  ErrorCode | 'networkError' | 'timeout' | 'cancelled' | 'unexpectedResponse';
+  | ErrorCode
+  | 'networkError'
+  | 'certificateInvalid'
+  | 'timeout'
+  | 'cancelled'
+  | 'unexpectedResponse';
 
 /** A failure carries no axios error, because that holds the request's tokens and could be logged. */
 export type OperatorResult<T> =
@@ -43,11 +50,48 @@ export interface OperatorApi {
   ): Promise<OperatorResult<PeerResponse>>;
 }
 
-export function createOperatorApi(httpClient: AxiosInstance, baseUrl: string): OperatorApi {
+export function createOperatorApi(
+  httpClient: AxiosInstance,
+  baseUrl: string,
+  transport: Pick<HttpTransport, 'openDownload' | 'closeDownload'>,
+): OperatorApi {
+  let diagnosisCount = 0;
+
+  /** React Native reports a refused certificate as any other network error. The engine does not. */
+  async function isCertificateInvalid(): Promise<boolean> {
+    const downloadId = `operator-health-${++diagnosisCount}`;
+    const url = httpClient.getUri({ baseURL: baseUrl, url: '/health' });
+    const result = await transport.openDownload({
+      downloadId,
+      url,
+      inactivityTimeoutMs: DIAGNOSIS_TIMEOUT_MS,
+    });
+    await transport.closeDownload(downloadId);
+    return !result.ok && result.reason === 'certificateInvalid';
+  }
+
+  async function diagnoseFailure(
+    error: unknown,
+    durationMs: number,
+  ): Promise<OperatorFailureReason> {
+    const code = isAxiosError(error) ? error.code : null;
+    if (code === AxiosError.ERR_CANCELED) {
+      return 'cancelled';
+    }
+    // The timeout of a protected request has no code of its own.
+    if (code === AxiosError.ECONNABORTED || durationMs >= TIMEOUT_MS) {
+      return 'timeout';
+    }
+    return (await isCertificateInvalid().catch(() => false))
+      ? 'certificateInvalid'
+      : 'networkError';
+  }
+
   async function sendRequest<T>(
     config: AxiosRequestConfig,
     responseSchema: z.ZodType<T>,
   ): Promise<OperatorResult<T>> {
+    const startedAtMs = performance.now();
     try {
       const { status, data } = await httpClient.request({
         ...config,
@@ -62,7 +106,7 @@ export function createOperatorApi(httpClient: AxiosInstance, baseUrl: string): O
       const errorBody = errorResponseSchema.safeParse(data);
       return { ok: false, reason: errorBody.data?.code ?? 'unexpectedResponse' };
     } catch (error) {
-      return { ok: false, reason: getTransportFailureReason(error) };
+      return { ok: false, reason: await diagnoseFailure(error, performance.now() - startedAtMs) };
     }
   }
 
@@ -92,16 +136,4 @@ function buildEntitledConfig({
   signal,
 }: EntitledRequestOptions): AxiosRequestConfig {
   return { headers: { Authorization: `Bearer ${entitlementToken}` }, signal };
-}
-
-function getTransportFailureReason(error: unknown): OperatorFailureReason {
-  switch (isAxiosError(error) && error.code) {
-    case AxiosError.ERR_CANCELED:
-      return 'cancelled';
-    case AxiosError.ECONNABORTED:
-    case AxiosError.ETIMEDOUT:
-      return 'timeout';
-    default:
-      return 'networkError';
-  }
 }

@@ -1,8 +1,9 @@
-import type { AxiosInstance } from 'axios';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
+import { createHttpClient } from '@/api/http-client';
+import type { HttpTransport } from '@/api/http-transport';
 import { createOperatorApi } from '@/api/operator-api';
 import type { PremiumConfig } from '@/config/app-config';
 import { secureStorage } from '@/native/secure-storage';
@@ -26,11 +27,11 @@ const browser: CheckoutBrowser = {
 
 export function createDevicePremiumServices(
   config: PremiumConfig,
-  httpClient: AxiosInstance,
+  transport: HttpTransport,
 ): PremiumServices {
   return {
     billing: createCheckoutBilling({ config, browser, secureStorage, random }),
-    operatorApi: createOperatorApi(httpClient, config.operatorApiUrl),
+    operatorApi: createOperatorApi(createHttpClient(transport), config.operatorApiUrl, transport),
     random,
   };
 }

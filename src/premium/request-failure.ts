@@ -1,8 +1,15 @@
 import type { OperatorApi, OperatorFailureReason, OperatorResult } from '@/api/operator-api';
 import type { EventLog } from '@/diagnostics/event-log';
 
+const REQUEST_FAILURES = [
+  'unreachable',
+  'certificateInvalid',
+  'rateLimited',
+  'serverError',
+] as const;
+
 /** A failed request that says nothing about the subscription, by the cause that users are told. */
-export type RequestFailure = 'unreachable' | 'rateLimited' | 'serverError';
+export type RequestFailure = (typeof REQUEST_FAILURES)[number];
 
 export function getRequestFailure(reason: OperatorFailureReason): RequestFailure {
   switch (reason) {
@@ -11,6 +18,8 @@ export function getRequestFailure(reason: OperatorFailureReason): RequestFailure
     case 'cancelled':
     case 'unexpectedResponse':
       return 'unreachable';
+    case 'certificateInvalid':
+      return reason;
     case 'tooManyRequests':
       return 'rateLimited';
     default:
@@ -18,8 +27,8 @@ export function getRequestFailure(reason: OperatorFailureReason): RequestFailure
   }
 }
 
-export function isRequestFailure(result: string | null): result is RequestFailure {
-  return result === 'unreachable' || result === 'rateLimited' || result === 'serverError';
+export function isRequestFailure(result: string): result is RequestFailure {
+  return REQUEST_FAILURES.some((failure) => failure === result);
 }
 
 /** Entitlement tokens are short-lived, and a cancelled request has not failed. */

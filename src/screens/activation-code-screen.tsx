@@ -26,6 +26,7 @@ const FAILURE_RESULTS = [
   'expired',
   'revoked',
   'unreachable',
+  'certificateInvalid',
   'rateLimited',
   'serverError',
   'storageFailure',

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { create } from 'axios';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
@@ -35,7 +34,7 @@ async function payInBrowser() {
   const app = await renderApp({
     route: '/settings',
     prepare(fakes) {
-      const { billing } = createDevicePremiumServices(SAMPLE_CONFIG.premium, create());
+      const { billing } = createDevicePremiumServices(SAMPLE_CONFIG.premium, fakes.engine);
       fakes.premiumServices.billing = billing;
     },
   });

@@ -11,6 +11,7 @@ import { createPremiumService, type PremiumService } from '@/premium/premium-ser
 
 import { PAID_PERIOD, startCheckoutPage } from './support/checkout-page';
 import { setUpOperator } from './support/operator-fixture';
+import { FakeHttpTransport } from '../../dev/fakes/fake-http-transport';
 import { MemoryStorage } from '../../dev/fakes/memory-storage';
 import { SAMPLE_CONFIG } from '../../dev/fakes/sample-config';
 import { revokeSubscription } from '../../server/repositories/subscriptions';
@@ -43,7 +44,7 @@ async function startOperator() {
     const premium = createPremiumService({
       ...services,
       billing: createCheckoutBilling(services),
-      operatorApi: createOperatorApi(create({ proxy: false }), apiUrl),
+      operatorApi: createOperatorApi(create({ proxy: false }), apiUrl, new FakeHttpTransport()),
       eventLog: createEventLog(services),
     });
     await premium.load();

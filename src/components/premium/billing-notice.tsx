@@ -9,6 +9,7 @@ import { Notice } from '@/ui/notice';
 
 const FAILURE_RESULTS = [
   'unreachable',
+  'certificateInvalid',
   'rateLimited',
   'serverError',
   'renewalPending',

@@ -11,6 +11,7 @@ import type { GatewayProbes } from './gateway-probes';
 import { rankGateways, type RankedGateway } from './gateway-ranking';
 import {
   getNoServerCause,
+  type SearchFailureCause,
   type SearchRequest,
   type SearchResult,
   type ServerSearch,
@@ -24,6 +25,7 @@ const FAILURE_DURATION_MS = 30 * 60_000;
 const LIST_RETRY_INTERVAL_MS = 10_000;
 /** This many unanswered handshakes mean blocked UDP, and each further one would cost 12 s. */
 const MAX_FAILED_LOGIN_COUNT = 3;
+const API_FAILURE_CAUSES: SearchFailureCause[] = ['operatorUnreachable', 'certificateInvalid'];
 
 type GatewayTarget = Extract<TunnelTarget, { source: 'premium' }>;
 
@@ -144,7 +146,7 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
       }
 
       const result = await searchListedGateways(request).catch(convertPremiumError);
-      return heldTarget && !result.ok && result.cause === 'operatorUnreachable'
+      return heldTarget && !result.ok && API_FAILURE_CAUSES.includes(result.cause)
         ? { ok: true, target: { ...heldTarget, latencyMs: null } }
         : result;
     },
@@ -197,6 +199,12 @@ function convertPremiumError(error: unknown): SearchResult {
   if (!(error instanceof PremiumError)) {
     throw error;
   }
-  const isRefused = error.reason === 'notSubscribed';
-  return { ok: false, cause: isRefused ? 'subscriptionExpired' : 'operatorUnreachable' };
+  switch (error.reason) {
+    case 'notSubscribed':
+      return { ok: false, cause: 'subscriptionExpired' };
+    case 'certificateInvalid':
+      return { ok: false, cause: 'certificateInvalid' };
+    default:
+      return { ok: false, cause: 'operatorUnreachable' };
+  }
 }

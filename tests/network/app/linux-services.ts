@@ -59,7 +59,7 @@ export function createLinuxServices(
     isInForeground: createDerivedStore(phone, (state) => state.isAppInFront),
     premiumServices: {
       billing: fakes.billing,
-      operatorApi: createOperatorApi(httpClient, OPERATOR_API_URL),
+      operatorApi: createOperatorApi(httpClient, OPERATOR_API_URL, engine),
       random: webcrypto,
     },
   };

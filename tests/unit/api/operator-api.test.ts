@@ -10,8 +10,9 @@ function createApi(status: number, body: unknown) {
     return { status, statusText: '', data, headers: {}, config };
   });
   const httpClient = create({ adapter });
-  const api = createOperatorApi(httpClient, 'https://tern.example/api/');
-  return { api, adapter, httpClient, getRequest: () => adapter.mock.calls[0]![0] };
+  const transport = { openDownload: jest.fn(), closeDownload: jest.fn() };
+  const api = createOperatorApi(httpClient, 'https://tern.example/api/', transport);
+  return { api, adapter, transport, httpClient, getRequest: () => adapter.mock.calls[0]![0] };
 }
 
 test('appends the route to the path of the base URL', async () => {
@@ -72,4 +73,15 @@ test('reports a timeout', async () => {
   adapter.mockRejectedValue(new AxiosError('timeout exceeded', AxiosError.ECONNABORTED));
 
   expect(await api.listServers(ENTITLEMENT)).toEqual({ ok: false, reason: 'timeout' });
+});
+
+test.each([
+  ['certificateInvalid', 'certificateInvalid'],
+  ['unreachable', 'networkError'],
+])('reports a network error that the engine calls %s as %s', async (engineReason, reason) => {
+  const { api, adapter, transport } = createApi(200, { servers: [] });
+  adapter.mockRejectedValue(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+  transport.openDownload.mockResolvedValue({ ok: false, reason: engineReason });
+
+  expect(await api.listServers(ENTITLEMENT)).toEqual({ ok: false, reason });
 });

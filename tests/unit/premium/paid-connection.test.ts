@@ -123,6 +123,16 @@ describe('with the operator unreachable', () => {
     expect(app.engine.startedIps).toEqual([]);
   });
 
+  test('a refused certificate is named', async () => {
+    const app = await startSubscribedRuntime();
+    app.operator.behavior.isReachable = false;
+    app.operator.behavior.connectionFailure = 'certificateInvalid';
+
+    await app.connect();
+
+    expect(app.getState().errorCode).toBe('certificateInvalid');
+  });
+
   test('Retry connects once it is reachable again', async () => {
     const app = await startSubscribedRuntime();
     app.operator.behavior.isReachable = false;
