@@ -1,16 +1,19 @@
 import { DEFAULT_SNOOZE_MINUTES } from '@/connection-status/snooze';
 import type { HeadlessTaskData } from '@/native/system-integration';
 import { waitForState } from '@/storage/wait-for-state';
+import type { ConnectionController } from '@/vpn/connection-controller';
 import { isSessionActive, isStable } from '@/vpn/connection-state';
 
 import type { AppRuntime } from './app-runtime';
 
 /** Runs a command from the tile, the widget, the notification or the system, with no React tree. */
-export async function runHeadlessTask(runtime: AppRuntime, data: HeadlessTaskData): Promise<void> {
-  const { ready, connection, services } = runtime;
+export async function runHeadlessTask(
+  { ready, connection, services }: AppRuntime,
+  data: HeadlessTaskData,
+): Promise<void> {
   try {
     await ready;
-    await runCommand(runtime, data);
+    runCommand(connection, data);
 
     await waitForState(connection.store, isStable);
     if (!isSessionActive(connection.store.getState())) {
@@ -23,19 +26,16 @@ export async function runHeadlessTask(runtime: AppRuntime, data: HeadlessTaskDat
   }
 }
 
-async function runCommand(
-  { connection, services }: AppRuntime,
+function runCommand(
+  connection: ConnectionController,
   { command, sentAtMs, snoozeMinutes = DEFAULT_SNOOZE_MINUTES }: HeadlessTaskData,
-): Promise<void> {
+): void {
   switch (command) {
     case 'connect':
     case 'disconnect':
       return connection.handleTap(command, sentAtMs);
-    case 'snooze': {
-      // Lockdown may have been turned on since the notification was drawn, and would cut all traffic.
-      const { isLockdownEnabled } = await services.system.getOverrides();
-      return isLockdownEnabled ? undefined : connection.snooze(snoozeMinutes);
-    }
+    case 'snooze':
+      return connection.snooze(snoozeMinutes);
     case 'changeServer':
       return connection.changeServer();
     case 'restore':
