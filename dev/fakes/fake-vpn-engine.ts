@@ -139,11 +139,12 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
     }
   }
 
+  /** Android reports it only while an interface is open. */
   revokePermission(): void {
     this.permission = 'notGranted';
-    this.startupPlan = { ...this.startupPlan, isSessionRequested: false, resumeAtMs: null };
-    void this.endSession();
-    this.emitEvent({ type: 'revoked' });
+    if (this.interfaceConfig) {
+      this.reportRevocation();
+    }
   }
 
   emitEvent(event: EngineEvent): void {
@@ -212,6 +213,9 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
       return;
     }
     void this.stopTunnel();
+    if (this.permission !== 'granted') {
+      this.reportRevocation();
+    }
     if (this.permission !== 'granted' || !this.behavior.canOpenInterface) {
       throw new Error(`Cannot open the interface with permission ${this.permission}`);
     }
@@ -289,6 +293,12 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
     }
     this.setTunnel(result.ok ? { tunnelId, ip, isStalled: false } : null);
     return result;
+  }
+
+  private reportRevocation(): void {
+    this.startupPlan = { ...this.startupPlan, isSessionRequested: false, resumeAtMs: null };
+    void this.endSession();
+    this.emitEvent({ type: 'revoked' });
   }
 
   private setTunnel(tunnel: FakeVpnEngine['tunnel']): void {

@@ -88,9 +88,13 @@ export class ConnectionController {
     // An event can overtake the snapshot that it outdates.
     const earlyEvents: EngineEvent[] = [];
     const stopBuffering = engine.subscribe((event) => earlyEvents.push(event));
-    this.applySnapshot(await engine.getSnapshot());
-    this.subscribeToChanges();
-    stopBuffering();
+    try {
+      this.applySnapshot(await engine.getSnapshot());
+      this.subscribeToChanges();
+    } finally {
+      // Native code handles Disconnect itself only while nothing listens.
+      stopBuffering();
+    }
     earlyEvents.forEach((event) => this.handleEngineEvent(event));
   }
 

@@ -98,6 +98,15 @@ test('another VPN is not displaced', async () => {
   expect(app.engine).toMatchObject({ hasOtherVpn: true, interfaceConfig: null });
 });
 
+test('watching continues after another VPN has taken over once', async () => {
+  const app = await startAutoConnectedSession();
+
+  app.engine.revokePermission();
+  await app.advanceUntilStable();
+
+  expect(app.engine.startupPlan.isWatchingNetworks).toBe(true);
+});
+
 test('consent that is granted on a matching Wi-Fi connects', async () => {
   const app = await startRuntime({ autoConnect: 'anyWifi' });
   await app.advanceUntil((state) => state.errorCode === 'consentMissing');

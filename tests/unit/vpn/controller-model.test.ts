@@ -37,7 +37,7 @@ function checkSequences({ observeCommand, checkEnd }: Property) {
         await checkEnd?.(app);
       },
     ),
-    { seed: Number(process.env.SEED ?? 20270101), numRuns: 300 },
+    { seed: 20270101, numRuns: 300 },
   );
 }
 

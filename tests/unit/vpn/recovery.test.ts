@@ -208,3 +208,14 @@ test('another VPN taking over ends in idle with no reconnect', async () => {
   expect(app.getState()).toMatchObject({ status: 'idle', errorCode: 'revoked' });
   expect(app.engine.startedIps).toHaveLength(1);
 });
+
+test('a takeover while the interface is closed is reported by the next login', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const app = await startConnectedRuntime({ killSwitch: false });
+  app.engine.dropTunnel();
+
+  app.engine.revokePermission();
+  await app.clock.advanceBy(HOUR_MS);
+
+  expect(app.getState()).toMatchObject({ status: 'idle', errorCode: 'revoked' });
+});

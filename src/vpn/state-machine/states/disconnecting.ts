@@ -26,7 +26,8 @@ export function handleDisconnecting(
     case 'revoked':
       return stopAfterRevocation(context);
     case 'engineFailed':
-      return enterFailed('engineFailure', 1, context);
+      // The call that reveals a revocation also rejects.
+      return event.isInterfaceOpen ? enterFailed('engineFailure', 1, context) : keepState(state);
     case 'disconnect':
     case 'snooze':
     case 'changeServer':

@@ -2,7 +2,7 @@
 import type { StopReason } from '../../connection-state';
 import { createAttempt, createSession, FIRST_CONNECT, IMMEDIATE_RECONNECT } from '../attempt';
 import { getWifiId, matchesAutoConnect } from '../auto-connect';
-import { enterState, prependEffects, type Context, type Transition } from '../transition';
+import { enterState, type Context, type Transition } from '../transition';
 import type { SessionEndEvent } from '../tunnel-event';
 import type { Attempt, CheckingConsentState, IdleState, Session } from '../tunnel-state';
 import { enterError, enterFailed } from './errors';
@@ -73,10 +73,7 @@ export function endSession(
 }
 
 export function stopAfterRevocation(context: Context): Transition {
-  return prependEffects(
-    [{ type: 'saveSettings', changes: { vpnPermissionGranted: false } }],
-    enterDisconnecting(createStoppedState('revoked', context)),
-  );
+  return enterDisconnecting(createStoppedState('revoked', context));
 }
 
 /** Returns an idle state that auto-connect does not leave on the current Wi-Fi. */
