@@ -3,7 +3,12 @@ import { Animated } from 'react-native';
 /** Removes the browser's own drawing of inputs, and lets a finger scroll over a swipeable row. */
 const STYLE_SHEET = `
   input { min-width: 0; outline: none; }
-  input[type='checkbox'] + div { border-radius: inherit; }
+  input[type='checkbox'] + div {
+    border-radius: inherit;
+    background-position: center;
+    background-repeat: no-repeat;
+    background-size: 75%;
+  }
   input[type='checkbox']:not(:checked) + div { background-color: transparent; }
   [style*='touch-action: none'] { touch-action: pan-y !important; }
 `;

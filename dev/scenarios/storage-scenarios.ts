@@ -50,13 +50,17 @@ export const storageScenarios: ScenarioGroup = {
     'unreadable-settings': ({ fakes, runtime }) =>
       failReads(fakes.storage, 'tern.settings', runtime.settings),
 
-    'unreadable-settings-blocked': async ({ fakes, runtime }) => {
+    'unreadable-settings-at-start': async ({ fakes, runtime }) => {
       await failReads(fakes.storage, 'tern.settings', runtime.settings);
+      fakes.engine.permission = 'granted';
       runtime.connection.restoreSession();
     },
 
     'unreadable-apps': ({ fakes, runtime }) =>
       failReads(fakes.storage, 'tern.excludedApps', runtime.excludedApps),
+
+    'unreadable-subscription': ({ fakes, runtime }) =>
+      failReads(fakes.storage, 'tern.subscription', runtime.premium!.records[0]!),
 
     'unreadable-speed-history': ({ fakes, runtime }) =>
       failReads(fakes.storage, 'tern.speedTestHistory', runtime.speedTest.history),

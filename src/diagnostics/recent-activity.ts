@@ -96,7 +96,7 @@ function getTransitionKind({
     case 'blocked':
       return state;
     case 'disconnecting':
-      return 'disconnected';
+      return cause === 'revoked' ? 'otherVpn' : 'disconnected';
     case 'failed':
       return errorKind ?? 'connectFailed';
     case 'idle':

@@ -32,7 +32,8 @@ export async function runUploadStream(
   latencyMs: number,
 ): Promise<void> {
   const targetDurationMs = getUploadDurationMs(stream.index, latencyMs);
-  let byteCount = MIN_UPLOAD_BYTES * (stream.index + 1);
+  // A distant link has few round trips in which to grow, so it starts larger.
+  let byteCount = MIN_UPLOAD_BYTES * (stream.index + 1) * (1 + Math.floor(latencyMs / 500));
   while (!stream.signal.aborted) {
     const startMs = clock.getElapsedMs();
     await client.upload(payload.subarray(0, byteCount), stream.signal);

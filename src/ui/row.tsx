@@ -6,13 +6,15 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { playToggleHaptic } from '@/native/haptics';
 
+import { Card } from './card';
 import { Icon } from './icon';
 import { InlineWarning } from './inline-warning';
 import { Switch } from './switch';
 import { Text } from './text';
-import { radius, sizes, spacing, useColors, type ColorName } from './theme';
+import { sizes, spacing, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 import { useLargeText } from './use-large-text';
+import { useNarrowWindow } from './window-size';
 
 interface RowProps extends AccessibilityProps {
   icon?: LucideIcon;
@@ -43,12 +45,13 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const isLargeText = useLargeText();
+  const isNarrow = useNarrowWindow();
   const content = (
     <>
       <View
         style={[
           styles.row,
-          icon && styles.rowWithIcon,
+          icon && !isNarrow && styles.rowWithIcon,
           description === undefined && styles.titleOnlyRow,
         ]}
       >
@@ -122,16 +125,15 @@ export function Divider(): ReactElement {
 
 /** One surface with a divider between its rows. */
 export function RowGroup({ children }: PropsWithChildren): ReactElement {
-  const colors = useColors();
   return (
-    <View style={[styles.group, { backgroundColor: colors.surface }]}>
+    <Card>
       {Children.map(Children.toArray(children), (row, index) => (
         <>
           {index > 0 && <Divider />}
           {row}
         </>
       ))}
-    </View>
+    </Card>
   );
 }
 
@@ -149,5 +151,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   note: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   divider: { height: 1 },
-  group: { borderRadius: radius.card, overflow: 'hidden' },
 });

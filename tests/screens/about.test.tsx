@@ -13,7 +13,7 @@ test.each([
     'who sees what',
     [
       /^Sees your real IP address/,
-      /Sees the same as it forwards your traffic/,
+      /the traffic that it forwards/,
       /who run Tern choose it/,
       /who run Tern choose this website/,
     ],

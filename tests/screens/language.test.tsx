@@ -34,12 +34,12 @@ test('"Same as phone" is the default', async () => {
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Same as phone/);
 });
 
-test('a choice changes the language at once', async () => {
+test('a choice changes the language immediately', async () => {
   const { runtime } = await renderApp({ route: '/language' });
 
   await selectOption('Deutsch');
 
-  expect(runtime.i18n.language).toBe('de');
+  expect(runtime.i18n.resolvedLanguage).toBe('de');
 });
 
 test('a choice shows in Settings after a restart', async () => {
@@ -61,5 +61,5 @@ test('"Same as phone" returns to the device language', async () => {
 
   await selectOption('Same as phone');
 
-  expect(runtime.i18n.language).toBe('pt');
+  expect(runtime.i18n.resolvedLanguage).toBe('pt');
 });

@@ -112,7 +112,7 @@ test.each([
   ['speed-offline', "You're offline"],
   ['wifi-sign-in', 'This Wi-Fi needs a sign-in'],
   ['drop-without-auto-reconnect', 'Internet is paused'],
-  ['slow-login', 'Waiting for the VPN'],
+  ['awaiting-permission', 'Waiting for the VPN'],
 ])('the scenario %s shows "%s" and refuses a run', async (scenarioName, expectedTitle) => {
   const { startScenario } = await renderApp({ route: '/speed-test' });
 

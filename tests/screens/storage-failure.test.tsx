@@ -92,8 +92,19 @@ test('a confirmed reset deletes only the record that it names', async () => {
 
 describe('while unreadable settings block traffic', () => {
   async function renderBlockedApp() {
-    const app = await renderApp({ route: '/settings' });
-    await app.startScenario('unreadable-settings-blocked');
+    const storage = new MemoryStorage();
+    const previousProcess = await renderApp({ storage });
+    await previousProcess.startScenario('connected');
+    screen.unmount();
+    storage.unreadableKeys.add('tern.settings');
+
+    const { permission, startupPlan } = previousProcess.fakes.engine;
+    const app = await renderApp({
+      route: '/settings',
+      storage,
+      prepare: ({ engine }) => Object.assign(engine, { permission, startupPlan }),
+    });
+    await advanceTime(2_000);
     expect(app.fakes.engine.isTrafficBlocked).toBe(true);
     return app;
   }

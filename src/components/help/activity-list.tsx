@@ -22,6 +22,7 @@ import { getCountryName } from '@/i18n/countries';
 import { formatDate, formatTime } from '@/i18n/format';
 import { Icon, type IconProps } from '@/ui/icon';
 import { Row, RowGroup } from '@/ui/row';
+import { Text } from '@/ui/text';
 import { useLargeText } from '@/ui/use-large-text';
 import { ValueRow } from '@/ui/value-row';
 
@@ -83,7 +84,11 @@ function ActivityRow({ activity, nowMs }: { activity: Activity; nowMs: number })
     <ValueRow
       leading={!isLargeText && <Icon {...ICONS[kind]} size={20} />}
       label={t(`help.activity.${kind}`, { country })}
-      value={time}
+      accessory={
+        <Text variant="caption" color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
+          {time}
+        </Text>
+      }
     />
   );
 }

@@ -58,7 +58,7 @@ export const AppRow = memo(function AppRow({
     <View
       style={[
         styles.surface,
-        { backgroundColor: colors.surface },
+        { backgroundColor: colors.surface, borderColor: colors.divider },
         isFirst && styles.firstRow,
         isLast && styles.lastRow,
       ]}
@@ -86,8 +86,16 @@ export const AppRow = memo(function AppRow({
 });
 
 const styles = StyleSheet.create({
-  surface: { overflow: 'hidden' },
-  firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  surface: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   icon: { width: sizes.badge, height: sizes.badge, borderRadius: sizes.badge / 4 },
 });

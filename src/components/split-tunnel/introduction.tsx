@@ -9,6 +9,7 @@ import { ActionBar } from '@/ui/action-bar';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/theme';
+import { useCompactWindow } from '@/ui/window-size';
 
 /** Says what an exclusion does, and what it cannot do. */
 export function Introduction(): ReactElement {
@@ -16,6 +17,7 @@ export function Introduction(): ReactElement {
   const { isLockdownEnabled } = useSystemOverrides();
   const { openVpnSettings } = useNoticeActions();
   const snoozeAction = useSnoozeAction();
+  const isCompact = useCompactWindow();
   return isLockdownEnabled ? (
     <Notice
       color="warning"
@@ -25,7 +27,9 @@ export function Introduction(): ReactElement {
     />
   ) : (
     <View style={styles.introduction}>
-      <Text color="textSecondary">{t('splitTunnel.introduction')}</Text>
+      <Text variant={isCompact ? 'caption' : 'body'} color="textSecondary">
+        {t('splitTunnel.introduction')}
+      </Text>
       <View style={styles.hint}>
         <Text variant="caption" color="textTertiary" style={styles.hintText}>
           {t('splitTunnel.detectionHint')}
