@@ -142,7 +142,7 @@ test('says that auto-connect left another VPN running', async () => {
 
 test('unreadable settings lead to Settings', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
-  const { getPathname } = await renderScenario('unreadable-settings-blocked');
+  const { getPathname } = await renderScenario('unreadable-settings-at-start');
 
   await pressButton('Open Settings');
   warn.mockRestore();
