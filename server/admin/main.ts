@@ -1,6 +1,5 @@
-import { Command } from 'commander';
-
 import { parseEnvironment } from '@/config/environment';
+import { Command } from 'commander';
 
 import { addAdminCommands, type TaskRunner } from './commands';
 import { databaseUrlSchema, withDatabase } from '../database/connection';

@@ -1,7 +1,6 @@
+import type { ErrorCode, ErrorResponse } from '@/api/operator-schemas';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { ZodError } from 'zod/v3';
-
-import type { ErrorCode, ErrorResponse } from '@/api/operator-schemas';
 
 import { DatabaseUnavailableError } from '../database/connection';
 import { DeviceReplacedError } from '../repositories/devices';

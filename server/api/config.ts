@@ -1,5 +1,3 @@
-import { z } from 'zod/v3';
-
 import {
   type Environment,
   ipv4ListSchema,
@@ -7,6 +5,7 @@ import {
   parseEnvironment,
   requiredVariableSchema,
 } from '@/config/environment';
+import { z } from 'zod/v3';
 
 import { databaseUrlSchema } from '../database/connection';
 

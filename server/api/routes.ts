@@ -1,6 +1,3 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
-
 import {
   peerRequestSchema,
   type PeerResponse,
@@ -10,6 +7,8 @@ import {
   verifyRequestSchema,
   type VerifyResponse,
 } from '@/api/operator-schemas';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 
 import { ApiError } from './api-error';
 import type { EntitlementTokens } from './entitlement-tokens';

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
-
 import type { PremiumServer } from '@/api/operator-schemas';
+import { sql } from 'kysely';
 
 import type { Database } from '../database/tables';
 
