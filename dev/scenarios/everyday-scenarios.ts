@@ -82,7 +82,10 @@ export const everydayScenarios: ScenarioGroup = {
 
     'no-other-server': async (context) => {
       await connectAndWait(context);
-      context.fakes.engine.behavior.getServerBehavior = () => ({ probeFailure: 'unreachable' });
+      const { engine } = context.fakes;
+      const currentIp = engine.tunnel?.ip;
+      engine.behavior.getServerBehavior = (ip) =>
+        ip === currentIp ? {} : { probeFailure: 'unreachable' };
       context.runtime.connection.changeServer();
     },
 

@@ -32,6 +32,8 @@ export function startAlertPublisher({
   statusContext,
 }: Dependencies): void {
   let incident: Incident | null = null;
+  // Native code alerts when it cannot restore a session, and a network change can start this runtime.
+  let keepsEarlierAlert = true;
   const sendAlert = createChangeSender('alert', (alert: SystemAlert | null) =>
     alert ? system.showAlert(alert) : system.clearAlert(),
   );
@@ -49,6 +51,12 @@ export function startAlertPublisher({
 
   function updateAlert(): void {
     const state = connectionStore.getState();
+    keepsEarlierAlert &&=
+      state.status === 'idle' && state.errorCode === null && !isInForeground.getState();
+    if (keepsEarlierAlert) {
+      return;
+    }
+
     // Auto-connect's retries continue the incident that its first failure began.
     const isRetrying =
       incident?.reason === 'stopped' &&

@@ -95,6 +95,9 @@ test('explains a weak connection', async () => {
 test('claims no protection during a reconnect without the kill switch', async () => {
   await renderScenario('drop-without-kill-switch', { route: '/connection' });
 
+  // Logins may block traffic for this long, also without the kill switch.
+  await advanceTime(10_000);
+
   expect(screen.getByText('Not protected right now')).toBeVisible();
   expect(screen.queryByText('All your apps use the VPN')).toBeNull();
 });

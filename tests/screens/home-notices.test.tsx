@@ -77,6 +77,9 @@ test('Disconnect unblocks traffic', async () => {
 test('warns that traffic is unprotected during a reconnect without the kill switch', async () => {
   await renderScenario('drop-without-kill-switch');
 
+  // Logins may block traffic for this long, also without the kill switch.
+  await advanceTime(10_000);
+
   expect(screen.getByText('Not protected right now')).toBeVisible();
   expect(screen.queryByText('Internet is paused')).toBeNull();
 });

@@ -4,6 +4,7 @@ import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import {
   HOUR_MS,
   MINUTE_MS,
+  restartRuntime,
   startConnectedRuntime,
   type TestRuntime,
 } from '../support/test-runtime';
@@ -141,6 +142,28 @@ test('the alert clears when the app opens', async () => {
   app.fakes.isInForeground.setState(true);
 
   expect(app.system.alert).toBeNull();
+});
+
+describe("native code's alert about a failed restore", () => {
+  async function restartAfterFailedRestore() {
+    const app = await startWatchingInBackground();
+    await app.system.showAlert(app.system.publishedLabels!.restoreFailedAlert);
+    return restartRuntime(app);
+  }
+
+  test('stays when the runtime starts in the background', async () => {
+    const { fakes } = await restartAfterFailedRestore();
+
+    expect(fakes.system.alert?.title).toBe("Tern couldn't turn back on");
+  });
+
+  test('clears when a session starts', async () => {
+    const app = await restartAfterFailedRestore();
+
+    await app.connect();
+
+    expect(app.fakes.system.alert).toBeNull();
+  });
 });
 
 test('a fault that the user saw in the app causes no alert afterwards', async () => {
