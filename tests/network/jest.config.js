@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { projects } = require('../../jest.config');
@@ -9,6 +10,8 @@ module.exports = {
   testMatch: ['<rootDir>/tests/network/**/*.test.ts'],
   globalSetup: '<rootDir>/tests/network/testbed/jest-global-setup.ts',
   setupFilesAfterEnv: ['<rootDir>/tests/network/testbed/jest-setup.ts'],
+  // The tests mostly wait for timeouts and round trips, so no core needs to stay free.
+  maxWorkers: availableParallelism(),
   testTimeout: 300_000,
   verbose: true,
 };

@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 
-import { OPERATOR_API_IP, RELAY_LIST_IP, UPLINK_DNS_IP, VPN_SERVER_SUBNET } from './addresses';
+import { ECHO_IP, OPERATOR_API_IP, RELAY_LIST_IP, UPLINK_DNS_IP, VPN_SERVER_SUBNET } from './addresses';
 import type { Client } from './client';
 import { getNodeCommand, isRunning, killChild } from './processes';
 import { MAIL_APP, SIGN_IN_APP } from '../app/installed-apps';
 
 /** `PolicyRouting.RESOLVER_UID`, the user that looks up host names for protected requests. */
 const RESOLVER_UID = 60000;
+/** `PolicyRouting.PROTECTED_MARK`. */
+const PROTECTED_MARK = 0x20000;
 
 /** Keeps the generated traffic from filling a link of a few Mbit/s. */
 export const SPARSE_TRAFFIC = { intervalMs: 20 };
@@ -27,7 +29,9 @@ const COUNTING_RULES = `table inet leaks {
     ip daddr ${VPN_SERVER_SUBNET} accept
     ip daddr { ${RELAY_LIST_IP}, ${OPERATOR_API_IP} } tcp dport 443 accept
     ip daddr ${UPLINK_DNS_IP} meta skuid ${RESOLVER_UID} accept
-    # The last packets of a closed socket have no user, so its connection is marked.
+    # The sign-in app, and protected requests to the list's mirror. The last packets of a closed
+    # socket have no user and no mark, so the whole connection is marked.
+    ip daddr ${ECHO_IP} tcp dport 443 meta mark ${PROTECTED_MARK} ct mark set 1
     meta skuid ${SIGN_IN_APP.uid} ct mark set 1
     ct mark 1 accept
     icmpv6 type { nd-neighbor-solicit, nd-neighbor-advert, nd-router-solicit, mld2-listener-report } accept
