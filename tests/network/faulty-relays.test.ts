@@ -3,6 +3,7 @@ import type { RelayCertificateKind } from './testbed/certificates';
 import { startTunnelDirectly } from './testbed/direct-tunnel';
 import { getNodeCommand } from './testbed/processes';
 import { Testbed } from './testbed/testbed';
+import { waitUntil } from './testbed/wait-until';
 
 const INVALID_CERTIFICATES = [
   ['a wrong-name', 'wrongName', 'certificateMismatch'],
@@ -47,7 +48,9 @@ test.each(INVALID_CERTIFICATES)(
     const state = await testbed.app.connect();
 
     expect(state.publicIp).toBe(trustedRelay.ip);
-    expect(await testbed.app.listFailedServers()).toContain(untrustedRelay.ip);
+    await waitUntil('the untrusted relay is marked failed', async () =>
+      (await testbed.app.listFailedServers()).includes(untrustedRelay.ip),
+    );
   },
 );
 

@@ -1,5 +1,6 @@
 import { getSubscriptionPhase } from '@/premium/subscription';
 import { requirePremium, type AppRuntime } from '@/runtime/app-runtime';
+import { listStoredServers } from '@/servers/server-list-cache';
 import type { LocationSelection } from '@/settings/location-selection';
 import { getIsoTime } from '@/time/clock';
 import type { VpnEngine } from '@/vpn/engine/vpn-engine';
@@ -67,9 +68,8 @@ export function createRuntimeCommands(runtime: AppRuntime) {
 
     refreshServerList: serverList.refresh,
     listFailedRelayIps: () =>
-      serverList.cache
-        .getState()
-        .servers.filter((server) => server.failedUntil !== null)
+      listStoredServers(serverList.cache.getState())
+        .filter((server) => server.failedUntil !== null)
         .map((server) => server.ip),
     listFailedGatewayIds: () => failedGatewayIds,
 

@@ -40,7 +40,10 @@ export class AppProcess {
   async kill(): Promise<void> {
     this.client.onStateChange = null;
     await killChild(this.process!.child);
-    await this.client.waitForInterface('closed');
+    await waitUntil(
+      'the killed process has no TUN device',
+      async () => (await this.client.listTunDeviceIndexes()).length === 0,
+    );
   }
 
   /** What the current process has written to its standard error. */

@@ -1,9 +1,18 @@
-import { X509Certificate } from 'node:crypto';
+import { generateKeyPairSync, X509Certificate } from 'node:crypto';
 
 import type { Host } from './host';
 import { waitUntil } from './wait-until';
 
 const RELAY_NAME_PATTERN = '*.opengw.net';
+
+function generatePrivateKey(): string {
+  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+}
+
+// The testbeds of one process share their keys, because generating one is slow.
+const ROOT_PRIVATE_KEY = generatePrivateKey();
+const LEAF_PRIVATE_KEY = generatePrivateKey();
 
 export type RelayCertificateKind = 'valid' | 'wrongName' | 'expired' | 'selfSigned';
 
@@ -18,19 +27,15 @@ export class CertificateAuthority {
   private constructor(
     private readonly host: Host,
     readonly rootCertificate: string,
-    private readonly leafPrivateKey: string,
   ) {}
 
   static async create(host: Host): Promise<CertificateAuthority> {
-    const [rootCertificate, leafPrivateKey] = await Promise.all([
-      host.runScript(`
-        openssl req -x509 -newkey rsa:2048 -noenc -subj '/CN=Tern test CA' -days 2 \
-          -keyout /run/ca.key -out /run/ca.pem
-        cat /run/ca.pem
-      `),
-      host.runScript('openssl genrsa -out /run/leaf.key 2048; cat /run/leaf.key'),
-    ]);
-    return new CertificateAuthority(host, rootCertificate, leafPrivateKey);
+    await host.writeFile('/run/ca.key', ROOT_PRIVATE_KEY);
+    await host.writeFile('/run/leaf.key', LEAF_PRIVATE_KEY);
+    const rootCertificate = await host.runScript(
+      `openssl req -x509 -key /run/ca.key -subj '/CN=Tern test CA' -days 2 | tee /run/ca.pem`,
+    );
+    return new CertificateAuthority(host, rootCertificate);
   }
 
   async issueCredentials(
@@ -43,7 +48,7 @@ export class CertificateAuthority {
         -addext 'subjectAltName=DNS:${dnsName}' |
         openssl x509 -req -copy_extensions copy -days ${validityDays} ${signer}
     `);
-    return { certificate, privateKey: this.leafPrivateKey };
+    return { certificate, privateKey: LEAF_PRIVATE_KEY };
   }
 
   async issueRelayCredentials(kind: RelayCertificateKind): Promise<Credentials> {

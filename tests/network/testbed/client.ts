@@ -149,10 +149,12 @@ export class Client {
     };
   }
 
+  /** For the default settings, under which the interface takes all IPv6 traffic. */
   waitForInterface(expected: 'open' | 'closed'): Promise<void> {
     return waitUntil(`the VPN interface is ${expected}`, async () => {
-      const route = await this.host.runScript(`ip route show table all match ${ECHO_IP}`);
-      return route.includes('dev tun') === (expected === 'open');
+      // The IPv6 routes are the last to be added.
+      const routes = await this.host.runScript('ip -6 route show table all default');
+      return routes.includes('dev tun') === (expected === 'open');
     });
   }
 

@@ -1,6 +1,12 @@
 import { once } from 'node:events';
 
-import { ECHO_IP, OPERATOR_API_IP, RELAY_LIST_IP, UPLINK_DNS_IP, VPN_SERVER_SUBNET } from './addresses';
+import {
+  ECHO_IP,
+  OPERATOR_API_IP,
+  RELAY_LIST_IP,
+  UPLINK_DNS_IP,
+  VPN_SERVER_SUBNET,
+} from './addresses';
 import type { Client } from './client';
 import { getNodeCommand, isRunning, killChild } from './processes';
 import { MAIL_APP, SIGN_IN_APP } from '../app/installed-apps';
@@ -51,6 +57,11 @@ async function readCounters({ host }: Client): Promise<typeof NO_LEAKED_PACKETS>
     .flatMap((item) => item.counter ?? [])
     .map(({ name, packets }) => [name.replace('_packets', ''), packets]);
   return Object.fromEntries(entries);
+}
+
+/** Discards the count so far. Call it from the action of `countLeakedPackets`. */
+export async function resetLeakCount({ host }: Client): Promise<void> {
+  await host.runScript('nft reset counters table inet leaks');
 }
 
 /** Sends traffic of every kind while `action` runs, and counts what leaves outside the tunnel. */
