@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 
 import { applyBrowserAdjustments } from './browser-adjustments';
 import { createFakeServices } from './fakes/fake-services';
+import { removeOptionalGroups } from './fakes/free-build';
 import { createScenarioControl } from './scenario-control';
 import { runScenario } from './scenarios/run-scenario';
 
@@ -24,7 +25,8 @@ if (Platform.OS === 'web') {
 }
 
 const launchUrl = getLinkingURL();
-const scenarioName = launchUrl ? parse(launchUrl).queryParams?.scenario : undefined;
+const queryParams = launchUrl ? parse(launchUrl).queryParams : null;
+const scenarioName = queryParams?.scenario;
 
 const fakes = createFakeServices({
   storage: AsyncStorage,
@@ -32,6 +34,9 @@ const fakes = createFakeServices({
   uses24HourClock,
   operatorApiUrl: getOperatorApiUrl(),
 });
+if (queryParams?.build === 'free') {
+  removeOptionalGroups(fakes);
+}
 const runtime = registerApp(fakes, createScenarioControl(fakes));
 
 if (typeof scenarioName === 'string') {

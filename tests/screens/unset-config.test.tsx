@@ -1,31 +1,27 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from './support/render-app';
+import { removeOptionalGroups } from '../../dev/fakes/free-build';
 
-function renderWithoutOptionalSites(route: string) {
-  return renderApp({
-    route,
-    prepare: (fakes) =>
-      Object.assign(fakes, {
-        config: { ...fakes.config, speedTest: null, helpUrl: null },
-        speedTestClient: null,
-      }),
-  });
-}
+const renderFreeBuild = (route: string) => renderApp({ route, prepare: removeOptionalGroups });
 
 test.each([
   ['/settings', 'Kill switch'],
   ['/help', 'Recent activity'],
   ['/about', 'Who sees what'],
-])('%s mentions no speed test or help site that the build lacks', async (route, expectedText) => {
-  await renderWithoutOptionalSites(route);
+])('%s mentions nothing that the free build lacks', async (route, expectedText) => {
+  await renderFreeBuild(route);
 
   expect(screen.getByText(expectedText)).toBeVisible();
-  expect(screen.queryByText(/speed test|help center|privacy policy/i)).toBeNull();
+  expect(
+    screen.queryByText(
+      /speed test|^Premium$|A Premium server|What Premium sends|help center|privacy policy/i,
+    ),
+  ).toBeNull();
 });
 
 test('a link to the missing speed test opens Home', async () => {
-  const { getPathname } = await renderWithoutOptionalSites('/speed-test');
+  const { getPathname } = await renderFreeBuild('/speed-test');
 
   expect(getPathname()).toBe('/');
 });
