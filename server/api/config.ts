@@ -20,6 +20,7 @@ export interface ApiConfig {
   requestTimeoutMs: number;
   databaseTimeoutMs: number;
   gatewayTimeoutMs: number;
+  maxSaturatedRequestsPerSecond: number;
 }
 
 const addressOrCidrSchema = z.string().ip().or(z.string().cidr());
@@ -58,5 +59,7 @@ export function parseApiConfig(environment: Environment): ApiConfig {
     // Together these stay below the app's 10 s request timeout, so that it receives the 503.
     databaseTimeoutMs: 3_000,
     gatewayTimeoutMs: 5_000,
+    // Light traffic passes during startup or a garbage collection, and a slow host still sheds load.
+    maxSaturatedRequestsPerSecond: 50,
   };
 }

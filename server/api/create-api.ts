@@ -40,7 +40,7 @@ export async function createApi(config: ApiConfig, logStream: LogStream): Promis
   });
   api.removeContentTypeParser('text/plain');
   const rateLimits = await registerRateLimits(api);
-  await registerLoadShedding(api);
+  await registerLoadShedding(api, config.maxSaturatedRequestsPerSecond);
 
   api.setNotFoundHandler(async () => {
     throw new ApiError('routeNotFound', 'No route matches the method and path');

@@ -3,21 +3,21 @@ import type { FastifyInstance } from 'fastify';
 
 import { ApiError, sendError } from './api-error';
 
-/** Ordinary traffic stays below this, so a slow start or a garbage collection refuses nobody. */
-export const MAX_SATURATED_REQUESTS_PER_SECOND = 250;
-
 // Sent without the error handler, and created once, so that a refusal costs little CPU time.
 const OVERLOADED_ERROR = new ApiError('overloaded', 'The API is overloaded', {
   'retry-after': '5',
 });
 
 /**
- * Answers excess requests with 503 while the event loop is saturated. Utilization is the signal,
- * not event loop delay, which stays low while connections queue in the kernel.
+ * While the event loop is saturated, answers requests beyond `maxRequestsPerSecond` with 503.
+ * Utilization is the signal, since event loop delay stays low while connections queue in the kernel.
  */
-export async function registerLoadShedding(api: FastifyInstance): Promise<void> {
+export async function registerLoadShedding(
+  api: FastifyInstance,
+  maxRequestsPerSecond: number,
+): Promise<void> {
   const countRequest = api.createRateLimit({
-    max: MAX_SATURATED_REQUESTS_PER_SECOND,
+    max: maxRequestsPerSecond,
     timeWindow: '1 second',
     keyGenerator: () => 'instance',
   });

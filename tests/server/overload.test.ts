@@ -5,10 +5,10 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { matchError } from './support/api-client';
 import { setUpOperator, type TestApi } from './support/operator-fixture';
 import { runConcurrently } from './support/run-concurrently';
-import { MAX_SATURATED_REQUESTS_PER_SECOND } from '../../server/api/load-shedding';
 import { waitUntil } from '../network/testbed/wait-until';
 
-const EXCESS_REQUEST_COUNT = 4 * MAX_SATURATED_REQUESTS_PER_SECOND;
+const MAX_SATURATED_REQUESTS_PER_SECOND = 10;
+const EXCESS_REQUEST_COUNT = 10 * MAX_SATURATED_REQUESTS_PER_SECOND;
 
 const operator = setUpOperator();
 
@@ -22,27 +22,33 @@ async function sendSaturatedRequests(api: TestApi, requestCount: number) {
 }
 
 describe('with the event loop saturated', () => {
+  let api: TestApi;
+
+  beforeEach(async () => {
+    api = await operator.startApi({
+      maxSaturatedRequestsPerSecond: MAX_SATURATED_REQUESTS_PER_SECOND,
+    });
+  });
+
   test('answers excess requests with 503', async () => {
-    const responses = await sendSaturatedRequests(await operator.startApi(), EXCESS_REQUEST_COUNT);
+    const responses = await sendSaturatedRequests(api, EXCESS_REQUEST_COUNT);
 
     expect(responses).toContainEqual(matchError(503, 'overloaded'));
   });
 
   test('serves ordinary traffic', async () => {
-    const responses = await sendSaturatedRequests(await operator.startApi(), 100);
+    const responses = await sendSaturatedRequests(api, MAX_SATURATED_REQUESTS_PER_SECOND);
 
     expect(responses.filter(({ statusCode }) => statusCode !== 200)).toEqual([]);
   });
 
   test('logs the overload', async () => {
-    await sendSaturatedRequests(await operator.startApi(), EXCESS_REQUEST_COUNT);
+    await sendSaturatedRequests(api, EXCESS_REQUEST_COUNT);
 
     expect(operator.logLines).toContainEqual(expect.stringContaining('saturated'));
   });
 
   test('serves requests again after the load has ended', async () => {
-    const api = await operator.startApi();
-
     await sendSaturatedRequests(api, EXCESS_REQUEST_COUNT);
 
     await waitUntil(

@@ -33,7 +33,14 @@ class OperatorFixture {
       TERN_ENTITLEMENT_SECRET: ENTITLEMENT_SECRET,
     });
     const api = await createApi(
-      { ...config, databaseTimeoutMs: 20_000, gatewayTimeoutMs: 20_000, ...overrides },
+      {
+        ...config,
+        databaseTimeoutMs: 20_000,
+        gatewayTimeoutMs: 20_000,
+        // The test shares the API's event loop, and saturates it.
+        maxSaturatedRequestsPerSecond: 100_000,
+        ...overrides,
+      },
       { write: this.recordLogLine },
     );
     this.cleanups.push(() => api.close());
