@@ -37,6 +37,17 @@ export class Operator {
     return JSON.parse(await this.runAdminCli('subscription', 'issue', '--days=30')).purchaseToken;
   }
 
+  async extendSubscription(purchaseToken: string): Promise<void> {
+    await this.runAdminCli('subscription', 'extend', purchaseToken, '--days=30');
+  }
+
+  /** The admin CLI cannot shorten a subscription. */
+  async expireSubscriptions(): Promise<void> {
+    await withDatabase(this.databaseUrl, (database) =>
+      database.updateTable('subscriptions').set({ expires_at: new Date() }).execute(),
+    );
+  }
+
   async revokeSubscription(purchaseToken: string): Promise<void> {
     await this.runAdminCli('subscription', 'revoke', purchaseToken);
   }
