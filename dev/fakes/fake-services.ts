@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/runtime/services';
-import { runtimeClock } from '@/time/clock';
+import { runtimeClock, type Clock } from '@/time/clock';
 
 import { FakeIpLookup } from './fake-ip-lookup';
 import { FakeRelayListClient } from './fake-relay-list-client';
@@ -24,6 +24,8 @@ interface ConnectionFakes {
   relayListClient: FakeRelayListClient;
   ipLookup: FakeIpLookup;
   isInForeground: StoreApi<boolean>;
+  /** Changes the phone's date, which moves no timer. */
+  shiftDate(offsetMs: number): void;
 }
 
 export type FakeServices = Services & ConnectionFakes & FakePremiumServices & FakeSpeedTestServices;
@@ -36,13 +38,19 @@ export interface FakeServiceOptions extends Partial<
 }
 
 export function createFakeServices({
-  clock = runtimeClock,
+  clock: baseClock = runtimeClock,
   storage = new MemoryStorage(),
   getDeviceLanguageTags = () => ['en-US'],
   uses24HourClock = () => null,
   operatorApiUrl,
 }: FakeServiceOptions = {}): FakeServices {
   const config = SAMPLE_CONFIG;
+  let dateOffsetMs = 0;
+  const clock: Clock = {
+    now: () => baseClock.now() + dateOffsetMs,
+    getElapsedMs: () => baseClock.getElapsedMs(),
+    setTimer: (callback, delayMs) => baseClock.setTimer(callback, delayMs),
+  };
   const isInForeground = createStore(() => true);
   const engine = new FakeVpnEngine(clock, isInForeground);
   return {
@@ -54,6 +62,9 @@ export function createFakeServices({
     relayListClient: new FakeRelayListClient(clock, engine),
     ipLookup: new FakeIpLookup(clock, engine),
     isInForeground,
+    shiftDate(offsetMs) {
+      dateOffsetMs += offsetMs;
+    },
     getDeviceLanguageTags,
     uses24HourClock,
     ...createFakePremiumServices({

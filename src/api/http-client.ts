@@ -13,12 +13,14 @@ import type { HttpTransport } from './http-transport';
 const DEFAULT_TIMEOUT_MS = 10_000;
 const DEFAULT_MAX_RESPONSE_BYTES = 1024 * 1024;
 
+type RequestTransport = Pick<HttpTransport, 'getSnapshot' | 'sendProtectedRequest'>;
+
 /**
  * The client for the operator API. While traffic is blocked, it sends requests on the engine's
  * protected sockets, because a reconnect depends on their responses.
  */
 export function createHttpClient(
-  engine: HttpTransport,
+  engine: RequestTransport,
   sendUnprotected: AxiosAdapter = getAdapter(['xhr', 'http']),
 ): AxiosInstance {
   const client: AxiosInstance = create({
@@ -36,7 +38,7 @@ export function createHttpClient(
 }
 
 async function sendProtected(
-  engine: HttpTransport,
+  engine: RequestTransport,
   url: string,
   config: InternalAxiosRequestConfig,
 ): Promise<AxiosResponse> {

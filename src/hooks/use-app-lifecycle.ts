@@ -10,7 +10,7 @@ import { useRuntime } from './use-runtime';
 /** Keeps the runtime current while the screens are mounted. Call it once the runtime is ready. */
 export function useAppLifecycle(): void {
   const { connection, serverList, i18n } = useRuntime();
-  const networkStatus = useStore(connection.store, (state) => state.network.status);
+  const network = useStore(connection.store, (state) => state.network);
   const deviceLocales = useLocales();
 
   useEffect(() => {
@@ -23,7 +23,7 @@ export function useAppLifecycle(): void {
 
   useEffect(() => {
     void serverList.refreshIfStale();
-  }, [networkStatus, serverList]);
+  }, [network.networkId, network.status, network.isValidated, serverList]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

@@ -22,6 +22,7 @@ import { createNetworkStore } from '@/vpn/engine/network-store';
 import { AvoidedServers } from '@/vpn/search/avoided-servers';
 import { createGatewayProbes, type GatewayProbes } from '@/vpn/search/gateway-probes';
 import { createGatewaySearch } from '@/vpn/search/gateway-search';
+import { createRelayPingMeter, type RelayPingMeter } from '@/vpn/search/relay-ping-meter';
 import { RelayProber } from '@/vpn/search/relay-prober';
 import { createRelaySearch } from '@/vpn/search/relay-search';
 
@@ -35,6 +36,7 @@ export interface AppRuntime {
   settings: SettingsStore;
   excludedApps: ExcludedAppsStore;
   serverList: ServerList;
+  relayPingMeter: RelayPingMeter;
   connection: ConnectionController;
   /** Null in a build without Premium. */
   premium: PremiumService | null;
@@ -105,6 +107,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     settings,
     excludedApps,
     serverList,
+    relayPingMeter: createRelayPingMeter({ ...relayServices, settings }),
     connection,
     premium,
     gatewayProbes,

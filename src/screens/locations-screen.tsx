@@ -2,58 +2,57 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, RefreshControl } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { StatusBanner } from '@/components/common/status-banner';
 import { CountryCard } from '@/components/locations/country-card';
-import { FreeLocations, MissingFreeLocations } from '@/components/locations/free-locations';
+import { FreeLocations } from '@/components/locations/free-locations';
 import { ListRefreshButton } from '@/components/locations/list-refresh-button';
+import { MissingFreeLocations } from '@/components/locations/missing-free-locations';
 import { PremiumLocations } from '@/components/locations/premium-locations';
 import { useFreeCountries } from '@/hooks/use-free-countries';
 import { useIsSubscribed } from '@/hooks/use-is-subscribed';
-import { useLanguage } from '@/hooks/use-language';
+import { useLocationMatches } from '@/hooks/use-location-matches';
+import { usePingMeasurement } from '@/hooks/use-ping-measurement';
 import { usePremiumCountries } from '@/hooks/use-premium-countries';
 import { useRuntime } from '@/hooks/use-runtime';
-import { normalizeSearchText } from '@/i18n/search-text';
+import { useSessionStatus } from '@/hooks/use-session-status';
 import { playToggleHaptic } from '@/native/haptics';
-import { searchCountries } from '@/servers/country-search';
-import { sortFavoritesFirst } from '@/servers/country-summaries';
 import {
   FASTEST_FREE,
   FASTEST_PREMIUM,
+  isSameLocation,
   type LocationSelection,
 } from '@/settings/location-selection';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { Section } from '@/ui/section';
-import { useColors } from '@/ui/theme';
+import { spacing, useColors } from '@/ui/theme';
 import { useSaveFailureToast, useToast } from '@/ui/toast';
 
 export function LocationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const colors = useColors();
   const showToast = useToast();
   const reportSaveFailure = useSaveFailureToast();
-  const { connection, serverList, settings } = useRuntime();
+  const { connection, relayPingMeter, serverList, settings } = useRuntime();
   const fetchedAt = useStore(serverList.cache, (cache) => cache.fetchedAt);
-  const favorites = useStore(settings, (state) => state.favoriteCountries);
-  const freeGroups = useFreeCountries();
+  const isFreeFastestSelected = useStore(settings, (state) => isSameLocation(state, FASTEST_FREE));
+  const freeCountries = useFreeCountries();
   const premium = usePremiumCountries();
   const isSubscribed = useIsSubscribed();
+  const sessionStatus = useSessionStatus();
   const [query, setQuery] = useState('');
   const [isRefreshRequested, setIsRefreshRequested] = useState(false);
+  usePingMeasurement();
 
-  const normalizedQuery = normalizeSearchText(query);
-  const freeMatches = searchCountries(sortFavoritesFirst(freeGroups, favorites), query, language);
-  const premiumMatches = searchCountries(
-    sortFavoritesFirst(premium.groups, favorites),
+  const { isFastestMatch, premiumMatches, freeMatches } = useLocationMatches(
     query,
-    language,
+    freeCountries,
+    premium.groups,
   );
-  const isFastestMatch = normalizeSearchText(t('locations.fastest')).startsWith(normalizedQuery);
-  const hasFreeList = freeGroups.length > 0;
   const hasMatch = isFastestMatch || freeMatches.length > 0 || premiumMatches.length > 0;
 
   function selectLocation(location: LocationSelection): void {
@@ -66,24 +65,38 @@ export function LocationsScreen(): ReactElement {
 
   async function refreshLists(): Promise<void> {
     setIsRefreshRequested(true);
-    await Promise.all([serverList.refresh(), premium.refresh()]);
+    await Promise.all([
+      serverList.refresh().then(relayPingMeter.measureAllCountries),
+      premium.refresh(),
+    ]);
     setIsRefreshRequested(false);
     if (serverList.refreshState.getState().failureCauses.length > 0) {
       showToast(t('locations.refreshFailed'), 'error');
     }
   }
 
+  const fastestProps = { description: t('locations.fastestDescription'), onSelect: selectLocation };
+  const premiumLocations = (
+    <PremiumLocations
+      status={premium.status}
+      groups={premiumMatches}
+      onRetry={premium.refresh}
+      onSelect={selectLocation}
+    />
+  );
+
   return (
     <Screen
       variant="tab"
       title={t('tabs.locations')}
       headerAccessory={
-        hasFreeList &&
+        freeCountries &&
         fetchedAt !== null && <ListRefreshButton fetchedAt={fetchedAt} onPress={refreshLists} />
       }
       pinnedContent={
         <SearchField label={t('locations.search')} value={query} onChangeText={setQuery} />
       }
+      footer={sessionStatus && <StatusBanner status={sessionStatus} />}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshRequested}
@@ -94,26 +107,23 @@ export function LocationsScreen(): ReactElement {
       }
     >
       {isFastestMatch && (
-        <CountryCard
-          location={isSubscribed ? FASTEST_PREMIUM : FASTEST_FREE}
-          description={t('locations.fastestDescription')}
-          onSelect={selectLocation}
-        />
+        <View style={styles.topCards}>
+          <CountryCard location={isSubscribed ? FASTEST_PREMIUM : FASTEST_FREE} {...fastestProps} />
+          {premium.status === 'locked' && query.trim() === '' && premiumLocations}
+        </View>
       )}
-      {premium.status !== 'unavailable' &&
-        (normalizedQuery === '' || premiumMatches.length > 0) && (
-          <Section title={t('locations.premiumSection')}>
-            <PremiumLocations
-              status={premium.status}
-              groups={premiumMatches}
-              onRetry={premium.refresh}
-              onSelect={selectLocation}
-            />
-          </Section>
-        )}
-      {freeMatches.length > 0 && <FreeLocations groups={freeMatches} onSelect={selectLocation} />}
-      {!hasFreeList && <MissingFreeLocations />}
-      {hasFreeList && !hasMatch && (
+      {isSubscribed && (premium.status !== 'loaded' || premiumMatches.length > 0) && (
+        <Section title={t('locations.premiumSection')}>{premiumLocations}</Section>
+      )}
+      {freeMatches.length > 0 && (
+        <FreeLocations countries={freeMatches} onSelect={selectLocation}>
+          {isSubscribed && isFreeFastestSelected && isFastestMatch && (
+            <CountryCard location={FASTEST_FREE} {...fastestProps} />
+          )}
+        </FreeLocations>
+      )}
+      {!freeCountries && <MissingFreeLocations onRetry={refreshLists} />}
+      {freeCountries && !hasMatch && (
         <EmptyState
           icon={SearchX}
           title={t('locations.noMatch.title')}
@@ -124,3 +134,7 @@ export function LocationsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  topCards: { gap: spacing.xs },
+});

@@ -1,56 +1,69 @@
-import type { PremiumServer } from '@/api/operator-schemas';
 import { isCountryCode } from '@/i18n/countries';
 
 import { isMarkedFailed, type Server } from './server';
 
+type PingStatus = 'measuring' | 'notAnswering';
+
+/** Keyed by country code. A country that has answered, or was not probed, has no status. */
+export type PingStatuses = Partial<Record<string, PingStatus>>;
+
 export interface CountrySummary {
   countryCode: string;
-  /** Excludes the servers that are marked failed. */
   serverCount: number;
+  /** Measured by this phone on the current network. */
   bestPingMs: number | null;
+  /** Why `bestPingMs` is null, if a probe was sent. */
+  pingStatus: PingStatus | null;
 }
 
-export interface PremiumCountrySummary {
-  countryCode: string;
-  cities: string[];
-}
+/** Returns the countries of `servers`, most servers first, so that a probe never moves a row. */
+export function summarizeFreeCountries(
+  servers: Server[],
+  pingStatuses: PingStatuses,
+  nowMs: number,
+): CountrySummary[] {
+  function summarizeCountry(countryCode: string): CountrySummary {
+    const members = servers.filter((server) => server.countryCode === countryCode);
+    const country = { ...createEmptyCountry(countryCode), serverCount: members.length };
+    const latenciesMs = members.flatMap((server) => server.probeLatencyMs ?? []);
+    if (latenciesMs.length > 0) {
+      return { ...country, bestPingMs: Math.min(...latenciesMs) };
+    }
+    const hasEveryServerFailed = members.every((server) => isMarkedFailed(server, nowMs));
+    const pingStatus = pingStatuses[countryCode] ?? (hasEveryServerFailed ? 'notAnswering' : null);
+    return { ...country, pingStatus };
+  }
 
-/** Returns the countries of `servers`, most servers first. */
-export function summarizeFreeCountries(servers: Server[], nowMs: number): CountrySummary[] {
-  const liveServers = servers.filter((server) => !isMarkedFailed(server, nowMs));
   return listCountryCodes(servers)
-    .map((countryCode) => {
-      const members = liveServers.filter((server) => server.countryCode === countryCode);
-      return { countryCode, serverCount: members.length, bestPingMs: getBestPingMs(members) };
-    })
+    .map(summarizeCountry)
     .sort((first, second) => second.serverCount - first.serverCount);
 }
 
-/** Keeps the operator's order. */
-export function summarizePremiumCountries(servers: PremiumServer[]): PremiumCountrySummary[] {
-  return listCountryCodes(servers).map((countryCode) => {
-    const members = servers.filter((server) => server.countryCode === countryCode);
-    return { countryCode, cities: [...new Set(members.map((server) => server.city))] };
-  });
+export function createEmptyCountry(countryCode: string): CountrySummary {
+  return { countryCode, serverCount: 0, bestPingMs: null, pingStatus: null };
 }
 
-export function sortFavoritesFirst<Group extends { countryCode: string }>(
-  groups: Group[],
+/** Those of `countryCodes` that `countries` lacks go first, where they are seen without scrolling. */
+export function addMissingCountries(
+  countries: CountrySummary[],
+  countryCodes: string[],
+): CountrySummary[] {
+  const listedCodes = listCountryCodes(countries);
+  const missingCodes = [...new Set(countryCodes)].filter(
+    (code) => isCountryCode(code) && !listedCodes.includes(code),
+  );
+  return [...missingCodes.map(createEmptyCountry), ...countries];
+}
+
+export function sortFavoritesFirst<Country extends { countryCode: string }>(
+  countries: Country[],
   favoriteCountries: string[],
-): Group[] {
-  const isFavorite = (group: Group): boolean => favoriteCountries.includes(group.countryCode);
-  return [...groups.filter(isFavorite), ...groups.filter((group) => !isFavorite(group))];
+): Country[] {
+  const isFavorite = ({ countryCode }: Country): boolean => favoriteCountries.includes(countryCode);
+  return [...countries.filter(isFavorite), ...countries.filter((country) => !isFavorite(country))];
 }
 
-/** A server whose code is not a country belongs to no group, and serves Fastest only. */
-function listCountryCodes(servers: { countryCode: string }[]): string[] {
-  return [...new Set(servers.map((server) => server.countryCode))].filter(isCountryCode);
-}
-
-/** Prefers this phone's own measurements, because the list's ping is measured elsewhere. */
-function getBestPingMs(servers: Server[]): number | null {
-  const probeLatenciesMs = servers.flatMap((server) => server.probeLatencyMs ?? []);
-  const listPingsMs = servers.flatMap((server) => server.listPingMs ?? []);
-  const pingsMs = probeLatenciesMs.length > 0 ? probeLatenciesMs : listPingsMs;
-  return pingsMs.length > 0 ? Math.min(...pingsMs) : null;
+/** A server whose code is not a country gets no row, and serves Fastest only. */
+export function listCountryCodes(items: { countryCode: string }[]): string[] {
+  return [...new Set(items.map((item) => item.countryCode))].filter(isCountryCode);
 }

@@ -23,6 +23,11 @@ interface RowProps extends AccessibilityProps {
   leading?: ReactNode;
   title: string;
   titleVariant?: 'rowTitle' | 'cardTitle';
+  titleColor?: ColorName;
+  /** Follows the title, and moves below it when the two do not fit on one line. */
+  titleAccessory?: ReactNode;
+  /** For the rows of a long list. */
+  isDense?: boolean;
   description?: string;
   maxDescriptionLines?: number;
   /** A warning that spans the row, below its content. */
@@ -37,6 +42,9 @@ export function Row({
   leading,
   title,
   titleVariant = 'rowTitle',
+  titleColor,
+  titleAccessory,
+  isDense = false,
   description,
   maxDescriptionLines,
   note,
@@ -52,13 +60,19 @@ export function Row({
         style={[
           styles.row,
           icon && !isNarrow && styles.rowWithIcon,
+          isDense && styles.denseRow,
           description === undefined && styles.titleOnlyRow,
         ]}
       >
         {leading}
         {icon && !isLargeText && <Icon icon={icon} color={iconColor} />}
         <View style={styles.texts}>
-          <Text variant={isLargeText ? 'rowTitle' : titleVariant}>{title}</Text>
+          <View style={Boolean(titleAccessory) && styles.titleLine}>
+            <Text variant={isLargeText ? 'rowTitle' : titleVariant} color={titleColor}>
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
           {description !== undefined && (
             <Text variant="caption" color="textTertiary" numberOfLines={maxDescriptionLines}>
               {description}
@@ -147,8 +161,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titleOnlyRow: { minHeight: sizes.compactRow },
+  denseRow: { minHeight: sizes.denseRow, paddingVertical: spacing.xs },
   rowWithIcon: { gap: spacing.md },
   texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
   note: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   divider: { height: 1 },
 });

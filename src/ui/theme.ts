@@ -74,6 +74,7 @@ export const sizes = {
   touchTarget: 48,
   button: 52,
   row: 68,
+  denseRow: 60,
   compactRow: 60,
   badge: 40,
   icon: 22,

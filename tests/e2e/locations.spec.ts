@@ -8,7 +8,7 @@ test('changes the country while connected', async ({ page }) => {
   await page.getByRole('searchbox').fill('kor');
   await page.getByRole('button', { name: /^South Korea/ }).click();
 
-  await expect(page.getByText(/^KR · \d+\sms$/)).toBeVisible();
+  await expect(page.getByText(/^KR · .*\d+\sms$/)).toBeVisible();
 });
 
 test('keeps a favorite after a reload', async ({ page }) => {

@@ -1,8 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { FASTEST_FREE } from '@/settings/location-selection';
 
 import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 import { renderLocations } from './support/render-locations';
+import { renderScenario } from './support/render-scenario';
+import type { MemoryStorage } from '../../dev/fakes/memory-storage';
 
 function enterQuery(query: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), query);
@@ -20,7 +24,7 @@ test('acceptance 2: selecting Korea from a search reconnects, and Home shows KR'
   enterQuery('kor');
   await pressButton('South Korea');
 
-  expect(await screen.findByText('KR · 27 ms')).toBeVisible();
+  expect(await screen.findByText(/^KR · .*27 ms$/)).toBeVisible();
   expect(getPathname()).toBe('/');
   expect(runtime.connection.store.getState()).toMatchObject({
     status: 'connected',
@@ -28,16 +32,33 @@ test('acceptance 2: selecting Korea from a search reconnects, and Home shows KR'
   });
 });
 
-test('shows the server count and the best ping of a country', async () => {
-  await renderLocations();
+test('labels the country of the connected server', async () => {
+  await renderScenario('connected', { route: '/locations' });
 
-  expect(screen.getByRole('button', { name: 'Thailand' })).toHaveTextContent(/6 servers · 64 ms/);
+  expect(screen.getByRole('button', { name: 'Japan' })).toHaveTextContent(/Connected/);
 });
 
-test('shows no ping for a country that has none', async () => {
-  await renderLocations();
+test.each([
+  ['selected', 'Germany'],
+  ['favorite', 'United Kingdom'],
+])('a %s country without a server keeps its row', async (_description, name) => {
+  await renderScenario('countries-without-servers', { route: '/locations' });
 
-  expect(screen.getByRole('button', { name: 'Peru' })).toHaveTextContent(/1 server$/);
+  expect(screen.getByRole('button', { name })).toHaveTextContent(/No servers right now/);
+});
+
+test('says that internet is paused while traffic is blocked', async () => {
+  await renderScenario('network-lost', { route: '/locations' });
+
+  expect(screen.getByText(/paused/)).toBeVisible();
+});
+
+test('a subscriber who has chosen the free Fastest sees it selected', async () => {
+  const { runtime } = await renderScenario('premium-active', { route: '/locations' });
+
+  await act(() => runtime.connection.selectLocation(FASTEST_FREE));
+
+  expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Fastest/);
 });
 
 test('keeps the selected country after a restart', async () => {
@@ -52,7 +73,7 @@ test('keeps the selected country after a restart', async () => {
 
 test('reports a selection that could not be saved', async () => {
   const { fakes } = await renderLocations();
-  jest.spyOn(fakes.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+  (fakes.storage as MemoryStorage).isFull = true;
 
   await pressButton('Thailand');
 
@@ -65,6 +86,17 @@ test('moves a favorite to the top of the list', async () => {
   await pressButton('Add Vietnam to favorites');
 
   expect(listFavoriteLabels()[0]).toBe('Remove Vietnam from favorites');
+});
+
+test('keeps both of two favorites that are added before a render', async () => {
+  const { runtime } = await renderLocations();
+
+  await act(async () => {
+    fireEvent.press(screen.getByLabelText('Add Vietnam to favorites'));
+    fireEvent.press(screen.getByLabelText('Add Thailand to favorites'));
+  });
+
+  expect(runtime.settings.getState().favoriteCountries).toEqual(['VN', 'TH']);
 });
 
 test('removes a favorite', async () => {
@@ -90,6 +122,15 @@ describe('search', () => {
     enterQuery('coree');
 
     expect(screen.getByText('Corée du Sud')).toBeVisible();
+  });
+
+  test('a country without a server is not called a typo', async () => {
+    await renderLocations();
+
+    enterQuery('Germany');
+
+    expect(screen.getByRole('button', { name: 'Germany' })).toHaveTextContent(/No servers/);
+    expect(screen.queryByText(/spelling/)).toBeNull();
   });
 
   test('offers the full list when nothing matches', async () => {

@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
 import { renderLocations } from './support/render-locations';
+import { renderScenario } from './support/render-scenario';
 import type { FakeServices } from '../../dev/fakes/fake-services';
 import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 
@@ -16,6 +17,28 @@ test("acceptance 6: airplane mode with no cache shows Couldn't load servers and 
 
   expect(screen.getByText("Couldn't load servers")).toBeVisible();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+test.each([
+  ['offline', /You're offline/],
+  ['list-behind-sign-in', /Sign in to this Wi-Fi first/],
+  ['list-error-page', /may block the server list/],
+  ['list-wrong-date', /date may be wrong/],
+])('names the cause of a missing list in the scenario %s', async (name, expectedText) => {
+  await renderScenario(name, { route: '/locations' });
+
+  await advanceTime(1_000);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('known relays do not stand in for a list of over 24 hours', async () => {
+  const { fakes } = await renderLocations();
+
+  fakes.shiftDate(25 * 60 * 60_000);
+  await advanceTime(60_000);
+
+  expect(screen.getByText("Couldn't load servers")).toBeVisible();
 });
 
 test('Retry loads the list', async () => {
@@ -82,6 +105,7 @@ describe('refresh', () => {
     const { fakes } = await renderLocations();
 
     fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime(0);
 
     expect(fakes.relayListClient.requestCount).toBe(2);
     expect(screen.getByText('Updating…')).toBeVisible();
@@ -99,7 +123,7 @@ describe('refresh', () => {
 
   test('sends nothing to the operator without a subscription', async () => {
     const { runtime } = await renderLocations();
-    const listServers = jest.spyOn(runtime.premium, 'listServers');
+    const listServers = jest.spyOn(runtime.premium!, 'listServers');
 
     await pressButton(/^Refresh the list/);
 

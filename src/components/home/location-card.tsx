@@ -55,7 +55,7 @@ function useLocationDescription(country: string, state: ConnectionState): string
   const isNarrow = useNarrowWindow();
   const { selectedSource } = useStore(useRuntime().settings);
   const isSubscribed = useIsSubscribed();
-  const summary = useFreeCountries().find(({ countryCode }) => countryCode === country);
+  const summary = useFreeCountries()?.find(({ countryCode }) => countryCode === country);
   const { status, errorCode, latencyMs, requestedCountry, retryCount } = state;
   const isPremium = (status === 'connected' ? state.serverSource : selectedSource) === 'premium';
   const sourceName = t(isPremium ? 'home.premiumTier' : 'home.volunteerServer');

@@ -19,6 +19,7 @@ import { sizes, spacing } from '@/ui/theme';
 import { useSaveFailureToast } from '@/ui/toast';
 import { useLargeText } from '@/ui/use-large-text';
 
+import { ConnectedLabel } from './connected-label';
 import { SignalBars } from './signal-bars';
 import { LocationBadge } from '../common/location-badge';
 
@@ -26,6 +27,7 @@ interface CountryCardProps {
   location: LocationSelection;
   description: string;
   pingMs?: number | null;
+  hasServers?: boolean;
   onSelect: (location: LocationSelection) => void;
 }
 
@@ -34,13 +36,20 @@ export function CountryCard({
   location,
   description,
   pingMs = null,
+  hasServers = true,
   onSelect,
 }: CountryCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useLargeText();
-  const isSelected = useStore(useRuntime().settings, (state) => isSameLocation(state, location));
+  const { connection, settings } = useRuntime();
   const country = location.selectedCountry;
+  const isSelected = useStore(settings, (state) => isSameLocation(state, location));
+  const isConnected = useStore(
+    connection.store,
+    ({ status, countryCode, serverSource }) =>
+      status === 'connected' && countryCode === country && serverSource === location.selectedSource,
+  );
   const name = getLocationName(country, language, t);
   const hasFavoriteButton = country !== FASTEST;
 
@@ -49,6 +58,9 @@ export function CountryCard({
       <Row
         leading={<LocationBadge country={country} />}
         title={name}
+        titleColor={hasServers ? 'textPrimary' : 'textTertiary'}
+        titleAccessory={isConnected && <ConnectedLabel />}
+        isDense
         description={description}
         aria-selected={isSelected}
         accessory={
@@ -74,16 +86,19 @@ function FavoriteButton({ countryCode, countryName }: FavoriteButtonProps): Reac
   const { t } = useTranslation();
   const { settings } = useRuntime();
   const reportSaveFailure = useSaveFailureToast();
-  const favorites = useStore(settings, (state) => state.favoriteCountries);
-  const isFavorite = favorites.includes(countryCode);
+  const isFavorite = useStore(settings, (state) => state.favoriteCountries.includes(countryCode));
   const labelKey = isFavorite ? 'locations.removeFavorite' : 'locations.addFavorite';
 
   function toggleFavorite(): void {
-    const favoriteCountries = isFavorite
-      ? favorites.filter((favorite) => favorite !== countryCode)
-      : [...favorites, countryCode];
     playToggleHaptic();
-    settings.update({ favoriteCountries }).catch(reportSaveFailure);
+    settings
+      .update(({ favoriteCountries }) => {
+        const otherFavorites = favoriteCountries.filter((favorite) => favorite !== countryCode);
+        return {
+          favoriteCountries: isFavorite ? otherFavorites : [...otherFavorites, countryCode],
+        };
+      })
+      .catch(reportSaveFailure);
   }
 
   return (

@@ -11,7 +11,7 @@ import {
 } from './relay-prober';
 import { reviewProbes } from './relay-recheck';
 
-/** The probes of one search, at most one for each relay, and a way to wait for their outcomes. */
+/** The probes of one search or measurement, at most one for each relay. */
 export class RelayProbeSet {
   readonly servers: Server[] = [];
   readonly outcomes: ProbeOutcome[] = [];
@@ -36,8 +36,16 @@ export class RelayProbeSet {
     return this.outcomes.length === this.servers.length;
   }
 
-  /** Probes those of `servers` that the set lacks. Returns whether there were any. */
+  /** Null while the probe is in flight. */
+  getOutcome({ id }: Server): ProbeOutcome | null {
+    return this.outcomes.find((outcome) => outcome.server.id === id) ?? null;
+  }
+
+  /** Probes those of `servers` that the set lacks. Returns whether it started any probe. */
   addServers(servers: Server[]): boolean {
+    if (this.signal.aborted) {
+      return false;
+    }
     const newServers = servers.filter(({ id }) => !this.servers.some((other) => other.id === id));
     for (const server of newServers) {
       this.servers.push(server);
@@ -84,6 +92,6 @@ export class RelayProbeSet {
   reviewInBackground(): void {
     Promise.all(this.probes)
       .then(() => reviewProbes(this.outcomes, this.services))
-      .catch((error: unknown) => console.warn('Failed to review the probes of a search', error));
+      .catch((error: unknown) => console.warn('Failed to review a set of probes', error));
   }
 }

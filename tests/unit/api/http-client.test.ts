@@ -2,18 +2,14 @@ import type { InternalAxiosRequestConfig } from 'axios';
 
 import { createHttpClient } from '@/api/http-client';
 
-import { FakeVpnEngine, NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
-import { ManualClock } from '../support/manual-clock';
-
 const REQUEST_URL = 'https://api.tern.example/v1/echo';
-const BLOCKED = { isInterfaceOpen: true, tunnelId: null };
+const BLOCKED = { interfaceConfig: {}, tunnelId: null };
 
-function createClient(snapshot: { isInterfaceOpen: boolean; tunnelId: string | null }) {
-  const engine = new FakeVpnEngine(new ManualClock());
-  jest.spyOn(engine, 'getSnapshot').mockResolvedValue({ ...snapshot, network: NETWORKS.wifi });
+function createClient(snapshot: { interfaceConfig: object | null; tunnelId: string | null }) {
   const sendProtectedRequest = jest
-    .spyOn(engine, 'sendProtectedRequest')
+    .fn()
     .mockResolvedValue({ status: 200, body: '{"path":"protected"}' });
+  const engine = { getSnapshot: async () => snapshot, sendProtectedRequest };
   const client = createHttpClient(engine, async (config: InternalAxiosRequestConfig) => ({
     status: 200,
     statusText: 'OK',
@@ -25,8 +21,8 @@ function createClient(snapshot: { isInterfaceOpen: boolean; tunnelId: string | n
 }
 
 test.each([
-  { state: 'idle', isInterfaceOpen: false, tunnelId: null, expectedPath: 'unprotected' },
-  { state: 'connected', isInterfaceOpen: true, tunnelId: '1', expectedPath: 'unprotected' },
+  { state: 'idle', interfaceConfig: null, tunnelId: null, expectedPath: 'unprotected' },
+  { state: 'connected', interfaceConfig: {}, tunnelId: '1', expectedPath: 'unprotected' },
   { state: 'blocked', ...BLOCKED, expectedPath: 'protected' },
 ])('uses the $expectedPath path while $state', async ({ expectedPath, ...snapshot }) => {
   const { client } = createClient(snapshot);

@@ -1,7 +1,8 @@
 import {
-  summarizePremiumCountries,
-  summarizeFreeCountries,
+  addMissingCountries,
   sortFavoritesFirst,
+  summarizeFreeCountries,
+  type PingStatuses,
 } from '@/servers/country-summaries';
 import type { Server } from '@/servers/server';
 
@@ -10,62 +11,58 @@ import { createServer } from '../support/relay-fixtures';
 const NOW_MS = Date.parse('2027-01-01T00:00:00Z');
 const FAILED_UNTIL = '2027-01-01T00:30:00Z';
 
-function groupServers(...overrides: Partial<Server>[]) {
-  return summarizeFreeCountries(overrides.map(createServer), NOW_MS);
+function summarizeServers(overrides: Partial<Server>[], pingStatuses: PingStatuses = {}) {
+  return summarizeFreeCountries(overrides.map(createServer), pingStatuses, NOW_MS);
 }
 
 test('lists the country with the most servers first', () => {
-  const groups = groupServers({ countryCode: 'KR' }, { countryCode: 'JP' }, { countryCode: 'JP' });
+  const servers = ['KR', 'JP', 'JP'].map((countryCode) => ({ countryCode }));
 
-  expect(groups).toMatchObject([
+  expect(summarizeServers(servers)).toMatchObject([
     { countryCode: 'JP', serverCount: 2 },
     { countryCode: 'KR', serverCount: 1 },
   ]);
 });
 
-test('takes the lowest listed ping, ignoring servers that have none', () => {
-  const groups = groupServers({ listPingMs: 40 }, { listPingMs: null }, { listPingMs: 25 });
-
-  expect(groups).toMatchObject([{ bestPingMs: 25 }]);
+test("never uses the list's own ping", () => {
+  expect(summarizeServers([{ listPingMs: 2 }])).toMatchObject([{ bestPingMs: null }]);
 });
 
-test('has no ping when no server has one', () => {
-  expect(groupServers({ listPingMs: null })).toMatchObject([{ bestPingMs: null }]);
+test('takes the lowest measured latency', () => {
+  const servers = [180, null, 120].map((probeLatencyMs) => ({ probeLatencyMs }));
+
+  expect(summarizeServers(servers)).toMatchObject([{ bestPingMs: 120 }]);
 });
 
-test('prefers a probed latency to a lower listed ping', () => {
-  const groups = groupServers({ listPingMs: 5 }, { listPingMs: 9, probeLatencyMs: 180 });
+test('a late answer replaces the status notAnswering', () => {
+  const countries = summarizeServers([{ probeLatencyMs: 1_700 }], { JP: 'notAnswering' });
 
-  expect(groups).toMatchObject([{ bestPingMs: 180 }]);
+  expect(countries).toMatchObject([{ bestPingMs: 1_700, pingStatus: null }]);
 });
 
-test('leaves a failed server out of the count and the ping', () => {
-  const groups = groupServers({ listPingMs: 5, failedUntil: FAILED_UNTIL }, { listPingMs: 30 });
-
-  expect(groups).toMatchObject([{ serverCount: 1, bestPingMs: 30 }]);
+test('a country whose servers are all marked failed is not answering', () => {
+  expect(summarizeServers([{ failedUntil: FAILED_UNTIL }])).toMatchObject([
+    { serverCount: 1, pingStatus: 'notAnswering' },
+  ]);
 });
 
-test('keeps a country whose servers have all failed', () => {
-  expect(groupServers({ failedUntil: FAILED_UNTIL })).toMatchObject([{ serverCount: 0 }]);
+test.each(['ZZ', 'EU'])('%s is no country', (countryCode) => {
+  expect(summarizeServers([{ countryCode }])).toEqual([]);
 });
 
-test.each(['ZZ', 'EU'])('makes no group for %s', (countryCode) => {
-  expect(groupServers({ countryCode })).toEqual([]);
-});
+test('adds each missing country once', () => {
+  const countries = addMissingCountries(summarizeServers([{}]), ['FR', 'JP', 'FR', 'FASTEST']);
 
-test('lists each premium country and city once', () => {
-  const cities = ['Berlin', 'Frankfurt', 'Berlin'];
-  const servers = cities.map((city, index) => ({ id: `de-${index}`, countryCode: 'DE', city }));
-
-  expect(summarizePremiumCountries(servers)).toEqual([
-    { countryCode: 'DE', cities: ['Berlin', 'Frankfurt'] },
+  expect(countries).toMatchObject([
+    { countryCode: 'FR', serverCount: 0 },
+    { countryCode: 'JP', serverCount: 1 },
   ]);
 });
 
 test('moves favorites to the front and keeps the order otherwise', () => {
-  const groups = ['JP', 'KR', 'TH', 'US'].map((countryCode) => ({ countryCode }));
+  const countries = ['JP', 'KR', 'TH', 'US'].map((countryCode) => ({ countryCode }));
 
-  const sortedGroups = sortFavoritesFirst(groups, ['US', 'KR', 'BR']);
+  const sortedCountries = sortFavoritesFirst(countries, ['US', 'KR', 'BR']);
 
-  expect(sortedGroups.map((group) => group.countryCode)).toEqual(['KR', 'US', 'JP', 'TH']);
+  expect(sortedCountries.map((country) => country.countryCode)).toEqual(['KR', 'US', 'JP', 'TH']);
 });
