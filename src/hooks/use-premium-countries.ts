@@ -17,7 +17,7 @@ export type PremiumListStatus =
 interface PremiumCountries {
   status: PremiumListStatus;
   /** Empty unless `status` is `loaded`. A failed refresh keeps them. */
-  groups: GatewayCountry[];
+  countries: GatewayCountry[];
   refresh(): Promise<void>;
 }
 
@@ -63,5 +63,9 @@ export function usePremiumCountries(): PremiumCountries {
     }
   }
 
-  return { status: getStatus(), groups: summarizeGatewayCountries(gateways, latenciesMs), refresh };
+  return {
+    status: getStatus(),
+    countries: summarizeGatewayCountries(gateways, latenciesMs),
+    refresh,
+  };
 }

@@ -51,7 +51,7 @@ export function LocationsScreen(): ReactElement {
   const { isFastestMatch, premiumMatches, freeMatches } = useLocationMatches(
     query,
     freeCountries,
-    premium.groups,
+    premium.countries,
   );
   const hasMatch = isFastestMatch || freeMatches.length > 0 || premiumMatches.length > 0;
 
@@ -79,7 +79,7 @@ export function LocationsScreen(): ReactElement {
   const premiumLocations = (
     <PremiumLocations
       status={premium.status}
-      groups={premiumMatches}
+      countries={premiumMatches}
       onRetry={premium.refresh}
       onSelect={selectLocation}
     />

@@ -43,16 +43,10 @@ export function createEmptyCountry(countryCode: string): CountrySummary {
   return { countryCode, serverCount: 0, bestPingMs: null, pingStatus: null };
 }
 
-/** Those of `countryCodes` that `countries` lacks go first, where they are seen without scrolling. */
-export function addMissingCountries(
-  countries: CountrySummary[],
-  countryCodes: string[],
-): CountrySummary[] {
+/** Returns the countries among `codes` that `countries` lacks. */
+export function listMissingCodes(codes: string[], countries: { countryCode: string }[]): string[] {
   const listedCodes = listCountryCodes(countries);
-  const missingCodes = [...new Set(countryCodes)].filter(
-    (code) => isCountryCode(code) && !listedCodes.includes(code),
-  );
-  return [...missingCodes.map(createEmptyCountry), ...countries];
+  return codes.filter((code) => isCountryCode(code) && !listedCodes.includes(code));
 }
 
 export function sortFavoritesFirst<Country extends { countryCode: string }>(

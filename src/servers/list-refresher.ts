@@ -15,7 +15,7 @@ import type { Server } from './server';
 
 export interface RefreshState {
   isRefreshing: boolean;
-  /** Why the last download failed, for each URL. Empty unless it did. */
+  /** Why the last download on this network failed, for each URL. Empty unless it did. */
   failureCauses: string[];
   /** The first rows of the download in progress, or of the last one if it failed. */
   receivedServers: Server[];
@@ -61,6 +61,7 @@ export function createListRefresher(
       linkChangeCount += 1;
       download?.cancel();
       gate.closeFor(0);
+      refreshState.setState({ failureCauses: [] });
     }
   });
 

@@ -73,6 +73,7 @@ test('keeps the selected country after a restart', async () => {
 
 test('reports a selection that could not be saved', async () => {
   const { fakes } = await renderLocations();
+  jest.spyOn(console, 'warn').mockImplementation();
   (fakes.storage as MemoryStorage).isFull = true;
 
   await pressButton('Thailand');

@@ -42,9 +42,34 @@ describe('Premium section', () => {
 
     await startScenario('premium-active');
 
-    expect(await screen.findByRole('button', { name: 'Germany' })).toHaveTextContent(
-      /Frankfurt · Berlin · 27 ms/,
+    expect(await screen.findByText(/Frankfurt · Berlin · 27 ms/)).toBeVisible();
+  });
+
+  test('says that a country is being measured', async () => {
+    const { fakes, startScenario } = await renderLocations();
+    jest.spyOn(fakes.engine, 'probeGateway').mockReturnValue(new Promise(() => {}));
+
+    await startScenario('premium-active');
+
+    expect(await screen.findByText(/Zürich · measuring…/)).toBeVisible();
+  });
+
+  test('keeps the row of a selected country that has no gateway', async () => {
+    const { runtime, startScenario } = await renderLocations();
+    await startScenario('premium-active');
+
+    await act(() =>
+      runtime.connection.selectLocation({ selectedCountry: 'IS', selectedSource: 'premium' }),
     );
+
+    expect(await screen.findByRole('button', { name: 'Iceland' })).toHaveTextContent(/No servers/);
+  });
+
+  test('is absent from a build without Premium', async () => {
+    await renderLocations({ prepare: (fakes) => Object.assign(fakes, { premiumServices: null }) });
+
+    expect(screen.getByText('Japan')).toBeVisible();
+    expect(screen.queryByText(/Premium/)).toBeNull();
   });
 
   test('is searched by city', async () => {

@@ -55,7 +55,7 @@ export function ListRefreshButton({ fetchedAt, onPress }: ListRefreshButtonProps
 
 const styles = StyleSheet.create({
   button: {
-    flexBasis: 128,
+    flexBasis: 104,
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -20,14 +20,14 @@ import { CountryCard } from './country-card';
 
 interface PremiumLocationsProps {
   status: PremiumListStatus;
-  groups: GatewayCountry[];
+  countries: GatewayCountry[];
   onRetry: () => void;
   onSelect: (location: LocationSelection) => void;
 }
 
 export function PremiumLocations({
   status,
-  groups,
+  countries,
   onRetry,
   onSelect,
 }: PremiumLocationsProps): ReactElement | null {
@@ -54,15 +54,18 @@ export function PremiumLocations({
     case 'loaded':
       return (
         <>
-          {groups.map(({ countryCode, cities, bestPingMs }) => (
+          {countries.map(({ countryCode, cities, bestPingMs, isMeasuring }) => (
             <CountryCard
               key={countryCode}
               location={{ selectedCountry: countryCode, selectedSource: 'premium' }}
               description={joinDetails([
                 ...cities,
+                cities.length === 0 && t('locations.noServers'),
+                isMeasuring && t('locations.measuring'),
                 bestPingMs !== null && t('common.milliseconds', { value: bestPingMs }),
               ])}
               pingMs={bestPingMs}
+              hasServers={cities.length > 0}
               onSelect={onSelect}
             />
           ))}
@@ -80,6 +83,7 @@ function LockedCard(): ReactElement {
         leading={!isLargeText && <IconBadge icon={Crown} color="premium" />}
         title={t('locations.premiumLocked.title')}
         description={t('locations.premiumLocked.description')}
+        isDense
         accessibilityHint={t('locations.premiumLocked.hint')}
         accessory={<Icon icon={Lock} size={20} />}
         onPress={() => router.navigate('/premium')}

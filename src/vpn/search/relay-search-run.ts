@@ -123,7 +123,7 @@ export class RelaySearchRun {
       this.startProbes();
       await this.waitForList(() => probes.servers.length > earlierProbeCount);
     }
-    await this.waitForList(() => false);
+    await this.waitForList();
     await this.waitForPass(() => probes.isSettled, probes.lastStartTimeMs + PROBE_SOFT_TIMEOUT_MS);
   }
 
@@ -187,21 +187,23 @@ export class RelaySearchRun {
     }
   }
 
-  private waitForPass(isPointless: () => boolean, deadlineMs: number): Promise<void> {
-    return this.probes.waitUntil(() => !this.isSearching || isPointless(), deadlineMs);
+  private waitForPass(canStopEarly: () => boolean, deadlineMs: number): Promise<void> {
+    return this.probes.waitUntil(() => !this.isSearching || canStopEarly(), deadlineMs);
   }
 
   /** Needs no deadline, because the download ends after a period of inactivity. */
-  private waitForList(hasEnoughRows: () => boolean): Promise<void> {
+  private waitForList(hasEnoughRows: () => boolean = () => false): Promise<void> {
     return this.waitForPass(() => !this.isListLoading || hasEnoughRows(), Infinity);
   }
 
   private listCandidates(): Server[] {
     const { selectedCountry, excludedServerIds } = this.request;
-    return this.services.serverList
-      .listCandidates()
-      .filter((server) => matchesCountry(selectedCountry, server))
-      .filter((server) => !excludedServerIds.includes(server.id));
+    const servers = this.services.serverList.listCandidates();
+    // Many lists have a relay under two host names.
+    const excludedIps = servers.flatMap(({ id, ip }) => (excludedServerIds.includes(id) ? ip : []));
+    return servers.filter(
+      (server) => matchesCountry(selectedCountry, server) && !excludedIps.includes(server.ip),
+    );
   }
 
   private selectBatches(): CandidateBatches {

@@ -1,5 +1,5 @@
 import {
-  addMissingCountries,
+  listMissingCodes,
   sortFavoritesFirst,
   summarizeFreeCountries,
   type PingStatuses,
@@ -50,13 +50,8 @@ test.each(['ZZ', 'EU'])('%s is no country', (countryCode) => {
   expect(summarizeServers([{ countryCode }])).toEqual([]);
 });
 
-test('adds each missing country once', () => {
-  const countries = addMissingCountries(summarizeServers([{}]), ['FR', 'JP', 'FR', 'FASTEST']);
-
-  expect(countries).toMatchObject([
-    { countryCode: 'FR', serverCount: 0 },
-    { countryCode: 'JP', serverCount: 1 },
-  ]);
+test('Fastest is never a missing country', () => {
+  expect(listMissingCodes(['FR', 'JP', 'FASTEST'], [{ countryCode: 'JP' }])).toEqual(['FR']);
 });
 
 test('moves favorites to the front and keeps the order otherwise', () => {

@@ -60,6 +60,16 @@ describe('a refresh', () => {
     expect(app.fakes.relayListClient.requestCount).toBe(0);
   });
 
+  test('that failed on another network leaves no cause', async () => {
+    const app = await startRuntimeWithList();
+    app.fakes.relayListClient.behavior.failure = 'certificateInvalid';
+    await refreshList(app);
+
+    app.engine.setNetwork(NETWORKS.mobile);
+
+    expect(app.serverList.refreshState.getState().failureCauses).toEqual([]);
+  });
+
   test('that keeps failing is logged with its cause, but not each time', async () => {
     const app = await startRuntime();
     app.fakes.relayListClient.behavior.failure = 'timeout';

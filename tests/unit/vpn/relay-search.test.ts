@@ -1,4 +1,5 @@
-import { measureSearchMs, startRuntimeWithList } from '../servers/list-runtime';
+import { SAMPLE_RELAYS } from '../../../dev/fakes/sample-relays';
+import { measureSearchMs, publishList, startRuntimeWithList } from '../servers/list-runtime';
 import { SAMPLE_IPS } from '../support/relay-fixtures';
 import { MINUTE_MS, startRuntime } from '../support/test-runtime';
 
@@ -168,4 +169,15 @@ describe('logins', () => {
 
     expect(app.engine.tunnel?.ip).toBe(SAMPLE_IPS[1]);
   });
+});
+
+test('Change server skips another host name of the same address', async () => {
+  const app = await startRuntime();
+  publishList(app, [...SAMPLE_RELAYS, { ...SAMPLE_RELAYS[0]!, hostName: 'alias' }]);
+  await app.connect();
+
+  app.connection.changeServer();
+  await app.clock.advanceBy(MINUTE_MS);
+
+  expect(app.engine.tunnel?.ip).toBe(SAMPLE_IPS[1]);
 });
