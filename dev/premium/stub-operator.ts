@@ -1,4 +1,3 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import type { ConnectionFailureReason, DownloadFailure } from '@/api/http-transport';
 import {
@@ -11,6 +10,7 @@ import {
 } from '@/api/operator-schemas';
 import type { Clock } from '@/time/clock';
 import { sleep } from '@/time/sleep';
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { fakeRandomSource } from './fake-random-source';
 import { SAMPLE_GATEWAYS, type SampleGateway } from './sample-gateways';
