@@ -18,6 +18,7 @@ import { Row } from '@/ui/row';
 import { spacing } from '@/ui/theme';
 import { useSaveFailureToast, useToast } from '@/ui/toast';
 import { useLargeText } from '@/ui/use-large-text';
+import { useNarrowWindow } from '@/ui/window-size';
 
 import { SwipeToDelete } from './swipe-to-delete';
 
@@ -32,6 +33,7 @@ export function ResultRow({ result, index, nowMs }: ResultRowProps): ReactElemen
   const language = useLanguage();
   const locale = useLocale();
   const isLargeText = useLargeText();
+  const isNarrow = useNarrowWindow();
   const { history } = useRuntime().speedTest;
   const showToast = useToast();
   const reportSaveFailure = useSaveFailureToast();
@@ -65,7 +67,7 @@ export function ResultRow({ result, index, nowMs }: ResultRowProps): ReactElemen
         <View style={styles.summary}>
           <Row
             aria-label={joinDetails([time, location, formatMeasurement(result, locale, t)])}
-            leading={!isLargeText && badge}
+            leading={!isLargeText && !isNarrow && badge}
             title={t('speedTest.history.speeds', {
               download: formatMbps(result.downMbps, locale),
               upload: formatMbps(result.upMbps, locale),
