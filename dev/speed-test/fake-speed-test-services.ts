@@ -1,8 +1,8 @@
 import type { SpeedTestClient } from '@/speed-test/speed-test-client';
 import type { Clock } from '@/time/clock';
+import { sleep } from '@/time/sleep';
 
 import type { FakeVpnEngine } from '../fakes/fake-vpn-engine';
-import { sleep } from '@/time/sleep';
 
 interface SimulatedLink {
   latencyMs: number;

@@ -1,6 +1,5 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/use-runtime';
 import { combineReadStatuses, type StoredRecord } from '@/storage/persistent-store';

@@ -1,7 +1,7 @@
-import { runtimeClock } from '@/time/clock';
 import { createI18n } from '@/i18n/create-i18n';
 import { SYSTEM_LANGUAGE } from '@/i18n/languages';
 import { createSettingsStore } from '@/settings/settings-store';
+import { runtimeClock } from '@/time/clock';
 
 import { MemoryStorage } from '../../../dev/fakes/memory-storage';
 
