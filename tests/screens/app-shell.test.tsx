@@ -63,6 +63,7 @@ test.each([
   await advanceTime(minutes * MINUTE_MS);
 
   resumeApp();
+  await advanceTime(0);
 
   expect(fakes.relayListClient.requestCount).toBe(expectedCount);
 });
