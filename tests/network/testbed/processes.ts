@@ -51,5 +51,6 @@ export async function killChild(child: ChildProcess): Promise<void> {
 
 /** Returns the command that runs the TypeScript file at `scriptPath`, relative to the repository. */
 export function getNodeCommand(scriptPath: string, ...args: string[]): string[] {
-  return [process.execPath, '--import', 'tsx', scriptPath, ...args];
+  // tsx's ES module loader would add a thread, and triple the start time.
+  return [process.execPath, '--require', 'tsx/cjs', scriptPath, ...args];
 }
