@@ -4,6 +4,7 @@ import { RETRY_DELAYS_MS } from '@/vpn/retry-policy';
 
 import { UPLINKS } from './testbed/addresses';
 import { Testbed } from './testbed/testbed';
+import { waitUntil } from './testbed/wait-until';
 
 test('acceptance 4: a blocked relay pauses traffic until another relay takes over', async () => {
   const testbed = await Testbed.start();
@@ -58,6 +59,24 @@ test('fetches the relay list outside the interface while traffic is blocked', as
   expect(await services.listRelayListRequestIps()).toEqual([clientIp, clientIp]);
   expect(await client.isRequestBlocked()).toBe(true);
   expect(await app.connect()).toMatchObject({ publicIp: newRelay.ip });
+});
+
+test('blocked traffic in the background raises an alert, and holds no wake lock', async () => {
+  const testbed = await Testbed.start({
+    settings: { autoReconnect: false },
+    phone: { isAppInFront: false },
+  });
+  const { app, client } = testbed;
+  const relay = await testbed.addRelay();
+  await app.connect();
+  await relay.kill();
+  await app.waitForState({ status: 'error', isTrafficBlocked: true });
+
+  await client.skipTime(15_000);
+
+  const readSurfaces = () => app.sendCommand('readSurfaces');
+  await waitUntil('the alert is shown', async () => (await readSurfaces()).alertTitle !== null);
+  expect(await readSurfaces()).toMatchObject({ isServiceRunning: true, isWakeLockHeld: false });
 });
 
 test('a 3 s stall is not a drop', async () => {

@@ -26,7 +26,7 @@ interface RelayOptions {
 }
 
 /** Android preloads them. On a busy machine, a JVM's first handshake can outlast the probe timeout. */
-async function preloadTlsClasses(app: AppProcess): Promise<void> {
+export async function preloadTlsClasses(app: AppProcess): Promise<void> {
   const webServer = { ip: RELAY_LIST_IP, port: 443, tlsServerName: RELAY_LIST_HOST_NAME };
   await app.sendCommand('probeRelay', webServer, WAIT_TIMEOUT_MS);
 }
