@@ -17,11 +17,12 @@ import { presimplify, simplify, sphericalTriangleArea } from 'topojson-simplify'
 import type { GeometryCollection } from 'topojson-specification';
 
 import {
-  COORDINATE_STEP_DEGREES,
-  FOCUS_SIZE,
-  type EncodedLine,
-  type Territory,
-} from '../src/map/world-map';
+  CHARACTER_OFFSET,
+  CHUNK_BIT_COUNT,
+  CHUNK_MASK,
+  CONTINUATION_BIT,
+} from '../src/map/polyline';
+import { COORDINATE_STEP_DEGREES, FOCUS_SIZE, type Territory } from '../src/map/world-map';
 
 const OUTPUT_PATH = resolve(__dirname, '../assets/world-map.json');
 
@@ -98,9 +99,19 @@ function roundDegrees(degrees: number): number {
   return Number(degrees.toFixed(2));
 }
 
-function encodeLine(positions: Position[]): EncodedLine {
+function encodeDelta(delta: number): string {
+  const chunks: number[] = [];
+  let zigzagValue = delta < 0 ? ~(delta << 1) : delta << 1;
+  while (zigzagValue > CHUNK_MASK) {
+    chunks.push(CONTINUATION_BIT | (zigzagValue & CHUNK_MASK));
+    zigzagValue >>= CHUNK_BIT_COUNT;
+  }
+  return String.fromCharCode(...[...chunks, zigzagValue].map((chunk) => chunk + CHARACTER_OFFSET));
+}
+
+function encodePolyline(positions: Position[]): string {
   const steps = positions.flat().map((degrees) => Math.round(degrees / COORDINATE_STEP_DEGREES));
-  return steps.map((step, index) => step - (steps[index - 2] ?? 0));
+  return steps.map((step, index) => encodeDelta(step - (steps[index - 2] ?? 0))).join('');
 }
 
 /** The frame comes from `country`, because simplification collapses the smallest ones. */
@@ -118,7 +129,7 @@ function createTerritory(country: Country, simplifiedCountry: Country): Territor
     camera,
     needsMarker: needsMarker || rings.length === 0,
     // GeoJSON repeats a ring's first point at its end.
-    rings: rings.map((ring) => encodeLine(ring.slice(1))),
+    rings: rings.map((ring) => encodePolyline(ring.slice(1))),
   };
 }
 

@@ -1,8 +1,12 @@
 import { projectRing, type Bounds, type ProjectedRing } from './orthographic-projection';
-import type { Camera, Territory } from './world-map';
+import { decodePolyline } from './polyline';
+import type { Camera, DeltaLine, Territory } from './world-map';
 import worldMap from '../../assets/world-map.json';
 
-const TERRITORIES: Territory[] = worldMap;
+const TERRITORIES = worldMap.map((territory: Territory) => ({
+  ...territory,
+  rings: territory.rings.map(decodePolyline),
+}));
 const GLOBE_CAMERA: Camera = { longitude: 16, latitude: 14, globeRadius: 340 };
 
 export interface CountryOutline {
@@ -33,13 +37,13 @@ export function projectMap(countryCode: string | null): MapView {
     (territory) => countryCode !== null && territory.countryCode === countryCode,
   );
   const camera = country?.camera ?? GLOBE_CAMERA;
-  const projectTerritory = ({ rings }: Territory): ProjectedRing[] =>
+  const projectRings = (rings: DeltaLine[]): ProjectedRing[] =>
     rings.flatMap((ring) => projectRing(ring, camera) ?? []);
   return {
     globeRadius: camera.globeRadius,
-    landRings: TERRITORIES.flatMap(projectTerritory),
+    landRings: TERRITORIES.flatMap(({ rings }) => projectRings(rings)),
     country: country
-      ? { rings: projectTerritory(country), needsMarker: country.needsMarker }
+      ? { rings: projectRings(country.rings), needsMarker: country.needsMarker }
       : null,
   };
 }

@@ -1,4 +1,4 @@
-import { COORDINATE_STEP_DEGREES, type Camera, type EncodedLine } from './world-map';
+import { COORDINATE_STEP_DEGREES, type Camera, type DeltaLine } from './world-map';
 
 const { abs, cos, hypot, max, min, round, sin, PI } = Math;
 
@@ -24,7 +24,7 @@ export interface ProjectedRing extends Bounds {
  * Returns null when `ring` is behind the globe. The formulas are written out because d3-geo's
  * stream pipeline is several times slower without a JIT.
  */
-export function projectRing(ring: EncodedLine, camera: Camera): ProjectedRing | null {
+export function projectRing(ring: DeltaLine, camera: Camera): ProjectedRing | null {
   const sinTilt = sin(camera.latitude * RADIANS_PER_DEGREE);
   const cosTilt = cos(camera.latitude * RADIANS_PER_DEGREE);
   const xValues: number[] = [];

@@ -1,9 +1,9 @@
 // The format of assets/world-map.json, which scripts/generate-map.ts writes.
 
 /** Longitude and latitude alternate, each as the difference from the previous point. */
-export type EncodedLine = number[];
+export type DeltaLine = number[];
 
-/** The unit of an `EncodedLine`. */
+/** The unit of a `DeltaLine`. */
 export const COORDINATE_STEP_DEGREES = 0.02;
 
 /** The box around the origin that a country's main landmass is fitted into, in map units. */
@@ -23,5 +23,6 @@ export interface Territory {
   camera: Camera;
   /** The outline is too small to see from `camera`. */
   needsMarker: boolean;
-  rings: EncodedLine[];
+  /** Each is a `DeltaLine`, as an encoded polyline. */
+  rings: string[];
 }
