@@ -1,9 +1,8 @@
-import { x25519 } from '@noble/curves/ed25519.js';
-
 import { wireGuardKeySchema } from '@/api/operator-schemas';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 
 import type { RandomSource } from './random-source';
+import { x25519 } from './x25519';
 
 export const PRIVATE_KEY_STORAGE_KEY = 'tern.wireGuardPrivateKey';
 const KEY_LENGTH_BYTES = 32;
