@@ -50,7 +50,7 @@ const KINDS_BY_ERROR_CODE: Record<string, ActivityKind> = {
 };
 
 /** The causes with which a silent tunnel is given up. A dropped one logs a failure instead. */
-const SILENCE_CAUSES = ['serverFoundDead', 'silenceTimer'];
+const SILENCE_CAUSES = ['serverFoundDead', 'sessionExpired', 'silenceTimer'];
 
 /** Returns the last events that mean something to a user, newest first. A repetition counts once. */
 export function getRecentActivity(entries: LogEntry[]): Activity[] {

@@ -7,6 +7,15 @@ const FREQUENT_PROBING_DURATION_MS = 4 * 60_000;
 const FIRST_RECHECK_DELAY_MS = 30_000;
 const MAX_BACKOFF_MS = 5 * 60_000;
 
+/** TCP sends a lost SYN again after 1 s. */
+const PACKET_LOSS_ALLOWANCE_MS = 1_200;
+const PROBE_ROUND_TRIP_COUNT = 4;
+
+/** How long a probe of a live server can take while the link is as it was at `latencyMs`. */
+export function getProbeAllowanceMs(latencyMs: number | null): number {
+  return PACKET_LOSS_ALLOWANCE_MS + PROBE_ROUND_TRIP_COUNT * (latencyMs ?? 0);
+}
+
 /** The backoff before an attempt that follows an error, after `recheckCount` such attempts. */
 export function getRecheckDelayMs(recheckCount: number): number {
   return Math.min(FIRST_RECHECK_DELAY_MS * 2 ** recheckCount, MAX_BACKOFF_MS);

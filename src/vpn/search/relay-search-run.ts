@@ -10,6 +10,7 @@ import {
   USABLE_LIST_MAX_AGE_MS,
 } from '@/servers/server-list-cache';
 import { matchesCountry } from '@/settings/location-selection';
+import { sleep } from '@/time/sleep';
 
 import { RelayProbeSet } from './relay-probe-set';
 import {
@@ -20,6 +21,7 @@ import {
 } from './relay-prober';
 import { recheckRelays } from './relay-recheck';
 import { getNoServerCause, type SearchFailureCause, type SearchRequest } from './server-search';
+import { getProbeAllowanceMs } from '../retry-policy';
 
 /** A relay this near is used at once, because no other could be much better. */
 const NEAR_LATENCY_MS = 100;
@@ -62,6 +64,11 @@ export class RelaySearchRun {
   }
 
   async findRelay(): Promise<RelaySearchResult> {
+    const result = await this.findAnsweringRelay();
+    return result.ok && this.request.prefersLastTarget ? this.preferLastRelay(result) : result;
+  }
+
+  private async findAnsweringRelay(): Promise<RelaySearchResult> {
     const recentPass = this.request.isFirstSearch ? null : this.findRecentPass();
     if (recentPass) {
       return recentPass;
@@ -79,6 +86,24 @@ export class RelaySearchRun {
       unsubscribe();
       this.probes.reviewInBackground();
     }
+  }
+
+  /**
+   * When an outage ends, the relay whose SYN is retransmitted next answers first. Open connections
+   * can survive only on the last relay, so that one gets a new probe.
+   */
+  private async preferLastRelay(bestProbe: PassedProbe): Promise<PassedProbe> {
+    const { lastTarget, signal } = this.request;
+    const { prober, clock } = this.services;
+    const server = this.listEligibleServers().find(({ id }) => id === lastTarget?.serverId);
+    if (!lastTarget || !server || server.id === bestProbe.server.id || signal.aborted) {
+      return bestProbe;
+    }
+    const outcome = await Promise.race([
+      prober.startProbe(server),
+      sleep(clock, getProbeAllowanceMs(lastTarget.latencyMs), signal).then(() => null),
+    ]);
+    return outcome?.ok ? outcome : bestProbe;
   }
 
   private get isListLoading(): boolean {
@@ -223,10 +248,13 @@ export class RelaySearchRun {
     ];
   }
 
-  private findRecentPass(): PassedProbe | null {
-    const servers = this.listCandidates()
+  private listEligibleServers(): Server[] {
+    return this.listCandidates()
       .filter((server) => !this.request.avoidedServerIds.includes(server.id))
       .filter((server) => !isMarkedFailed(server, this.services.clock.now()));
-    return this.services.prober.findRecentPass(servers);
+  }
+
+  private findRecentPass(): PassedProbe | null {
+    return this.services.prober.findRecentPass(this.listEligibleServers());
   }
 }

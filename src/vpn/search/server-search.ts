@@ -36,6 +36,8 @@ export interface SearchRequest {
   avoidedServerIds: string[];
   /** The session's last server, if it is in `selectedCountry`. */
   lastTarget: TunnelTarget | null;
+  /** True while the link, and not the last server, may be what failed. */
+  prefersLastTarget: boolean;
   /** False in a reconnect and after a failed login, when any server beats waiting for a list. */
   isFirstSearch: boolean;
   signal: AbortSignal;

@@ -43,7 +43,7 @@ export type Task =
   | SearchTask
   | AwaitAnswerTask
   | { type: 'logIn'; tunnelId: string; target: TunnelTarget }
-  | { type: 'diagnoseStall'; target: TunnelTarget }
+  | DiagnoseStallTask
   | { type: 'lookUpPublicIp' }
   | { type: 'maintainSession'; source: ServerSummary['source'] }
   | { type: 'verifySubscription' }
@@ -56,7 +56,14 @@ export interface SearchTask {
   /** Change server must not return to a server that the user has just left. */
   excludesAvoidedServers: boolean;
   lastTarget: TunnelTarget | null;
+  prefersLastTarget: boolean;
   isFirstSearch: boolean;
+}
+
+export interface DiagnoseStallTask {
+  type: 'diagnoseStall';
+  target: TunnelTarget;
+  stalledAtMs: number;
 }
 
 /** Probes `lastTarget` and a rotating other server of `location` until one answers. */

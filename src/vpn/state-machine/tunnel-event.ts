@@ -46,5 +46,6 @@ export type Report =
   | { type: 'serverAnswered'; isLastServer: boolean }
   | { type: 'loginFinished'; result: TunnelResult }
   | { type: 'serverFoundDead' }
+  | { type: 'sessionExpired' }
   | { type: 'publicIpResolved'; publicIp: string | null }
   | { type: 'engineSettled' };

@@ -99,6 +99,8 @@ export interface ConnectedState {
   ipLookup: { isPending: boolean; publicIp: string | null };
   /** When the tunnel last received data. Null unless the engine has reported a stall. */
   stalledAtMs: number | null;
+  /** When the last stall ended. */
+  resumedAtMs: number | null;
   pendingChange: PendingChange | null;
 }
 

@@ -4,27 +4,61 @@ import type { LocationSelection } from '@/settings/location-selection';
 import { FASTEST } from '@/settings/settings-store';
 import { sleep } from '@/time/sleep';
 
-import { getProbeIntervalMs } from '../retry-policy';
+import { getProbeAllowanceMs, getProbeIntervalMs } from '../retry-policy';
 import type { TaskContext } from './task-context';
 import type { TunnelTarget } from '../search/server-search';
-import type { AwaitAnswerTask } from '../state-machine/transition';
+import type { AwaitAnswerTask, DiagnoseStallTask } from '../state-machine/transition';
 
-/** TCP sends a lost SYN again after 1 s. */
-const PACKET_LOSS_ALLOWANCE_MS = 1_200;
-const PROBE_ROUND_TRIP_COUNT = 4;
+/**
+ * Below every probe's own timeout. When an outage ends just before that timeout, the reference can
+ * pass and a healthy server fail.
+ */
+const MAX_CONCLUSIVE_ROUND_MS = 7_500;
+/** SoftEther 4.x ends a session that has been silent this long. */
+const RELAY_SESSION_TIMEOUT_MS = 10_000;
+const HANDSHAKE_ROUND_TRIP_COUNT = 2;
 
 type Comparison = 'serverAnswered' | 'onlyReferenceAnswered' | 'noAnswer';
 
-/** Reports `serverFoundDead` once a reference server answers and `target` does not. */
-export async function diagnoseStall(target: TunnelTarget, context: TaskContext): Promise<void> {
+/**
+ * Reports `serverFoundDead` once a reference server answers and `target` does not. Reports
+ * `sessionExpired` when the link returns too late for a relay's session, which the tunnel would
+ * learn only at TCP's next retransmission.
+ */
+export async function diagnoseStall(
+  { target, stalledAtMs }: DiagnoseStallTask,
+  context: TaskContext,
+): Promise<void> {
+  const { clock, sendReport } = context;
+  const { source, latencyMs } = target;
   // A gateway that has never answered a probe would be found dead in every stall.
-  if (target.latencyMs === null) {
+  if (latencyMs === null) {
     return;
   }
-  const location = { selectedSource: target.source, selectedCountry: FASTEST };
-  await repeatOnProbeSchedule(context.clock.getElapsedMs(), context, async () => {
-    if ((await compareProbes(target, location, context)) === 'onlyReferenceAnswered') {
-      context.sendReport({ type: 'serverFoundDead' });
+  const location = { selectedSource: source, selectedCountry: FASTEST };
+  const answerDeadlineMs =
+    source === 'free'
+      ? stalledAtMs + RELAY_SESSION_TIMEOUT_MS + HANDSHAKE_ROUND_TRIP_COUNT * latencyMs
+      : Infinity;
+  const answerTimesMs: number[] = [];
+
+  await repeatOnProbeSchedule(clock.getElapsedMs(), context, async () => {
+    const startedAtMs = clock.getElapsedMs();
+    const comparison = await compareProbes(target, location, context);
+    const durationMs = clock.getElapsedMs() - startedAtMs;
+    if (comparison === 'serverAnswered') {
+      answerTimesMs.push(clock.getElapsedMs());
+      // A slow probe indicates a full buffer, through which the relay still receives packets.
+      const isLinkRestored = durationMs <= getProbeAllowanceMs(latencyMs);
+      if (isLinkRestored && answerTimesMs.every((timeMs) => timeMs > answerDeadlineMs)) {
+        sendReport({ type: 'sessionExpired' });
+      }
+    } else if (
+      comparison === 'onlyReferenceAnswered' &&
+      durationMs <= MAX_CONCLUSIVE_ROUND_MS &&
+      answerTimesMs.every((timeMs) => timeMs <= startedAtMs)
+    ) {
+      sendReport({ type: 'serverFoundDead' });
     }
   });
 }
@@ -71,7 +105,7 @@ async function compareProbes(
   const serverProbe = search.probeTarget(target);
   const referenceProbe = search.probeReference(selectedCountry, target.serverId);
 
-  const minTimeoutMs = PACKET_LOSS_ALLOWANCE_MS + PROBE_ROUND_TRIP_COUNT * (target.latencyMs ?? 0);
+  const minTimeoutMs = getProbeAllowanceMs(target.latencyMs);
   /** The server gets twice the reference's time, which is long when a queue fills the link. */
   async function timeOutAfterReference(): Promise<boolean> {
     if (!(await referenceProbe)) {

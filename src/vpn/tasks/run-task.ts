@@ -33,7 +33,7 @@ export async function runTask(task: Task, context: TaskContext): Promise<void> {
         result: await logIn(context.engine, task.tunnelId, task.target),
       });
     case 'diagnoseStall':
-      return diagnoseStall(task.target, context);
+      return diagnoseStall(task, context);
     case 'lookUpPublicIp':
       return lookUpPublicIp(context);
     case 'maintainSession':
@@ -53,7 +53,7 @@ async function readSettings({ settings, excludedApps, clock, signal }: TaskConte
 }
 
 async function findTarget(task: SearchTask, context: TaskContext): Promise<void> {
-  const { location, lastTarget, isFirstSearch } = task;
+  const { location, lastTarget, prefersLastTarget, isFirstSearch } = task;
   const { searches, avoidedServers, signal, sendReport } = context;
   const avoidedServerIds = avoidedServers.listServerIds();
   const result = await searches[location.selectedSource].findTarget({
@@ -63,6 +63,7 @@ async function findTarget(task: SearchTask, context: TaskContext): Promise<void>
     ),
     avoidedServerIds,
     lastTarget,
+    prefersLastTarget,
     isFirstSearch,
     signal,
     onBatchStart: (candidateCount) => sendReport({ type: 'batchStarted', candidateCount }),

@@ -73,6 +73,62 @@ describe('a stall on a dead link', () => {
   );
 });
 
+describe('an outage that ends while the tunnel is still silent', () => {
+  /** Every other relay answers sooner than the session's, `SAMPLE_IPS[0]`. */
+  async function endOutageAfter(stallDurationMs: number) {
+    const app = await stallWithDeadLink();
+    await app.clock.advanceBy(stallDurationMs);
+    app.engine.behavior.getServerBehavior = (ip) => ({ latencyMs: ip === SAMPLE_IPS[0] ? 50 : 10 });
+    return app;
+  }
+
+  test("within the relay's 10 s timeout keeps the tunnel", async () => {
+    const app = await endOutageAfter(5_000);
+
+    await app.clock.advanceBy(TIME_TO_SILENCE_LIMIT_MS - 5_001);
+
+    expect(app.engine.startedIps).toEqual([SAMPLE_IPS[0]]);
+  });
+
+  test("after the relay's 10 s timeout logs in again at the next probe", async () => {
+    const app = await endOutageAfter(9_000);
+
+    await app.clock.advanceBy(2_000);
+
+    expect(app.engine.startedIps).toEqual([SAMPLE_IPS[0], SAMPLE_IPS[0]]);
+  });
+
+  test('just before a search returns to the last relay', async () => {
+    const app = await endOutageAfter(TIME_TO_SILENCE_LIMIT_MS - 1);
+
+    await app.clock.advanceBy(MINUTE_MS);
+
+    expect(app.engine.startedIps).toEqual([SAMPLE_IPS[0], SAMPLE_IPS[0]]);
+  });
+
+  test('with the last relay dead moves to another within 3 s', async () => {
+    const app = await endOutageAfter(TIME_TO_SILENCE_LIMIT_MS - 1);
+    app.engine.behavior.getServerBehavior = (ip) =>
+      ip === SAMPLE_IPS[0] ? { probeFailure: 'timeout' } : {};
+
+    await app.clock.advanceBy(3_000);
+
+    expect(app.engine.tunnel?.ip).toBe(SAMPLE_IPS[1]);
+  });
+
+  test("just before the probes' 12 s timeout marks no relay failed", async () => {
+    const app = await startConnectedRuntime();
+    app.engine.behavior.getServerBehavior = (ip) => ({
+      latencyMs: ip === SAMPLE_IPS[0] ? 4_010 : 3_990,
+    });
+
+    app.engine.setTunnelStalled(true);
+    await app.clock.advanceBy(TIME_TO_SILENCE_LIMIT_MS - 1);
+
+    expect(app.getFailedIps()).toEqual([]);
+  });
+});
+
 describe('a stall of a dead relay', () => {
   test('fails over with no backoff', async () => {
     const app = await startConnectedRuntime();
@@ -160,6 +216,19 @@ describe('a relay that ends the session', () => {
 
     for (let outageCount = 0; outageCount < 2; outageCount += 1) {
       app.engine.setTunnelStalled(true);
+      app.engine.dropTunnel('connectionClosed');
+      await app.advanceUntilStable();
+    }
+
+    expect(app.getFailedIps()).toEqual([]);
+  });
+
+  test('just after each of two stalls has ended is not marked failed', async () => {
+    const app = await startConnectedRuntime();
+
+    for (let outageCount = 0; outageCount < 2; outageCount += 1) {
+      app.engine.setTunnelStalled(true);
+      app.engine.setTunnelStalled(false);
       app.engine.dropTunnel('connectionClosed');
       await app.advanceUntilStable();
     }

@@ -9,6 +9,7 @@ import {
 import { endSession } from '../transitions/session-lifecycle';
 import {
   failOver,
+  logInAgain,
   reconnectImmediately,
   reconnectWithBackoff,
   recoverFromDrop,
@@ -69,9 +70,11 @@ function handleReport(state: ConnectedState, report: Report, context: Context): 
     case 'tunnelStalled':
       return updateStall(state, context.elapsedMs - report.silenceMs, context);
     case 'tunnelResumed':
-      return updateStall(state, null, context);
+      return updateStall({ ...state, resumedAtMs: context.elapsedMs }, null, context);
     case 'serverFoundDead':
       return failOver(state, context);
+    case 'sessionExpired':
+      return logInAgain(state, context);
     case 'tunnelDropped':
       return recoverFromDrop(state, report.reason, context);
     case 'searchFinished':
@@ -104,7 +107,7 @@ function updateStall(
   const canDiagnose = stalledAtMs !== null && target !== null && network.status === 'online';
   return keepState({ ...state, stalledAtMs }, [
     canDiagnose
-      ? { type: 'diagnoseStall', target }
+      ? { type: 'diagnoseStall', target, stalledAtMs }
       : { type: 'cancelTask', taskType: 'diagnoseStall' },
   ]);
 }

@@ -1,7 +1,7 @@
 // The entries into an attempt's states, with the tasks that each starts.
 import { PROBE_INTERVAL_MS } from '../../retry-policy';
 import type { TunnelTarget } from '../../search/server-search';
-import { createAwaitAnswerTask, getLastTarget, startHold } from '../attempt';
+import { createAwaitAnswerTask, getLastTarget, isAutomaticRetry, startHold } from '../attempt';
 import { getLoginInterface } from '../interface-policy';
 import {
   enterState,
@@ -96,15 +96,20 @@ export function enterConnected(
 ): Transition {
   const ipLookup = { isPending: true, publicIp: null };
   return enterState(
-    { name: 'connected', ...fields, ipLookup, stalledAtMs: null, pendingChange: null },
+    {
+      name: 'connected',
+      ...fields,
+      ipLookup,
+      stalledAtMs: null,
+      resumedAtMs: null,
+      pendingChange: null,
+    },
     [{ type: 'lookUpPublicIp' }, { type: 'maintainSession', source: fields.server.source }],
   );
 }
 
-function createSearchTask({
-  session,
-  attempt: { purpose, failedLogins },
-}: AttemptData): SearchTask {
+function createSearchTask({ session, attempt }: AttemptData): SearchTask {
+  const { purpose, failedLogins, hasServerAnswered } = attempt;
   const rejectedServerIds =
     purpose.type === 'switch' && purpose.excludedServerId ? [purpose.excludedServerId] : [];
   return {
@@ -113,6 +118,7 @@ function createSearchTask({
     excludedServerIds: [...rejectedServerIds, ...failedLogins.map((login) => login.serverId)],
     excludesAvoidedServers: rejectedServerIds.length > 0,
     lastTarget: getLastTarget(session),
+    prefersLastTarget: isAutomaticRetry({ session, attempt }) && !hasServerAnswered,
     isFirstSearch: purpose.type === 'firstConnect' && failedLogins.length === 0,
   };
 }

@@ -141,6 +141,7 @@ function createSearchTask({ location, excludedServerId }: PendingChange): Search
     excludedServerIds: excludedServerId === null ? [] : [excludedServerId],
     excludesAvoidedServers: excludedServerId !== null,
     lastTarget: null,
+    prefersLastTarget: false,
     isFirstSearch: true,
   };
 }

@@ -11,6 +11,8 @@ import { createChangeAttempt, getChange, isLeavingServer } from './pending-chang
 /** A server that ends two sessions within this time has failed. */
 const REPEATED_CLOSE_WINDOW_MS = 5 * 60_000;
 const DROPPED_SERVER_AVOIDANCE_MS = 5 * 60_000;
+/** The data that a relay queued during an outage ends the stall, and its close follows. */
+const CLOSE_AFTER_STALL_WINDOW_MS = 5_000;
 
 export function reconnectImmediately(state: ConnectedState, context: Context): Transition {
   const attempt = createAttempt(IMMEDIATE_RECONNECT, startHold(context));
@@ -32,7 +34,8 @@ export function recoverFromDrop(
     );
   }
   // A relay also ends a session that the link has kept silent, which says nothing against it.
-  if (state.stalledAtMs !== null) {
+  const sinceResumeMs = context.elapsedMs - (state.resumedAtMs ?? -Infinity);
+  if (state.stalledAtMs !== null || sinceResumeMs < CLOSE_AFTER_STALL_WINDOW_MS) {
     return logInAgain(state, context);
   }
 
@@ -82,7 +85,7 @@ export function stopPaidTunnel(state: ConnectedState, context: Context): Transit
 }
 
 /** Open connections can survive a new login to the same server, and never one to another. */
-function logInAgain(state: ConnectedState, context: Context): Transition {
+export function logInAgain(state: ConnectedState, context: Context): Transition {
   return context.settings.autoReconnect
     ? reconnectImmediately(state, context)
     : reconnectWithBackoff(state, context);
