@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nativeApplicationVersion } from 'expo-application';
 import Constants from 'expo-constants';
 import { AppRegistry } from 'react-native';
 
-import { createHttpClient } from '@/api/http-client';
 import { createIpLookup } from '@/api/ip-lookup';
 import { createRelayListClient } from '@/api/relay-list-client';
 import { parseAppConfig } from '@/config/app-config';
@@ -18,10 +18,10 @@ import { createDeviceSpeedTestServices } from '@/speed-test/device-speed-test-se
 import { nativeClock, nativeSystemIntegration, nativeVpnEngine } from './modules/vpn-engine';
 
 const config = parseAppConfig(Constants.expoConfig?.extra?.variables ?? {});
-const httpClient = createHttpClient(nativeVpnEngine);
 
 const runtime = registerApp({
   config,
+  appVersion: nativeApplicationVersion,
   engine: nativeVpnEngine,
   system: nativeSystemIntegration,
   clock: nativeClock,

@@ -1,14 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/runtime/services';
-import { runtimeClock, type Clock } from '@/time/clock';
+import type { Clock } from '@/time/clock';
 
 import { FakeIpLookup } from './fake-ip-lookup';
 import { FakeRelayListClient } from './fake-relay-list-client';
 import { FakeSystemIntegration } from './fake-system-integration';
 import { FakeVpnEngine } from './fake-vpn-engine';
 import { MemoryStorage } from './memory-storage';
+import { runtimeClock } from './runtime-clock';
 import { SAMPLE_CONFIG } from './sample-config';
+import { version } from '../../package.json';
 import {
   createFakePremiumServices,
   type FakePremiumServices,
@@ -55,6 +57,7 @@ export function createFakeServices({
   const engine = new FakeVpnEngine(clock, isInForeground);
   return {
     config,
+    appVersion: version,
     engine,
     system: new FakeSystemIntegration(clock),
     clock,

@@ -32,8 +32,6 @@ import {
   type ServerBehavior,
 } from './server-behaviors';
 
-export { NETWORKS };
-
 interface EngineBehavior {
   /** The user's answer to the system dialog. */
   permissionAnswer: PermissionStatus;
@@ -70,7 +68,6 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
   interfaceCreationCount = 0;
   overlappingStartCount = 0;
   readonly probedIps: string[] = [];
-  readonly probedGatewayIps: string[] = [];
   readonly startedIps: string[] = [];
   readonly traffic: FakeTraffic;
 
@@ -199,7 +196,6 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
   }
 
   probeGateway({ ip }: SocketAddress, timeoutMs: number): Promise<ProbeResult> {
-    this.probedGatewayIps.push(ip);
     return this.awaitOutcome(planProbe(ip, this.getBehavior(ip), 'tcp', timeoutMs));
   }
 

@@ -4,7 +4,7 @@ import {
   type ScenarioContext,
   type ScenarioGroup,
 } from './scenario';
-import { NETWORKS } from '../fakes/fake-vpn-engine';
+import { NETWORKS } from '../fakes/sample-networks';
 import { failCountry } from '../fakes/server-behaviors';
 
 async function dropAllRelays(context: ScenarioContext): Promise<void> {

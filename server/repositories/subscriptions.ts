@@ -54,8 +54,8 @@ export async function getSubscription(
 export async function issueSubscription(
   database: Database,
   period: PaidPeriod | null,
-  purchaseToken: string = generatePurchaseToken(),
 ): Promise<Subscription & { purchaseToken: string }> {
+  const purchaseToken = generatePurchaseToken();
   const { id } = await database
     .insertInto('subscriptions')
     .values({

@@ -5,18 +5,13 @@ import { isOnPublicWifi } from '@/vpn/public-wifi';
 
 import type { AppRuntime } from './app-runtime';
 
-interface Versions {
-  appVersion: string | undefined;
-  systemVersion: string;
-}
-
 /**
  * The report holds no token, key, device ID, address, app name or destination. Each field of a store
  * is named here, so that a field that is added later stays out until someone has checked it.
  */
 export async function createProblemReport(
   runtime: AppRuntime,
-  versions: Versions,
+  systemVersion: string,
 ): Promise<string> {
   const { services, premium, excludedApps, eventLog } = runtime;
   const overrides = await services.system.getOverrides().catch(() => null);
@@ -25,7 +20,8 @@ export async function createProblemReport(
 
   const sections = {
     App: {
-      ...versions,
+      appVersion: services.appVersion,
+      systemVersion,
       createdAt: getIsoTime(services.clock),
       language: runtime.i18n.resolvedLanguage,
       subscription: premium && getSubscriptionPhase(premium.store.getState()),

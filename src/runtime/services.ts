@@ -11,6 +11,7 @@ import type { VpnEngine } from '@/vpn/engine/vpn-engine';
 /** Everything that reaches outside the app. An entry point creates it and hands it in. */
 export interface Services extends SpeedTestServices {
   config: AppConfig;
+  appVersion: string | null;
   engine: VpnEngine;
   system: SystemIntegration;
   clock: Clock;

@@ -23,7 +23,6 @@ import { ExplanationRow } from '@/components/settings/explanation-row';
 import type { AppConfig } from '@/config/app-config';
 import { getPrivacyPolicyUrl } from '@/config/help-pages';
 import { useRuntime } from '@/hooks/use-runtime';
-import { getAppVersion } from '@/native/app-version';
 import { LinkRow, Row, RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -79,7 +78,7 @@ const CREDITS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
-  const { config } = useRuntime().services;
+  const { config, appVersion } = useRuntime().services;
 
   function isInBuild({ configGroup }: { name: string; configGroup?: keyof AppConfig }): boolean {
     return configGroup === undefined || config[configGroup] !== null;
@@ -90,7 +89,7 @@ export function AboutScreen(): ReactElement {
       <View style={styles.summary}>
         <Wordmark />
         <Text variant="caption" color="textTertiary" isCentered>
-          {t('about.version', { version: getAppVersion() })}
+          {t('about.version', { version: appVersion })}
         </Text>
         <Text color="textSecondary" isCentered style={styles.introduction}>
           {t('about.introduction')}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet } from 'react-native';
 
 import { useRuntime } from '@/hooks/use-runtime';
-import { getAppVersion } from '@/native/app-version';
 import { createProblemReport } from '@/runtime/create-problem-report';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -20,11 +19,7 @@ export function ProblemReportScreen(): ReactElement {
   const showToast = useToast();
   const { data: report } = useQuery({
     queryKey: ['problemReport'],
-    queryFn: () =>
-      createProblemReport(runtime, {
-        appVersion: getAppVersion(),
-        systemVersion: `${Platform.OS} ${Platform.Version}`,
-      }),
+    queryFn: () => createProblemReport(runtime, `${Platform.OS} ${Platform.Version}`),
     // One report per visit, so that the shared text is the one that the user has read.
     staleTime: Infinity,
     gcTime: 0,

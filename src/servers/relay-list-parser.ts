@@ -28,27 +28,20 @@ const DNS_LABEL_PATTERN = /^[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?$/;
 const IPV4_PATTERN = /^((25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)\.){3}(25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)$/;
 
 /**
- * Returns the TCP relays of a VPN Gate list, skipping malformed rows.
- * Throws when `csvText` is oversized or is not a relay list.
+ * Reads the TCP relays of a VPN Gate list while it downloads, and skips malformed rows. The text may
+ * be split at any position.
  */
-export function parseRelayList(csvText: string): Server[] {
-  const parser = new RelayListParser();
-  parser.appendText(csvText);
-  return parser.finishList();
-}
-
-/** Parses a list while it downloads. The text may be split at any position. */
 export class RelayListParser {
   private readonly serversById = new Map<string, Server>();
   private header: string[] | null = null;
   private incompleteLine = '';
   private textLength = 0;
 
-  /** Returns the relays of all complete lines so far. */
+  /** Returns the relays of all complete lines so far. Throws when the list is oversized. */
   appendText(text: string): Server[] {
     this.textLength += text.length;
     if (this.textLength > MAX_LIST_LENGTH) {
-      const message = `csvText length ${this.textLength} exceeds the limit ${MAX_LIST_LENGTH}`;
+      const message = `textLength ${this.textLength} exceeds the limit ${MAX_LIST_LENGTH}`;
       throw new RelayListError('invalidList', message);
     }
     const lines = text.replaceAll('\r', '\n');
@@ -65,7 +58,7 @@ export class RelayListParser {
   finishList(): Server[] {
     this.parseLines(this.incompleteLine);
     if (!this.header) {
-      const message = `csvText has no comma-separated header with ${REQUIRED_NAMES.join(', ')}`;
+      const message = `The text has no comma-separated header with ${REQUIRED_NAMES.join(', ')}`;
       throw new RelayListError('invalidList', message);
     }
     return [...this.serversById.values()];

@@ -8,16 +8,6 @@ export interface Clock {
   setTimer(callback: () => void, delayMs: number): () => void;
 }
 
-/** A `Clock` on the JavaScript runtime's own timers. */
-export const runtimeClock: Clock = {
-  now: () => Date.now(),
-  getElapsedMs: () => performance.now(),
-  setTimer(callback, delayMs) {
-    const timerId = setTimeout(callback, delayMs);
-    return () => clearTimeout(timerId);
-  },
-};
-
 export function getIsoTime(clock: Clock): string {
   return new Date(clock.now()).toISOString();
 }

@@ -3,7 +3,6 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import { renderApp } from './support/render-app';
 
-jest.mock('expo-application', () => ({ nativeApplicationVersion: '2.3.4' }));
 jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
 }));
@@ -54,7 +53,7 @@ test.each([
 });
 
 test('shows the installed version', async () => {
-  await renderApp({ route: '/about' });
+  await renderApp({ route: '/about', prepare: (fakes) => (fakes.appVersion = '2.3.4') });
 
   expect(screen.getByText('Version 2.3.4')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from './support/press-button';
 import { advanceTime, renderApp } from './support/render-app';
 import { renderScenario } from './support/render-scenario';
-import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../dev/fakes/sample-networks';
 
 const ALL_RETRIES_MS = 120_000;
 

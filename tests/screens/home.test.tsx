@@ -8,8 +8,8 @@ import * as reducedMotionModule from '@/ui/use-reduced-motion';
 import { pressButton } from './support/press-button';
 import { advanceTime, mountScreens, renderApp } from './support/render-app';
 import { DEVICE_PUBLIC_IP } from '../../dev/fakes/fake-ip-lookup';
-import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
 import { formatRelayList } from '../../dev/fakes/relay-list-csv';
+import { NETWORKS } from '../../dev/fakes/sample-networks';
 import { SAMPLE_RELAYS } from '../../dev/fakes/sample-relays';
 
 const VOLUNTEER_NOTICE = 'Volunteers run the free servers';

@@ -6,7 +6,7 @@ import { advanceTime, renderApp } from './support/render-app';
 import { renderLocations } from './support/render-locations';
 import { renderScenario } from './support/render-scenario';
 import type { FakeServices } from '../../dev/fakes/fake-services';
-import { NETWORKS } from '../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../dev/fakes/sample-networks';
 
 function enableAirplaneMode(fakes: FakeServices) {
   fakes.engine.setNetwork(NETWORKS.none);

@@ -69,12 +69,13 @@ test('stores devices without a client address or token', async () => {
 });
 
 test('stores the SHA-256 hash of a purchase token', async () => {
-  await issueSubscription(operator.database, null, '7K2M-9QXD');
+  const { purchaseToken } = await issueSubscription(operator.database, null);
+  const expectedHash = createHash('sha256').update(purchaseToken.replaceAll('-', '')).digest();
 
   const rows = await operator.database
     .selectFrom('subscriptions')
     .select('purchase_token_hash')
     .execute();
 
-  expect(rows).toEqual([{ purchase_token_hash: createHash('sha256').update('7K2M9QXD').digest() }]);
+  expect(rows).toEqual([{ purchase_token_hash: expectedHash }]);
 });

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { verifyResponseSchema } from '@/api/operator-schemas';
 
 import { matchError } from './support/api-client';
@@ -87,7 +89,10 @@ test.each([
   '７Ｋ２Ｍ－９ＱＸＤ－４ＨＴＢ',
 ])('accepts the activation code typed as %j', async (purchaseToken) => {
   const api = await operator.startApi();
-  await issueSubscription(operator.database, { days: 30 }, '7K2M-9QXD-4HTB');
+  await issueSubscription(operator.database, { days: 30 });
+  await sql`update subscriptions set purchase_token_hash = sha256('7K2M9QXD4HTB')`.execute(
+    operator.database,
+  );
 
   expect((await api.verifyPurchase({ purchaseToken })).body.status).toBe('active');
 });

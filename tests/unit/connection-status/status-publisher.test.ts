@@ -1,6 +1,6 @@
 import { formatTime } from '@/i18n/format';
 
-import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import { startConnectedRuntime, startRuntime } from '../support/test-runtime';
 
 const PAUSED_STATUS = {

@@ -1,9 +1,9 @@
 import { createI18n } from '@/i18n/create-i18n';
 import { SYSTEM_LANGUAGE } from '@/i18n/languages';
 import { createSettingsStore } from '@/settings/settings-store';
-import { runtimeClock } from '@/time/clock';
 
 import { MemoryStorage } from '../../../dev/fakes/memory-storage';
+import { runtimeClock } from '../../../dev/fakes/runtime-clock';
 
 function startI18n(languageTags: string[]) {
   const settings = createSettingsStore({ storage: new MemoryStorage(), clock: runtimeClock });

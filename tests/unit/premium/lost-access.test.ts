@@ -6,7 +6,7 @@ import {
   startSubscribedRuntime,
   SUBSCRIPTION_DURATION_MS,
 } from './premium-runtime';
-import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import { createErrorResponse } from '../../../dev/premium/stub-operator';
 import { HOUR_MS, MINUTE_MS } from '../support/test-runtime';
 

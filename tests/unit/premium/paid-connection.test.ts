@@ -7,7 +7,7 @@ import {
   startPaidConnection,
   startSubscribedRuntime,
 } from './premium-runtime';
-import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import { HOUR_MS, MINUTE_MS, restartRuntime } from '../support/test-runtime';
 
 describe('connecting', () => {

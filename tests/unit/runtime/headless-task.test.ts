@@ -1,7 +1,7 @@
 import type { HeadlessTaskData } from '@/native/system-integration';
 import { runHeadlessTask } from '@/runtime/headless-task';
 
-import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import {
   MINUTE_MS,
   restartRuntime,

@@ -4,7 +4,7 @@ import { FASTEST_FREE } from '@/settings/location-selection';
 import { DEVICE_PUBLIC_IP } from '../../../dev/fakes/fake-ip-lookup';
 import { MINUTE_MS, startRuntime, type TestRuntime } from '../support/test-runtime';
 
-const VERSIONS = { appVersion: '2.3.4', systemVersion: 'android 35' };
+const SYSTEM_VERSION = 'android 35';
 const EXCLUDED_APP = {
   packageName: 'com.secretbank.mobile',
   label: 'SecretBank',
@@ -15,12 +15,12 @@ const EXCLUDED_APP = {
 async function connectWithSecrets(app: TestRuntime) {
   const startTunnel = jest.spyOn(app.engine, 'startWireGuardTunnel');
   await app.excludedApps.update({ apps: [EXCLUDED_APP] });
-  await Promise.all([app.premium!.purchase(), app.clock.advanceBy(MINUTE_MS)]);
+  await Promise.all([app.premium.purchase(), app.clock.advanceBy(MINUTE_MS)]);
   await app.connection.selectLocation({ selectedCountry: 'DE', selectedSource: 'premium' });
   await app.connect();
   await app.clock.advanceBy(MINUTE_MS);
 
-  const subscription = app.premium!.store.getState();
+  const subscription = app.premium.store.getState();
   const peerRequest = app.fakes.operator.requests.find(({ path }) => path.endsWith('/peer'));
   return {
     purchaseToken: subscription.purchaseToken,
@@ -75,9 +75,9 @@ describe('with secrets in the stores and in every error message', () => {
     jest.spyOn(console, 'error').mockImplementation();
     const app = await startRuntime();
     secrets = (await connectWithSecrets(app)) as Record<string, string>;
-    reports = await createProblemReport(app, VERSIONS);
+    reports = await createProblemReport(app, SYSTEM_VERSION);
     await failEveryService(app, new Error(`Failed for ${Object.values(secrets).join(' ')}`));
-    reports += await createProblemReport(app, VERSIONS);
+    reports += await createProblemReport(app, SYSTEM_VERSION);
     jest.restoreAllMocks();
   });
 
@@ -109,8 +109,9 @@ describe('with secrets in the stores and in every error message', () => {
 
 test('holds the versions and the settings', async () => {
   const app = await startRuntime({ blockAds: true });
+  app.services.appVersion = '2.3.4';
 
-  const report = await createProblemReport(app, VERSIONS);
+  const report = await createProblemReport(app, SYSTEM_VERSION);
 
   expect(report.split('\n')).toEqual(
     expect.arrayContaining(['appVersion: 2.3.4', 'systemVersion: android 35', 'blockAds: true']),
@@ -121,5 +122,5 @@ test("is created although Android's settings cannot be read", async () => {
   const app = await startRuntime();
   jest.spyOn(app.fakes.system, 'getOverrides').mockRejectedValue(new Error('No service'));
 
-  await expect(createProblemReport(app, VERSIONS)).resolves.toContain('[Events');
+  await expect(createProblemReport(app, SYSTEM_VERSION)).resolves.toContain('[Events');
 });

@@ -1,4 +1,4 @@
-import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import {
   BERLIN_IP,
   FRANKFURT_IP,

@@ -1,4 +1,4 @@
-import { NETWORKS } from '../../../dev/fakes/fake-vpn-engine';
+import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import { SAMPLE_IPS } from '../support/relay-fixtures';
 import { MINUTE_MS, startConnectedRuntime, startRuntime } from '../support/test-runtime';
 
