@@ -1,4 +1,3 @@
-
 import type { ConnectionFailureReason, DownloadFailure } from '@/api/http-transport';
 import {
   peerRequestSchema,
