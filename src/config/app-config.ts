@@ -21,7 +21,7 @@ export interface SpeedTestConfig {
 
 /** A null group is left out of the app. */
 export interface AppConfig {
-  /** Tried in turn. */
+  /** Tried in order. */
   relayListUrls: string[];
   ipLookupUrl: string;
   standardDnsServers: string[];

@@ -22,7 +22,7 @@ export function listSystemActions(state: ConnectionState, context: StatusContext
   const snoozePeriod = getSnoozePeriod(state);
   const actions = snoozePeriod
     ? listSnoozedActions(snoozePeriod, context.t)
-    : [...listRemedies(state, context), ...listSessionActions(state, context)];
+    : [...listNoticeActions(state, context), ...listSessionActions(state, context)];
   return actions.slice(0, MAX_ACTION_COUNT);
 }
 
@@ -43,7 +43,7 @@ function listSnoozedActions({ durationMs }: SnoozePeriod, t: TFunction): SystemA
 }
 
 /** The main action of Home's notice. One that needs a screen opens the app. */
-function listRemedies(state: ConnectionState, context: StatusContext): SystemAction[] {
+function listNoticeActions(state: ConnectionState, context: StatusContext): SystemAction[] {
   const { t } = context;
   switch (getConnectionNotice(state, context)?.actions.at(-1)) {
     case undefined:
@@ -63,7 +63,7 @@ function listSessionActions(
   { t, isLockdownEnabled }: StatusContext,
 ): SystemAction[] {
   if (!isSessionActive(state)) {
-    // After an error, the remedy is the way to connect.
+    // After an error, the notice's action replaces Connect.
     return state.status === 'idle' ? [{ command: 'connect', label: t('connection.connect') }] : [];
   }
   const actions: SystemAction[] = [{ command: 'disconnect', label: t('connection.disconnect') }];

@@ -11,7 +11,7 @@ import { useToast } from '@/ui/toast';
 import { useRuntime } from './use-runtime';
 import { useSubscription } from './use-subscription';
 
-/** The statement of `describeLostAccess`, with a handler for its action. */
+/** The result of `describeLostAccess`, with a handler for its action. */
 export function useLostAccess(): { title: string; message: string; action: Action | null } {
   const { t } = useTranslation();
   const runtime = useRuntime();

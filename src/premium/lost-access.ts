@@ -11,7 +11,7 @@ export interface LostAccess {
   action: LostAccessAction | null;
 }
 
-const STATEMENTS = {
+const TEXT_AND_ACTION_BY_PHASE = {
   none: { textKey: 'premium.lostAccess.none', action: 'openPremium' },
   pending: { textKey: 'premium.hero.pending', action: 'openPremium' },
   // A renewal reaches the subscription's listeners before it reaches the connection.
@@ -25,7 +25,7 @@ const STATEMENTS = {
 /** Says why `subscription` does not cover this phone, in the same words wherever it is shown. */
 export function describeLostAccess(subscription: Subscription | null, t: TFunction): LostAccess {
   const { textKey, action } =
-    STATEMENTS[subscription ? getSubscriptionPhase(subscription) : 'none'];
+    TEXT_AND_ACTION_BY_PHASE[subscription ? getSubscriptionPhase(subscription) : 'none'];
   return {
     title: t(`${textKey}.title`),
     message: t(`${textKey}.message`),

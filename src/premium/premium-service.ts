@@ -1,6 +1,7 @@
 import type { OperatorApi } from '@/api/operator-api';
 import { purchaseTokenSchema } from '@/api/operator-schemas';
 import type { EventLog } from '@/diagnostics/event-log';
+import { createLoggedOperatorApi } from '@/diagnostics/logged-operator-api';
 import type {
   KeyValueStorage,
   ReadonlyStore,
@@ -18,9 +19,8 @@ import {
 } from './billing-actions';
 import { createGatewayAccess } from './gateway-access';
 import type { PremiumAccess } from './premium-access';
-import { purchaseTime } from './purchase';
+import { purchaseOrExtendSubscription } from './purchase';
 import type { RandomSource } from './random-source';
-import { createLoggedOperatorApi } from './request-failure';
 import type { Subscription } from './subscription';
 import { startSubscriptionMonitor } from './subscription-monitor';
 import { createSubscriptionStore } from './subscription-store';
@@ -95,7 +95,9 @@ export function createPremiumService(services: Dependencies): PremiumService {
 
     getPlan: () => services.billing.getPlan(),
     purchase: () =>
-      actions.runAction('purchase', () => purchaseTime(dependencies, store, verifier)),
+      actions.runAction('purchase', () =>
+        purchaseOrExtendSubscription(dependencies, store, verifier),
+      ),
     restore: () =>
       actions.runAction('restore', () => verifier.verifyCurrentToken({ claimSlot: false })),
     claimSlot: () =>

@@ -16,7 +16,7 @@ interface Dependencies {
 }
 
 /** Extends the subscription on this phone, or buys a new one if there is none to extend. */
-export async function purchaseTime(
+export async function purchaseOrExtendSubscription(
   { billing, clock }: Dependencies,
   store: SubscriptionStore,
   verifier: SubscriptionVerifier,

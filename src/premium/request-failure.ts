@@ -1,5 +1,4 @@
-import type { OperatorApi, OperatorFailureReason, OperatorResult } from '@/api/operator-api';
-import type { EventLog } from '@/diagnostics/event-log';
+import type { OperatorFailureReason } from '@/api/operator-api';
 
 const REQUEST_FAILURES = [
   'unreachable',
@@ -29,23 +28,4 @@ export function getRequestFailure(reason: OperatorFailureReason): RequestFailure
 
 export function isRequestFailure(result: string): result is RequestFailure {
   return REQUEST_FAILURES.some((failure) => failure === result);
-}
-
-/** Entitlement tokens are short-lived, and a cancelled request has not failed. */
-const ROUTINE_REASONS: OperatorFailureReason[] = ['invalidEntitlementToken', 'cancelled'];
-
-export function createLoggedOperatorApi(api: OperatorApi, eventLog: EventLog): OperatorApi {
-  function logFailure<T>(result: OperatorResult<T>): OperatorResult<T> {
-    if (!result.ok && !ROUTINE_REASONS.includes(result.reason)) {
-      eventLog.recordEvent({ type: 'failure', operation: 'operatorRequest', cause: result.reason });
-    }
-    return result;
-  }
-
-  return {
-    verifySubscription: (request) => api.verifySubscription(request).then(logFailure),
-    releaseDevice: (request) => api.releaseDevice(request).then(logFailure),
-    listServers: (options) => api.listServers(options).then(logFailure),
-    provisionPeer: (request, options) => api.provisionPeer(request, options).then(logFailure),
-  };
 }

@@ -12,7 +12,7 @@ import type { SubscriptionStore } from './subscription-store';
 import { parseVerification, type Verification, type VerificationResult } from './verification';
 
 interface VerifyOptions {
-  /** Replaces another phone if every slot is in use. Only for a tap, or phones would take turns. */
+  /** Replaces a phone if every slot is in use. Only for a tap, or phones would evict each other. */
   claimSlot: boolean;
 }
 

@@ -40,7 +40,7 @@ export function startPremiumSelection({ premium, settings, connection }: Depende
   premium.subscribeToAccess((isActive) =>
     selectFastestPremiumIf(({ selectedSource }) => isActive && selectedSource === 'free'),
   );
-  // A release without `verifiedAt` had no paid Fastest, so its subscribers never chose the free one.
+  // Release 1.0.0 has no `verifiedAt` and no paid Fastest, so its free Fastest was not a choice.
   const { status, verifiedAt } = premium.store.getState();
   if (status === 'active' && verifiedAt === null) {
     selectFastestPremiumIf((selection) => isSameLocation(selection, FASTEST_FREE));

@@ -63,18 +63,21 @@ export class MirrorDownload {
     return previousRequest;
   }
 
-  private async requestList(url: string, waitForTurn: () => Promise<void>): Promise<void> {
+  private async requestList(
+    url: string,
+    waitForEarlierRequests: () => Promise<void>,
+  ): Promise<void> {
     const { relayListClient, gate, onProgress } = this.dependencies;
     const { signal } = this.abortController;
     const parser = new RelayListParser();
-    let turn: Promise<void> | undefined;
+    let earlierRequests: Promise<void> | undefined;
     let serverCount = 0;
 
     async function parseText(text: string): Promise<void> {
       const servers = parser.appendText(text);
       if (servers.length > serverCount) {
         serverCount = servers.length;
-        await (turn ??= waitForTurn());
+        await (earlierRequests ??= waitForEarlierRequests());
         if (!signal.aborted) {
           onProgress(servers);
           await gate.waitUntilOpen();

@@ -125,7 +125,7 @@ export function listStoredServers({ servers, unlistedServers }: ServerListCache)
 }
 
 /**
- * A known relay has passed this phone's probe lately. Countries take turns within the limit, so
+ * A known relay has passed this phone's probe recently. The limit is filled round-robin, so
  * that Japan's many relays do not displace the only one of another country.
  */
 function selectKnownServers(servers: Server[], nowMs: number): Server[] {

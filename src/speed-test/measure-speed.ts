@@ -45,7 +45,7 @@ interface Transfer {
 }
 
 /**
- * Measures latency, download and upload in turn. Rejects when a request fails, a transfer stalls or
+ * Measures latency, download and upload in order. Rejects when a request fails, a transfer stalls or
  * `signal` aborts.
  */
 export async function measureSpeed(options: MeasurementOptions): Promise<SpeedMeasurement> {

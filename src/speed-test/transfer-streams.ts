@@ -19,7 +19,7 @@ export async function runDownloadStream(client: SpeedTestClient, stream: Stream)
   }
 }
 
-/** Durations differ by stream, so that the streams do not all wait for a reply at once. */
+/** Durations differ by stream, so that they do not all wait for a reply simultaneously. */
 export function getUploadDurationMs(streamIndex: number, latencyMs: number): number {
   return 400 + 150 * streamIndex + latencyMs + Math.min(2 * latencyMs, 2_000);
 }

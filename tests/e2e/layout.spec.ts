@@ -17,9 +17,7 @@ test.describe('on a small phone', () => {
     await page.goto('/');
     await page.getByRole('button', { name: 'Dismiss' }).click();
     await page.goto('/?scenario=slow-login');
-    const connectingBox = await page
-      .getByRole('button', { name: 'Securing the link' })
-      .boundingBox();
+    const connectingBox = await page.getByRole('button', { name: 'Connecting' }).boundingBox();
 
     await page.goto('/?scenario=connected');
     const connectedBox = await page.getByRole('button', { name: 'Connected' }).boundingBox();

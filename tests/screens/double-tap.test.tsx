@@ -16,7 +16,7 @@ const getButton = (name: string | RegExp) => screen.getAllByRole('button', { nam
 const getSwitch = (name: string) => screen.getByRole('switch', { name });
 
 /** Presses `control` with a touch, which `fireEvent.press` alone lacks, as TalkBack's press does. */
-async function tap(control: ReturnType<typeof getButton>, position = POSITION) {
+async function tapControl(control: ReturnType<typeof getButton>, position = POSITION) {
   touchTimeMs += TAP_INTERVAL_MS;
   fireEvent(control, 'startShouldSetResponderCapture', {
     nativeEvent: { ...position, timestamp: touchTimeMs },
@@ -31,8 +31,8 @@ describe('the second tap of a double tap', () => {
     await startScenario('drop-without-auto-reconnect');
     fakes.engine.behavior.tunnelStartDelayMs = 5_000;
 
-    await tap(getButton(/^(Retry|Reconnect)$/));
-    await tap(getButton(/disconnect/i));
+    await tapControl(getButton(/^(Retry|Reconnect)$/));
+    await tapControl(getButton(/disconnect/i));
 
     expect(fakes.engine.isTrafficBlocked).toBe(true);
   });
@@ -41,8 +41,8 @@ describe('the second tap of a double tap', () => {
     const { runtime, startScenario } = await renderLocations();
     await startScenario('connected');
 
-    await tap(screen.getByText('South Korea'));
-    await tap(getButton(/^(Connected|Switching)/));
+    await tapControl(screen.getByText('South Korea'));
+    await tapControl(getButton(/^(Connected|Switching)/));
     await advanceTime(10_000);
 
     expect(runtime.connection.store.getState().status).toBe('connected');
@@ -52,8 +52,8 @@ describe('the second tap of a double tap', () => {
     const { startScenario } = await renderApp({ route: '/speed-test' });
     await startScenario('speed-history');
 
-    await tap(getButton(/^Delete result/));
-    await tap(getButton(/^Delete result/));
+    await tapControl(getButton(/^Delete result/));
+    await tapControl(getButton(/^Delete result/));
 
     expect(screen.getAllByText(/^↓/)).toHaveLength(7);
   });
@@ -61,8 +61,8 @@ describe('the second tap of a double tap', () => {
   test('stars no second country', async () => {
     const { runtime } = await renderLocations();
 
-    await tap(getButton(/to favorites$/));
-    await tap(getButton(/to favorites$/));
+    await tapControl(getButton(/to favorites$/));
+    await tapControl(getButton(/to favorites$/));
 
     expect(runtime.settings.getState().favoriteCountries).toHaveLength(1);
   });
@@ -71,8 +71,8 @@ describe('the second tap of a double tap', () => {
     const { startScenario } = await renderApp({ route: '/speed-test' });
     await startScenario('speed-running');
 
-    await tap(getButton('Cancel'));
-    await tap(getButton('Test again'));
+    await tapControl(getButton('Cancel'));
+    await tapControl(getButton('Test again'));
 
     expect(screen.getByText('Test cancelled')).toBeVisible();
   });
@@ -80,8 +80,8 @@ describe('the second tap of a double tap', () => {
   test('does not change the language on the next screen', async () => {
     const { runtime } = await renderApp({ route: '/settings' });
 
-    await tap(screen.getByText('Language'));
-    await tap(screen.getByText('Deutsch'));
+    await tapControl(screen.getByText('Language'));
+    await tapControl(screen.getByText('Deutsch'));
 
     expect(runtime.settings.getState().language).toBe('system');
   });
@@ -99,9 +99,9 @@ describe('the second tap of a double tap', () => {
       prepare: (fakes) => fakes.system.resetBehavior({ appListDelayMs: 0 }),
     });
 
-    await tap(screen.getByText('Split tunnel'));
+    await tapControl(screen.getByText('Split tunnel'));
     await screen.findByText('Bank');
-    await tap(getControl());
+    await tapControl(getControl());
 
     expect(runtime.excludedApps.getState().apps).toEqual([]);
   });
@@ -110,8 +110,8 @@ describe('the second tap of a double tap', () => {
     const { runtime, startScenario } = await renderApp({ route: '/speed-test' });
     await startScenario('speed-history');
 
-    await tap(getButton('Clear all'));
-    await tap(getButton('Delete all'));
+    await tapControl(getButton('Clear all'));
+    await tapControl(getButton('Delete all'));
 
     expect(runtime.speedTest.history.getState().results).toHaveLength(8);
   });
@@ -119,8 +119,8 @@ describe('the second tap of a double tap', () => {
   test('does not select a tab that the first tap uncovered', async () => {
     const { getPathname } = await renderApp({ route: '/language' });
 
-    await tap(getButton('Back'));
-    await tap(screen.getByRole('tab', { name: 'Settings' }));
+    await tapControl(getButton('Back'));
+    await tapControl(screen.getByRole('tab', { name: 'Settings' }));
 
     expect(getPathname()).toBe('/');
   });
@@ -128,8 +128,8 @@ describe('the second tap of a double tap', () => {
   test('does not flip a switch back, although the finger moved a little', async () => {
     await renderApp({ route: '/settings' });
 
-    await tap(getSwitch('Local network'));
-    await tap(getSwitch('Local network'), { pageX: 210, pageY: 388 });
+    await tapControl(getSwitch('Local network'));
+    await tapControl(getSwitch('Local network'), { pageX: 210, pageY: 388 });
 
     expect(getSwitch('Local network')).toBeChecked();
   });
@@ -137,9 +137,9 @@ describe('the second tap of a double tap', () => {
   test('is recognized when JavaScript handles it late', async () => {
     await renderApp({ route: '/settings' });
 
-    await tap(getSwitch('Local network'));
+    await tapControl(getSwitch('Local network'));
     await advanceTime(2_000);
-    await tap(getSwitch('Local network'));
+    await tapControl(getSwitch('Local network'));
 
     expect(getSwitch('Local network')).toBeChecked();
   });
@@ -148,11 +148,11 @@ describe('the second tap of a double tap', () => {
 describe('a press counts', () => {
   beforeEach(async () => {
     await renderApp({ route: '/settings' });
-    await tap(getSwitch('Kill switch'));
+    await tapControl(getSwitch('Kill switch'));
   });
 
   test('right after a tap one row away', async () => {
-    await tap(getSwitch('Auto-reconnect'), { ...POSITION, pageY: POSITION.pageY + 48 });
+    await tapControl(getSwitch('Auto-reconnect'), { ...POSITION, pageY: POSITION.pageY + 48 });
 
     expect(getSwitch('Auto-reconnect')).not.toBeChecked();
   });
@@ -160,7 +160,7 @@ describe('a press counts', () => {
   test('at the same position after half a second', async () => {
     touchTimeMs += 500 - TAP_INTERVAL_MS;
 
-    await tap(getSwitch('Kill switch'));
+    await tapControl(getSwitch('Kill switch'));
 
     expect(getSwitch('Kill switch')).toBeChecked();
   });

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatBytes, MAX_RATE_COUNT } from '@/connection-status/traffic-history';
+import { formatByteCount } from '@/connection-status/format-byte-count';
+import { MAX_RATE_COUNT } from '@/connection-status/traffic-history';
 import { useLocale } from '@/hooks/use-locale';
 import { useTrafficHistory } from '@/hooks/use-traffic-history';
 import { formatMbps } from '@/speed-test/format-speed';
@@ -73,7 +74,7 @@ function Reading({ direction, mbps, totalBytes }: ReadingProps): ReactElement {
         </Text>
       </Text>
       <Text variant="caption" color="textTertiary" isTabular>
-        {t('connectionDetails.total', { amount: formatBytes(totalBytes, { t, locale }) })}
+        {t('connectionDetails.total', { amount: formatByteCount(totalBytes, { t, locale }) })}
       </Text>
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/hooks/use-locale';
-import { formatDate, formatNumber } from '@/i18n/format';
+import { formatDate, formatPrice } from '@/i18n/format';
 import type { Plan } from '@/premium/billing';
 import type { Subscription } from '@/premium/subscription';
 import { Card } from '@/ui/card';
@@ -37,9 +37,7 @@ export function PlanCard({
           {statusText}
         </Text>
       </View>
-      <Text variant="cardTitle">
-        {formatNumber(plan.price, locale, { style: 'currency', currency: plan.currency })}
-      </Text>
+      <Text variant="cardTitle">{formatPrice(plan.price, plan.currency, locale)}</Text>
     </Card>
   );
 }

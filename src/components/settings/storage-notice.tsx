@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/toast';
 
-/** The records that hold up a connection come first. */
+/** The records that block a connection come first. */
 const RECORD_NAMES = ['settings', 'excludedApps', 'subscription', 'speedHistory'] as const;
 
 type RecordName = (typeof RECORD_NAMES)[number];

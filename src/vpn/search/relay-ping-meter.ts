@@ -56,7 +56,7 @@ export function createRelayPingMeter(
       dueTimesMs.set(countryCode, clock.getElapsedMs() + MEASUREMENT_INTERVAL_MS);
       statuses.setState({ [countryCode]: 'measuring' });
       const members = servers.filter((server) => server.countryCode === countryCode);
-      const hasAnswer = await probeInTurn(members.slice(0, RELAY_COUNT_PER_COUNTRY), probes);
+      const hasAnswer = await probeSequentially(members.slice(0, RELAY_COUNT_PER_COUNTRY), probes);
       if (!signal.aborted) {
         statuses.setState({ [countryCode]: hasAnswer ? undefined : 'notAnswering' });
       }
@@ -75,7 +75,7 @@ export function createRelayPingMeter(
   }
 
   /** Returns whether one of `servers` answered in time. A later answer is still recorded. */
-  async function probeInTurn(servers: Server[], probes: RelayProbeSet): Promise<boolean> {
+  async function probeSequentially(servers: Server[], probes: RelayProbeSet): Promise<boolean> {
     const hasAnswer = (): boolean => servers.some((server) => probes.getOutcome(server)?.ok);
     for (const server of servers) {
       if (!hasAnswer()) {

@@ -23,7 +23,7 @@ import { recheckRelays } from './relay-recheck';
 import { getNoServerCause, type SearchFailureCause, type SearchRequest } from './server-search';
 import { getProbeAllowanceMs } from '../retry-policy';
 
-/** A relay this near is used at once, because no other could be much better. */
+/** A relay this near is used immediately, because no other could be much better. */
 const NEAR_LATENCY_MS = 100;
 /** A near relay's probe takes this long. Until then nothing else is put on the link. */
 const NEAR_PROBE_DURATION_MS = 400;

@@ -44,11 +44,19 @@ test('rejects with the reason of a failed read', async () => {
   await expect(downloadList(transport)).rejects.toMatchObject({ code: 'timeout' });
 });
 
-test('rejects an error status, and closes the download', async () => {
+test('rejects an error status', async () => {
   const transport = createTransport(['Service Unavailable']);
   transport.openDownload.mockResolvedValue({ ok: true, status: 503 });
 
   await expect(downloadList(transport)).rejects.toMatchObject({ code: 'httpError' });
+});
+
+test('closes a download whose body it does not read', async () => {
+  const transport = createTransport(['Service Unavailable']);
+  transport.openDownload.mockResolvedValue({ ok: true, status: 503 });
+
+  await Promise.allSettled([downloadList(transport)]);
+
   expect(transport.closeDownload).toHaveBeenCalledTimes(1);
 });
 

@@ -42,7 +42,7 @@ describe.each([
   test.each([
     ['blocked', blockedNotice],
     ['not blocked', unblockedNotice],
-  ])('names the cause and its remedy while %s', (_, { title, message, actions }) => {
+  ])('names the cause and its main action while %s', (_, { title, message, actions }) => {
     expect(`${title} ${message}`).toMatch(expectedCause);
     expect(actions.at(-1)).toBe(expectedAction);
   });

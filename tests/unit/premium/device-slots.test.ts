@@ -102,11 +102,19 @@ describe('removing Premium from the phone', () => {
     expect([...phone.secureStorage.values.values()].join()).not.toContain('TERNTESTACTIVE');
   });
 
-  test('works while the operator is unreachable, and says that the slot is still taken', async () => {
+  test('says that the slot is still taken while the operator is unreachable', async () => {
     const phone = await startPhoneWithPurchase();
     phone.operator.behavior.isReachable = false;
 
     expect(await phone.waitForResult(phone.premium.removeFromPhone())).toBe('slotNotReleased');
+  });
+
+  test('works while the operator is unreachable', async () => {
+    const phone = await startPhoneWithPurchase();
+    phone.operator.behavior.isReachable = false;
+
+    await phone.waitForResult(phone.premium.removeFromPhone());
+
     expect(phone.subscription.status).toBe('none');
   });
 

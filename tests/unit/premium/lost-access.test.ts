@@ -119,7 +119,7 @@ describe.each([true, false])(
         title: "Your code isn't valid",
         behavior: { forcedResponse: createErrorResponse(403, 'purchaseTokenRefused') },
       },
-    ])('the statement is "$title"', async ({ title, behavior }) => {
+    ])('the title is "$title"', async ({ title, behavior }) => {
       const app = await startPaidConnection({ autoReconnect: false, killSwitch });
       Object.assign(app.operator.behavior, behavior);
 

@@ -12,7 +12,7 @@ function renewSubscription(phone: TestPhone, webhookDelayMs = 0) {
   return phone.waitForResult(phone.premium.purchase());
 }
 
-/** The first release stored no `renewalReference`. */
+/** Release 1.0.0 stored no `renewalReference`. */
 async function startPhoneWithoutReference() {
   const phone = await startPhoneWithPurchase();
   const { deviceId, status, expiresAt } = phone.subscription;

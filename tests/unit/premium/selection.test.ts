@@ -58,7 +58,7 @@ test.each([
   { stored: FASTEST_FREE, expected: FASTEST_PREMIUM },
   { stored: FREE_JAPAN, expected: FREE_JAPAN },
 ])(
-  'a subscriber of the first release with $stored.selectedCountry gets source $expected.selectedSource',
+  'a subscriber of release 1.0.0 with $stored.selectedCountry gets source $expected.selectedSource',
   async ({ stored, expected }) => {
     const firstApp = await startSubscribedRuntime();
     await firstApp.connection.selectLocation(stored);

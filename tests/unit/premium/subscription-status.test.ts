@@ -133,7 +133,7 @@ describe('a pending subscription', () => {
     expect(phone.requestPaths).toHaveLength(10);
   });
 
-  test('is checked at once on resume', async () => {
+  test('is checked immediately on resume', async () => {
     const phone = await startPhoneWithPurchase(TEST_PURCHASE_TOKENS.pending);
     phone.operator.behavior.isPendingPaymentConfirmed = true;
 

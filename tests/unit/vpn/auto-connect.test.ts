@@ -70,12 +70,20 @@ test.each(['captiveWifi', 'mobileWithCaptiveWifi'] as const)(
   },
 );
 
-test('watching keeps the service, with no wake lock and no timer', async () => {
+test('watching keeps the service', async () => {
   const app = await startWatching();
 
   await app.clock.advanceBy(MINUTE_MS);
 
-  expect(app.engine).toMatchObject({ isServiceRunning: true, isWakeLockHeld: false });
+  expect(app.engine.isServiceRunning).toBe(true);
+});
+
+test('watching needs no wake lock and no timer', async () => {
+  const app = await startWatching();
+
+  await app.clock.advanceBy(MINUTE_MS);
+
+  expect(app.engine.isWakeLockHeld).toBe(false);
   expect(app.clock.pendingTimerCount).toBe(0);
 });
 

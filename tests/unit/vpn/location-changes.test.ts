@@ -64,7 +64,7 @@ describe('a country change', () => {
     });
   });
 
-  test('that is undone at once restarts nothing', async () => {
+  test('that is undone immediately restarts nothing', async () => {
     const app = await startConnectedRuntime();
 
     await app.connection.selectLocation(KOREA);
