@@ -69,9 +69,16 @@ test('nothing leaks while the uplink changes to cellular and back', async () => 
 
 test('control: with the kill switch off, every kind of traffic leaks', async () => {
   const testbed = await Testbed.start({ settings: { killSwitch: false } });
-  const { activeRelay } = await testbed.connectWithSpareRelay();
+  const { app, client } = testbed;
+  const relay = await testbed.addRelay();
+  await app.connect();
 
-  const leaks = await countLeaksUntilNewTunnel(testbed, () => activeRelay.kill());
+  // A reconnect that succeeds at once releases nothing, so the relay stays away until the release.
+  const leaks = await countLeaksUntilNewTunnel(testbed, async () => {
+    await relay.kill();
+    await client.waitForInterface('closed');
+    await relay.start();
+  });
 
   expect(leaks.tcp).toBeGreaterThan(0);
   expect(leaks.udp).toBeGreaterThan(0);
