@@ -26,7 +26,7 @@ import { createRelayPingMeter, type RelayPingMeter } from '@/vpn/search/relay-pi
 import { RelayProber } from '@/vpn/search/relay-prober';
 import { createRelaySearch } from '@/vpn/search/relay-search';
 
-import { startPremiumSelection } from './premium-selection';
+import { isSubscriber, startPremiumSelection } from './premium-selection';
 import type { Services } from './services';
 
 /** The app's state and logic. One per JavaScript runtime, shared by screens and headless tasks. */
@@ -59,13 +59,16 @@ export function createAppRuntime(services: Services): AppRuntime {
     network: createNetworkStore(),
   };
 
-  const settings = createSettingsStore(dependencies);
+  const { premiumServices } = services;
+  const premium = premiumServices && createPremiumService({ ...dependencies, ...premiumServices });
+  const settings = createSettingsStore(
+    dependencies,
+    () => premium !== null && isSubscriber(premium),
+  );
   const excludedApps = createExcludedAppsStore(dependencies);
   const serverList = createServerList(dependencies);
   const prober = new RelayProber({ ...dependencies, serverList });
   const relayServices = { ...dependencies, serverList, prober };
-  const { premiumServices } = services;
-  const premium = premiumServices && createPremiumService({ ...dependencies, ...premiumServices });
   const premiumAccess = premium ?? NO_PREMIUM_ACCESS;
   const gatewayProbes = createGatewayProbes(dependencies);
   const connection = new ConnectionController({
@@ -92,9 +95,15 @@ export function createAppRuntime(services: Services): AppRuntime {
     premium,
   });
 
+  /** The default selection depends on the subscription. */
+  async function loadPremiumAndSettings(): Promise<void> {
+    await premium?.load();
+    await settings.load();
+  }
+
   async function startRuntime(): Promise<void> {
-    const stores = [eventLog, settings, excludedApps, serverList, premium, speedTest];
-    await Promise.all([...stores.map((store) => store?.load()), logCrashes(dependencies)]);
+    const loads = [eventLog, excludedApps, serverList, speedTest].map((store) => store.load());
+    await Promise.all([...loads, loadPremiumAndSettings(), logCrashes(dependencies)]);
     await connection.initialize();
     startPremiumSelection({ premium, settings, connection });
     startStatusPublisher({ ...statusSources, statusContext });

@@ -47,6 +47,12 @@ export function startPremiumSelection({ premium, settings, connection }: Depende
   }
 }
 
+/** True also while a purchase token waits for its verification. */
+export function isSubscriber(premium: PremiumService): boolean {
+  const { status, purchaseToken } = premium.store.getState();
+  return status === 'active' || (purchaseToken !== null && status !== 'expired');
+}
+
 export async function removePremium({
   premium,
   settings,

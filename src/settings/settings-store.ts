@@ -50,11 +50,16 @@ export const DEFAULT_SETTINGS: Settings = {
   volunteerNoticeDismissed: false,
 };
 
-export function createSettingsStore(services: StorageServices): SettingsStore {
+export function createSettingsStore(
+  services: StorageServices,
+  isSubscriber?: () => boolean,
+): SettingsStore {
   return createPersistentStore(services, {
     key: 'tern.settings',
     version: 1,
     schema: settingsSchema,
     defaultValue: DEFAULT_SETTINGS,
+    // A corrupt record or a reset must not move a subscriber to a volunteer's relay.
+    getDefaultOverrides: () => (isSubscriber?.() ? { selectedSource: 'premium' } : {}),
   });
 }

@@ -46,13 +46,15 @@ export interface PersistentStore<T> extends ReadonlyStore<T>, StoredRecord {
 interface RecordDefinition<T> extends RecordFormat<T> {
   /** Background changes within this time share one write. */
   writeDelayMs?: number;
+  /** The defaults that depend on another record. It is called at each read and reset. */
+  getDefaultOverrides?: () => Partial<T>;
 }
 
 export function createPersistentStore<T extends object>(
   { storage, clock }: StorageServices,
   definition: RecordDefinition<T>,
 ): PersistentStore<T> {
-  const { key, defaultValue, writeDelayMs } = definition;
+  const { key, defaultValue, writeDelayMs, getDefaultOverrides } = definition;
   const { getState, getInitialState, setState, subscribe } = createStore<T>(() => defaultValue);
   const readStatus = createStore<ReadStatus>(() => 'reading');
 
@@ -72,15 +74,16 @@ export function createPersistentStore<T extends object>(
     setState(unsavedChanges.reduce<T>(applyChange, savedValue), true);
   }
 
-  function markLoaded(value: T): void {
-    savedValue = value;
+  function loadRecord(json: string | null): void {
+    const currentDefault = { ...defaultValue, ...getDefaultOverrides?.() };
+    savedValue = parseRecord({ ...definition, defaultValue: currentDefault }, json);
     replayUnsavedChanges();
     readStatus.setState('loaded');
   }
 
   async function readUnlessLoaded(): Promise<void> {
     if (readStatus.getState() !== 'loaded') {
-      markLoaded(parseRecord(definition, await storage.getItem(key)));
+      loadRecord(await storage.getItem(key));
     }
   }
 
@@ -131,7 +134,7 @@ export function createPersistentStore<T extends object>(
       enqueueOperation(async () => {
         if (readStatus.getState() !== 'loaded') {
           await storage.removeItem(key);
-          markLoaded(defaultValue);
+          loadRecord(null);
         }
       }),
 
