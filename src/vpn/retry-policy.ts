@@ -34,3 +34,8 @@ export function getProbeIntervalMs(waitedMs: number, randomFraction: number): nu
   const intervalMs = Math.min(2 * PROBE_INTERVAL_MS + overtimeMs, MAX_BACKOFF_MS);
   return Math.round(intervalMs * (1 - randomFraction / 4));
 }
+
+/** Returns a start time for the probe schedule at which its backoff has not begun by `elapsedMs`. */
+export function resetProbeBackoff(startAtMs: number, elapsedMs: number): number {
+  return Math.max(startAtMs, elapsedMs - FREQUENT_PROBING_DURATION_MS);
+}

@@ -38,7 +38,7 @@ export interface SearchRequest {
   lastTarget: TunnelTarget | null;
   /** True while the link, and not the last server, may be what failed. */
   prefersLastTarget: boolean;
-  /** False in a reconnect and after a failed login, when any server beats waiting for a list. */
+  /** False in a reconnect or retry and after a failed login, when any server beats waiting for a list. */
   isFirstSearch: boolean;
   signal: AbortSignal;
   /** Called when a batch of candidates is about to be tested. */

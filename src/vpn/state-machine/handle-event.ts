@@ -22,7 +22,7 @@ export function handleEvent(
   event: TunnelEvent,
   context: Context,
 ): Transition {
-  const state = updateAutoStop(currentState, context);
+  const state = updateAutoStop(currentState, event, context);
   switch (state.name) {
     case 'idle':
       return handleIdle(state, event, context);

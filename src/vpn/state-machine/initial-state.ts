@@ -23,11 +23,15 @@ export function enterInitialState(
   const { isAutoConnected, dismissedWifiId } = record;
 
   // An open interface proves consent, and must not close for a check of it.
-  if (snapshot.interfaceConfig) {
+  if (snapshot.interfaceConfig && isSessionRequested) {
     const session = { ...createSession(isAutoConnected, context), since: record.since };
-    // Native code also blocks for a tap on the tile that has to start JavaScript.
-    const attempt = createAttempt(isSessionRequested ? IMMEDIATE_RECONNECT : FIRST_CONNECT);
+    const attempt = createAttempt(IMMEDIATE_RECONNECT);
     return adoptTunnel(snapshot, record, context) ?? beginAttempt({ session, attempt }, context);
+  }
+  // Native code has blocked for a tap on the tile, so `record` describes an earlier session.
+  if (snapshot.interfaceConfig) {
+    const session = createSession(false, context);
+    return beginAttempt({ session, attempt: createAttempt(FIRST_CONNECT) }, context);
   }
   if (resumeAtMs !== null) {
     const snoozedAtMs = record.snoozedAtMs ?? context.nowMs;

@@ -7,7 +7,8 @@ import { logIn } from './log-in';
 import type { TaskContext } from './task-context';
 import type { SearchTask, Task } from '../state-machine/transition';
 
-const SETTINGS_READ_INTERVAL_MS = 10_000;
+const FIRST_READ_DELAY_MS = 5_000;
+const MAX_READ_DELAY_MS = 5 * 60_000;
 const IP_LOOKUP_DELAYS_MS = [0, 2_000, 8_000, 30_000];
 
 /** Rejects only when an engine call does. */
@@ -46,9 +47,9 @@ export async function runTask(task: Task, context: TaskContext): Promise<void> {
 }
 
 async function readSettings({ settings, excludedApps, clock, signal }: TaskContext): Promise<void> {
-  while (!signal.aborted) {
+  for (let delayMs = FIRST_READ_DELAY_MS; !signal.aborted; delayMs *= 2) {
     await Promise.all([settings.load(), excludedApps.load()]);
-    await sleep(clock, SETTINGS_READ_INTERVAL_MS, signal);
+    await sleep(clock, Math.min(delayMs, MAX_READ_DELAY_MS), signal);
   }
 }
 

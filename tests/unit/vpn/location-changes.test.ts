@@ -148,6 +148,20 @@ describe('a country change', () => {
     });
   });
 
+  test('that succeeds from a blocked error does not report its earlier failure', async () => {
+    const app = await startConnectedRuntime({ autoReconnect: false });
+    app.failAllServers();
+    await app.connection.selectLocation(KOREA);
+    await app.clock.advanceBy(MINUTE_MS);
+    app.engine.dropTunnel();
+    app.restoreAllServers();
+
+    await app.connection.selectLocation(KOREA);
+    await app.advanceUntilStable();
+
+    expect(app.getState()).toMatchObject({ countryCode: 'KR', errorCode: null });
+  });
+
   test('that cannot be saved leaves the tunnel in its location', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await startConnectedRuntime();

@@ -1,5 +1,6 @@
 import { getLocationSelection } from '@/settings/location-selection';
 
+import { resetProbeBackoff } from '../../retry-policy';
 import { createAttempt, IMMEDIATE_RECONNECT } from '../attempt';
 import { keepState, type Context, type Transition } from '../transition';
 import { beginAttempt, enterSearching, followAnswer } from '../transitions/attempt-steps';
@@ -8,9 +9,9 @@ import {
   enterBlocked,
   enterError,
   isPermanentError,
-  listProbeTasks,
+  listRecoveryTasks,
 } from '../transitions/errors';
-import { endSession } from '../transitions/session-lifecycle';
+import { endSession, stopAutoConnectedSession } from '../transitions/session-lifecycle';
 import type { TunnelEvent } from '../tunnel-event';
 import type { AttemptData, BlockedState } from '../tunnel-state';
 
@@ -23,18 +24,22 @@ export function handleBlocked(
   switch (event.type) {
     case 'connect':
     case 'restore':
-    case 'locationSelected':
       return retryImmediately(state, context);
+    case 'locationSelected':
+      return retryImmediately({ ...state, session: { ...session, failedSwitch: null } }, context);
     case 'reported':
       return event.report.type === 'serverAnswered'
         ? followAnswer(createRecheck(state), event.report.isLastServer, context)
         : keepState(state);
     case 'timerElapsed':
       return event.timer === 'autoStop'
-        ? endSession(state, { type: 'disconnect' }, context)
+        ? stopAutoConnectedSession()
         : enterSearching(createRecheck(state), context);
-    case 'wokeUp':
-      return keepState(state, listProbeTasks(state));
+    case 'wokeUp': {
+      // One round of probes is too few: the radio may still be asleep, and half of all relays are dead.
+      const probeStartAtMs = resetProbeBackoff(outage.startedAtMs, context.elapsedMs);
+      return keepState(state, listRecoveryTasks(state, probeStartAtMs, context));
+    }
     case 'networkChanged':
       return handleNetworkChange(state, context);
     case 'contextChanged':

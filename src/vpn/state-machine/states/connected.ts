@@ -6,7 +6,7 @@ import {
   scheduleChange,
   scheduleRestartIfOutdated,
 } from '../transitions/pending-change';
-import { endSession } from '../transitions/session-lifecycle';
+import { endSession, stopAutoConnectedSession } from '../transitions/session-lifecycle';
 import {
   failOver,
   logInAgain,
@@ -41,11 +41,6 @@ export function handleConnected(
         : reconnectImmediately(state, context);
     case 'subscriptionEnded':
       return state.server.source === 'premium' ? stopPaidTunnel(state, context) : keepState(state);
-    case 'restore':
-      return keepState({
-        ...state,
-        session: { ...state.session, isAutoConnected: false, autoStopAtMs: null },
-      });
     case 'disconnect':
     case 'snooze':
     case 'revoked':
@@ -54,6 +49,7 @@ export function handleConnected(
     case 'dismissError':
       return keepState({ ...state, session: { ...state.session, failedSwitch: null } });
     case 'connect':
+    case 'restore':
     case 'wokeUp':
     case 'subscriptionRenewed':
       return keepState(state);
@@ -91,7 +87,7 @@ function handleTimer(state: ConnectedState, timer: TimerName, context: Context):
     case 'silence':
       return reconnectWithBackoff(state, context);
     case 'autoStop':
-      return endSession(state, { type: 'disconnect' }, context);
+      return stopAutoConnectedSession();
     default:
       return keepState(state);
   }

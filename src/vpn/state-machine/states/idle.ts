@@ -16,6 +16,7 @@ export function handleIdle(state: IdleState, event: TunnelEvent, context: Contex
     case 'restore':
       return resumeSession(false, context);
     case 'networkChanged':
+    case 'wokeUp':
       return enterIdle(state, context);
     case 'contextChanged': {
       const hasGainedConsent =
@@ -30,7 +31,6 @@ export function handleIdle(state: IdleState, event: TunnelEvent, context: Contex
       return stopAfterRevocation(context);
     case 'snooze':
     case 'changeServer':
-    case 'wokeUp':
     case 'subscriptionEnded':
     case 'subscriptionRenewed':
     case 'engineFailed':

@@ -20,6 +20,8 @@ export function handleLoadingSettings(
         ? beginAttempt({ ...state, session }, context)
         : keepState(state);
     }
+    case 'wokeUp':
+      return keepState(state, [{ type: 'readSettings' }]);
     case 'restore':
       return redirectAttempt(state, event, context);
     case 'timerElapsed':
@@ -34,7 +36,6 @@ export function handleLoadingSettings(
     case 'dismissError':
     case 'locationSelected':
     case 'networkChanged':
-    case 'wokeUp':
     case 'subscriptionEnded':
     case 'subscriptionRenewed':
     case 'reported':

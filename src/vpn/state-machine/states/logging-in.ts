@@ -25,6 +25,7 @@ import type { LoggingInState } from '../tunnel-state';
 const MAX_LOGIN_COUNT = 8;
 /** Makes the next attempt start with other servers than the ones that have just failed. */
 const FAILED_LOGIN_AVOIDANCE_MS = 2 * 60_000;
+const SILENCE_REASONS: FailureReason[] = ['timeout', 'unreachable', 'noTraffic'];
 
 export function handleLoggingIn(
   state: LoggingInState,
@@ -94,16 +95,27 @@ function completeLogin(state: LoggingInState, context: Context): Transition {
   const server = { source, serverId, countryCode, latencyMs };
   const since = state.session.since ?? new Date(context.nowMs).toISOString();
   const session = { ...state.session, since, lastTarget: target };
-  // Only this success shows that the earlier failures were the servers' and not the network's.
-  const marks = state.attempt.failedLogins.map((login): ImmediateEffect => ({
-    type: 'markServerFailed',
-    source,
-    serverId: login.serverId,
-  }));
   return prependEffects(
-    [...marks, { type: 'saveSettings', changes: { volunteerNoticeDismissed: true } }],
+    [
+      ...listFailureMarks(state),
+      { type: 'saveSettings', changes: { volunteerNoticeDismissed: true } },
+    ],
     enterConnected({ session, server, tunnelId, interfaceConfig }),
   );
+}
+
+/** Only a successful login shows that earlier failures were the servers' and not the network's. */
+function listFailureMarks({ attempt: { failedLogins }, login }: LoggingInState): ImmediateEffect[] {
+  // Each server had just passed a probe, so several silent ones point to an outage of the link.
+  const hadOutage =
+    failedLogins.filter(({ reason }) => SILENCE_REASONS.includes(reason)).length > 1;
+  return hadOutage
+    ? []
+    : failedLogins.map(({ serverId }) => ({
+        type: 'markServerFailed',
+        source: login.target.source,
+        serverId,
+      }));
 }
 
 function tryNextServer(state: LoggingInState, reason: FailureReason, context: Context): Transition {

@@ -2,14 +2,15 @@
 import { isSameLocation, type LocationSelection } from '@/settings/location-selection';
 
 import { getNoServerCause } from '../../search/server-search';
-import { IMMEDIATE_RECONNECT, isAutomaticRetry, resetAttempt } from '../attempt';
+import { FIRST_CONNECT, IMMEDIATE_RECONNECT, isAutomaticRetry, resetAttempt } from '../attempt';
+import { disableAutoStop } from '../auto-connect';
 import { keepState, type Context, type Transition } from '../transition';
 import type { RedirectEvent, TimerName } from '../tunnel-event';
 import type { AttemptData, AttemptState, Purpose } from '../tunnel-state';
 import { failAttempt } from './attempt-failure';
 import { beginAttempt, enterSearching } from './attempt-steps';
 import { enterError } from './errors';
-import { endSession } from './session-lifecycle';
+import { stopAutoConnectedSession } from './session-lifecycle';
 
 export function redirectAttempt(
   state: AttemptState,
@@ -46,7 +47,7 @@ export function redirectAttempt(
 /** An always-on session has consent, stays blocked when it fails, and does not end by itself. */
 export function convertToAlwaysOn({ session, attempt }: AttemptData): AttemptData {
   return {
-    session: { ...session, isAutoConnected: false, autoStopAtMs: null },
+    session: disableAutoStop(session),
     attempt: { ...resetAttempt(attempt, IMMEDIATE_RECONNECT), hasConsent: true },
   };
 }
@@ -83,7 +84,7 @@ export function handleAttemptTimer(
     case 'switch':
       return failAttempt(state, getNoServerCause(state.session.location.selectedCountry), context);
     case 'autoStop':
-      return endSession(state, { type: 'disconnect' }, context);
+      return stopAutoConnectedSession();
     default:
       return keepState(state);
   }
@@ -93,6 +94,7 @@ export function handleAttemptTimer(
 function restartPurpose(purpose: Purpose, { elapsedMs }: Context): Purpose {
   switch (purpose.type) {
     case 'firstConnect':
+      return FIRST_CONNECT;
     case 'restart':
       return purpose;
     case 'switch':

@@ -119,6 +119,7 @@ function createSearchTask({ session, attempt }: AttemptData): SearchTask {
     excludesAvoidedServers: rejectedServerIds.length > 0,
     lastTarget: getLastTarget(session),
     prefersLastTarget: isAutomaticRetry({ session, attempt }) && !hasServerAnswered,
-    isFirstSearch: purpose.type === 'firstConnect' && failedLogins.length === 0,
+    isFirstSearch:
+      purpose.type === 'firstConnect' && purpose.failureCount === 0 && failedLogins.length === 0,
   };
 }

@@ -27,8 +27,7 @@ export function enterBlocked(session: Session, outage: Outage, context: Context)
     : null;
 
   const state = { name: 'blocked', session, outage, isRecovering, recheckAtMs } as const;
-  const needsVerify = isPaid && !isRecovering && context.network.status === 'online';
-  return enterState(state, needsVerify ? [{ type: 'verifySubscription' }] : listProbeTasks(state));
+  return enterState(state, listRecoveryTasks(state, outage.startedAtMs, context));
 }
 
 export function enterFailed(
@@ -60,7 +59,15 @@ export function canRecover({ errorCode }: Outage, { settings }: Context): boolea
   return settings.autoReconnect && !isPermanentError(errorCode);
 }
 
-export function listProbeTasks({ session, outage, isRecovering }: BlockedState): Task[] {
-  const needsProbes = isRecovering && !outage.hasServerAnswered;
-  return needsProbes ? [createAwaitAnswerTask(session, outage.startedAtMs)] : [];
+/** The probes that find the end of an outage, or the verifies that find a renewal. */
+export function listRecoveryTasks(
+  { session, outage, isRecovering }: BlockedState,
+  probeStartAtMs: number,
+  { network }: Context,
+): Task[] {
+  if (isRecovering) {
+    return outage.hasServerAnswered ? [] : [createAwaitAnswerTask(session, probeStartAtMs)];
+  }
+  const needsVerify = session.location.selectedSource === 'premium' && network.status === 'online';
+  return needsVerify ? [{ type: 'verifySubscription' }] : [];
 }

@@ -19,7 +19,11 @@ export function enterIdle(state: IdleState, context: Context): Transition {
   if (matchesAutoConnect(context) && !isDismissed) {
     return startAutoConnect(0, context);
   }
-  return enterState({ ...state, dismissedWifiId: isDismissed ? state.dismissedWifiId : null });
+  const dismissedWifiId = isDismissed ? state.dismissedWifiId : null;
+  // Unread settings hold the default, in which auto-connect is off.
+  const needsSettings =
+    context.settingsStatus === 'failed' && context.initialPlan.isWatchingNetworks;
+  return enterState({ ...state, dismissedWifiId }, needsSettings ? [{ type: 'readSettings' }] : []);
 }
 
 export function enterCheckingConsent(fields: Omit<CheckingConsentState, 'name'>): Transition {
@@ -70,6 +74,11 @@ export function endSession(
         ? enterError(session, 'engineFailure', context)
         : enterFailed('engineFailure', 1, context);
   }
+}
+
+/** Unlike Disconnect, it leaves auto-connect on for the current Wi-Fi, which can match later. */
+export function stopAutoConnectedSession(): Transition {
+  return enterDisconnecting(INITIAL_IDLE_STATE);
 }
 
 export function stopAfterRevocation(context: Context): Transition {
