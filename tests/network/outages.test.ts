@@ -37,12 +37,12 @@ describe.each(PROTOCOLS)('%s', (protocol) => {
     const { testbed, app, client, router } = await startWithTwoServers(protocol);
     const { publicIp } = await app.connect();
 
-    async function outlastRetries() {
+    async function runLongOutage() {
       await router.addBlackHole(UPLINKS.wifi.clientIp);
       await skipRetries(testbed);
       await app.waitForTunnelAfter(() => router.removeBlackHole(UPLINKS.wifi.clientIp));
     }
-    const leaks = await countLeakedPackets(client, outlastRetries, SPARSE_TRAFFIC);
+    const leaks = await countLeakedPackets(client, runLongOutage, SPARSE_TRAFFIC);
 
     expect(await client.fetchVisibleIp()).toBe(publicIp);
     expect(await app.listFailedServers()).toEqual([]);

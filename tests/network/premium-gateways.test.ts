@@ -5,7 +5,7 @@ import { delayServer } from './testbed/server-delay';
 import { startSubscribedApp } from './testbed/subscribed-app';
 import { WIREGUARD_PORT } from './testbed/wireguard-device';
 
-/** An agent of the first release differs only in having no probe listener. */
+/** An agent of release 1.0.0 differs only in having no probe listener. */
 function closeProbePort(gateway: Host, verdict: string) {
   return gateway.runScript(`nft 'table inet old_agent {
     chain input { type filter hook input priority filter; tcp dport ${WIREGUARD_PORT} ${verdict}; }

@@ -1,4 +1,4 @@
-import { COUNTERFEIT_SIGN_IN_APP, SIGN_IN_APP } from './app/installed-apps';
+import { SPOOFED_SIGN_IN_APP, SIGN_IN_APP } from './app/installed-apps';
 import { UPLINKS } from './testbed/addresses';
 import { countLeakedPackets, NO_LEAKED_PACKETS } from './testbed/leak-detector';
 import { Testbed } from './testbed/testbed';
@@ -35,7 +35,7 @@ describe('a session behind a sign-in page', () => {
 
   test("blocks a downloaded app that has a sign-in app's name", async () => {
     const { client } = await startBehindSignInPage();
-    const { uid } = COUNTERFEIT_SIGN_IN_APP;
+    const { uid } = SPOOFED_SIGN_IN_APP;
 
     expect(await client.isRequestBlocked({ echoHost: SIGN_IN_PAGE_IP, uid })).toBe(true);
   });

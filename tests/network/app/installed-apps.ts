@@ -16,7 +16,7 @@ export const SIGN_IN_APP = {
 };
 
 /** A downloaded app that has taken the name of the sign-in app of other phones. */
-export const COUNTERFEIT_SIGN_IN_APP = {
+export const SPOOFED_SIGN_IN_APP = {
   packageName: 'com.android.captiveportallogin',
   uid: 61003,
   isSystemApp: false,
@@ -26,5 +26,5 @@ export const INSTALLED_APPS: InstalledApp[] = [
   MAIL_APP,
   BROWSER_APP,
   SIGN_IN_APP,
-  COUNTERFEIT_SIGN_IN_APP,
+  SPOOFED_SIGN_IN_APP,
 ];

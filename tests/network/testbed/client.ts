@@ -46,7 +46,7 @@ export class Client {
     await this.onStateChange?.(this.state);
   }
 
-  /** Lets `durationMs` pass at once for the app's timers and the phone's date. */
+  /** Advances the app's timers and the phone's date by `durationMs`, without waiting. */
   skipTime(durationMs: number): Promise<void> {
     return this.updateState({ skippedMs: this.state.skippedMs + durationMs });
   }

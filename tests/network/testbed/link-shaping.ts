@@ -65,11 +65,6 @@ export async function shapeWifi(testbed: Testbed, profile: LinkProfile): Promise
   }
 }
 
-/** Delays the Wi-Fi link, and leaves it as fast as wirefilter allows. */
-export function addRoundTripDelay(testbed: Testbed, roundTripMs: number): Promise<void> {
-  return shapeWifi(testbed, { ...LINK_PROFILES.fast, roundTripMs });
-}
-
 /** Drops every packet beyond the router while Wi-Fi stays joined. Resolves when the outage ends. */
 export async function runOutage(
   { router }: Testbed,

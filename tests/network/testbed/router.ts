@@ -11,17 +11,6 @@ import type { Host } from './host';
 /** Android's default. Routes name it, so that results do not depend on this kernel's default. */
 export const CONGESTION_CONTROL = 'cubic';
 
-/** Applies to the TCP connections that `server` opens or accepts from now on. */
-export async function setCongestionControl(
-  server: Host,
-  algorithm: 'cubic' | 'bbr',
-): Promise<void> {
-  await server.runScript(`
-    ip route replace ${BACKBONE_SUBNET} dev eth0 congctl ${algorithm}
-    ip route replace default via ${ROUTER_IP} congctl ${algorithm}
-  `);
-}
-
 /** The network between the client's uplinks and the servers. It has no route out of the testbed. */
 export class Router {
   private constructor(readonly host: Host) {}
@@ -54,8 +43,9 @@ export class Router {
     await server.runScript(`
       ip link set eth0 up
       ip address add ${ip}/24 dev eth0
+      ip route replace ${BACKBONE_SUBNET} dev eth0 congctl ${CONGESTION_CONTROL}
+      ip route replace default via ${ROUTER_IP} congctl ${CONGESTION_CONTROL}
     `);
-    await setCongestionControl(server, CONGESTION_CONTROL);
   }
 
   async attachClient(client: Host): Promise<void> {
