@@ -8,7 +8,7 @@ const FIRST_RECHECK_DELAY_MS = 30_000;
 const MAX_BACKOFF_MS = 5 * 60_000;
 
 /** TCP sends a lost SYN again after 1 s. */
-const PACKET_LOSS_ALLOWANCE_MS = 1_200;
+export const PACKET_LOSS_ALLOWANCE_MS = 1_200;
 const PROBE_ROUND_TRIP_COUNT = 4;
 
 /** How long a probe of a live server can take while the link is as it was at `latencyMs`. */
@@ -26,12 +26,12 @@ export function getRecheckDelayMs(recheckCount: number): number {
  * 0 to 1, keeps the phones behind one failed link from probing in step.
  */
 export function getProbeIntervalMs(waitedMs: number, randomFraction: number): number {
-  const overtimeMs = waitedMs - FREQUENT_PROBING_DURATION_MS;
-  if (overtimeMs < 0) {
+  const backoffElapsedMs = waitedMs - FREQUENT_PROBING_DURATION_MS;
+  if (backoffElapsedMs < 0) {
     return PROBE_INTERVAL_MS;
   }
   // Waiting as long again as the backoff has lasted doubles the interval each time.
-  const intervalMs = Math.min(2 * PROBE_INTERVAL_MS + overtimeMs, MAX_BACKOFF_MS);
+  const intervalMs = Math.min(2 * PROBE_INTERVAL_MS + backoffElapsedMs, MAX_BACKOFF_MS);
   return Math.round(intervalMs * (1 - randomFraction / 4));
 }
 

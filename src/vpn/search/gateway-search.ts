@@ -18,9 +18,8 @@ import {
   type TunnelTarget,
 } from './server-search';
 import type { NetworkState, VpnEngine } from '../engine/vpn-engine';
+import { PACKET_LOSS_ALLOWANCE_MS } from '../retry-policy';
 
-/** TCP sends a lost SYN again after 1 s. */
-const PACKET_LOSS_ALLOWANCE_MS = 1_200;
 const FAILURE_DURATION_MS = 30 * 60_000;
 const LIST_RETRY_INTERVAL_MS = 10_000;
 /** This many unanswered handshakes mean blocked UDP, and each further one would cost 12 s. */

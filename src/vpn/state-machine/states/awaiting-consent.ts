@@ -15,7 +15,7 @@ export function handleAwaitingConsent(
   switch (event.type) {
     case 'reported':
       return event.report.type === 'consentResolved'
-        ? followDialog(state, event.report.result, context)
+        ? handleDialogResult(state, event.report.result, context)
         : keepState(state);
     case 'connect':
     case 'wokeUp':
@@ -42,7 +42,7 @@ export function handleAwaitingConsent(
   }
 }
 
-function followDialog(
+function handleDialogResult(
   state: AwaitingConsentState,
   result: ConsentResult,
   context: Context,

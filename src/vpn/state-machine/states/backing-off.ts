@@ -1,6 +1,6 @@
 import { keepState, type Context, type Transition } from '../transition';
 import { applySettings, handleAttemptTimer, redirectAttempt } from '../transitions/attempt-changes';
-import { enterSearching, followAnswer } from '../transitions/attempt-steps';
+import { enterSearching, handleServerAnswer } from '../transitions/attempt-steps';
 import { endSession } from '../transitions/session-lifecycle';
 import type { TunnelEvent } from '../tunnel-event';
 import type { BackingOffState } from '../tunnel-state';
@@ -17,7 +17,7 @@ export function handleBackingOff(
         : handleAttemptTimer(state, event.timer, context);
     case 'reported':
       return event.report.type === 'serverAnswered'
-        ? followAnswer(state, event.report.isLastServer, context)
+        ? handleServerAnswer(state, event.report.isLastServer, context)
         : keepState(state);
     case 'contextChanged':
       return applySettings(state, context);

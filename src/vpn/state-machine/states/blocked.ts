@@ -3,7 +3,7 @@ import { getLocationSelection } from '@/settings/location-selection';
 import { resetProbeBackoff } from '../../retry-policy';
 import { createAttempt, IMMEDIATE_RECONNECT } from '../attempt';
 import { keepState, type Context, type Transition } from '../transition';
-import { beginAttempt, enterSearching, followAnswer } from '../transitions/attempt-steps';
+import { beginAttempt, enterSearching, handleServerAnswer } from '../transitions/attempt-steps';
 import {
   canRecover,
   enterBlocked,
@@ -29,7 +29,7 @@ export function handleBlocked(
       return retryImmediately({ ...state, session: { ...session, failedSwitch: null } }, context);
     case 'reported':
       return event.report.type === 'serverAnswered'
-        ? followAnswer(createRecheck(state), event.report.isLastServer, context)
+        ? handleServerAnswer(createRecheck(state), event.report.isLastServer, context)
         : keepState(state);
     case 'timerElapsed':
       return event.timer === 'autoStop'

@@ -16,7 +16,7 @@ export function handleCheckingConsent(
   switch (event.type) {
     case 'reported':
       return event.report.type === 'consentResolved'
-        ? followConsent(state, event.report.result, context)
+        ? handleConsentResult(state, event.report.result, context)
         : keepState(state);
     case 'restore':
       return keepState({ ...state, next: convertToAlwaysOn(state.next), isUnattended: true });
@@ -39,7 +39,7 @@ export function handleCheckingConsent(
   }
 }
 
-function followConsent(
+function handleConsentResult(
   { next, isUnattended }: CheckingConsentState,
   result: ConsentResult,
   context: Context,

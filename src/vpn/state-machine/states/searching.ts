@@ -7,7 +7,11 @@ import {
   retryOnCommand,
 } from '../transitions/attempt-changes';
 import { failAttempt } from '../transitions/attempt-failure';
-import { enterAwaitingConsent, enterLoggingIn, followAnswer } from '../transitions/attempt-steps';
+import {
+  enterAwaitingConsent,
+  enterLoggingIn,
+  handleServerAnswer,
+} from '../transitions/attempt-steps';
 import { endSession } from '../transitions/session-lifecycle';
 import type { Report, TunnelEvent } from '../tunnel-event';
 import type { SearchingState } from '../tunnel-state';
@@ -53,7 +57,7 @@ function handleReport(state: SearchingState, report: Report, context: Context): 
         ? acceptTarget(state, report.result.target, context)
         : failAttempt(state, report.result.cause, context);
     case 'serverAnswered':
-      return followAnswer(state, report.isLastServer, context);
+      return handleServerAnswer(state, report.isLastServer, context);
     default:
       return keepState(state);
   }

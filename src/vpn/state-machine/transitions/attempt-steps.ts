@@ -37,7 +37,7 @@ export function beginAttempt({ session, attempt }: AttemptData, context: Context
 }
 
 /** Continues after a probe has shown that the link works again. */
-export function followAnswer(
+export function handleServerAnswer(
   { session, attempt }: AttemptData,
   isLastServer: boolean,
   context: Context,
