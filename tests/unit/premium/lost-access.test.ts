@@ -39,12 +39,12 @@ describe('when the subscription ends while connected', () => {
   test('no gateway is probed, even at screen-on', async () => {
     const app = await startPaidConnection();
     await app.clock.advanceBy(SUBSCRIPTION_DURATION_MS);
-    app.engine.probedGatewayIps.length = 0;
+    const probeGateway = jest.spyOn(app.engine, 'probeGateway');
 
     app.engine.emitEvent({ type: 'deviceWoke' });
     await app.clock.advanceBy(HOUR_MS);
 
-    expect(app.engine.probedGatewayIps).toEqual([]);
+    expect(probeGateway).not.toHaveBeenCalled();
   });
 
   test('confirming Fastest free connects without lifting the block', async () => {
