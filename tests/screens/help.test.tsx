@@ -94,7 +94,7 @@ test("lists recent activity in the user's words, newest first", async () => {
     'Connected in Japan',
     'The server stopped answering',
     'Connected in Japan',
-    'Joined a public Wi-Fi',
+    'Joined public Wi-Fi',
   ]);
 });
 

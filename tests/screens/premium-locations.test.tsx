@@ -42,7 +42,7 @@ describe('Premium section', () => {
 
     await startScenario('premium-active');
 
-    expect(await screen.findByText(/Frankfurt · Berlin · 27 ms/)).toBeVisible();
+    expect(await screen.findByText(/Frankfurt, Berlin · 27 ms/)).toBeVisible();
   });
 
   test('says that a country is being measured', async () => {

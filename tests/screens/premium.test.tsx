@@ -139,7 +139,7 @@ test.each([
   await openPremium(scenarioName);
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-  expect(screen.queryByText(/^Save your code/)).toBeNull();
+  expect(screen.queryByText(/^Keep your code safe/)).toBeNull();
 });
 
 test('a replaced phone takes a slot back on a tap', async () => {

@@ -59,8 +59,7 @@ export function PremiumLocations({
               key={countryCode}
               location={{ selectedCountry: countryCode, selectedSource: 'premium' }}
               description={joinDetails([
-                ...cities,
-                cities.length === 0 && t('locations.noServers'),
+                cities.length > 0 ? cities.join(', ') : t('locations.noServers'),
                 isMeasuring && t('locations.measuring'),
                 bestPingMs !== null && t('common.milliseconds', { value: bestPingMs }),
               ])}
