@@ -21,8 +21,10 @@ import { useLargeText } from '@/ui/use-large-text';
 const OFFER_HEIGHT = 750;
 /** The fraction of the height beyond `OFFER_HEIGHT` that becomes the hero's top margin. */
 const HERO_MARGIN_RATIO = 0.6;
-/** The globe's horizon runs behind the top of the emblem. */
+/** On a phone, the globe's horizon runs behind the top of the emblem. */
 const GLOBE_OFFSET = 36;
+/** On a tablet, the globe fills the space above the hero. */
+const MAX_GLOBE_TOP = 120;
 const GLOBE_HEIGHT = 240;
 
 export function PremiumScreen(): ReactElement {
@@ -32,7 +34,7 @@ export function PremiumScreen(): ReactElement {
   // An unread subscription looks like none, and must not be offered a second one.
   const isLoaded = useStore(premium.readStatus) === 'loaded';
   const checkout = useCheckout();
-  const { isCompact, heroMarginTop, globeTop } = usePremiumLayout();
+  const { isCompact, heroMarginTop, globeTop, backdropHeight } = usePremiumLayout();
 
   // Runs before the first paint, which would otherwise offer a payment.
   useLayoutEffect(() => {
@@ -50,13 +52,18 @@ export function PremiumScreen(): ReactElement {
     ) : (
       <SubscriptionDetails subscription={subscription} checkout={checkout} />
     );
+  const controls = isLoaded && (
+    <View style={styles.controls}>
+      <PremiumControls subscription={subscription} checkout={checkout} />
+    </View>
+  );
 
   return (
     <Screen
       variant="stack"
       title={t('premium.title')}
       backdrop={
-        <View style={[styles.backdrop, { height: globeTop + GLOBE_HEIGHT }]}>
+        <View style={[styles.backdrop, { height: backdropHeight }]}>
           <MapBackdrop
             countryCode={null}
             color="premiumFill"
@@ -64,18 +71,14 @@ export function PremiumScreen(): ReactElement {
           />
         </View>
       }
+      footer={!isCompact && controls}
     >
       <View style={{ marginTop: heroMarginTop }}>
         <PremiumHero subscription={subscription} />
       </View>
       <BillingNotice />
-      {!isCompact && details}
-      {isLoaded && (
-        <View style={[styles.controls, !isCompact && styles.bottomAligned]}>
-          <PremiumControls subscription={subscription} checkout={checkout} />
-        </View>
-      )}
-      {isCompact && details}
+      {isCompact && controls}
+      {details}
     </Screen>
   );
 }
@@ -85,6 +88,7 @@ interface PremiumLayout {
   isCompact: boolean;
   heroMarginTop: number;
   globeTop: number;
+  backdropHeight: number;
 }
 
 function usePremiumLayout(): PremiumLayout {
@@ -93,11 +97,15 @@ function usePremiumLayout(): PremiumLayout {
   const remainingHeight = useWindowDimensions().height - insets.top - insets.bottom - OFFER_HEIGHT;
   const isCompact = isLargeText || remainingHeight < 0;
   const heroMarginTop = isCompact ? 0 : remainingHeight * HERO_MARGIN_RATIO;
-  return { isCompact, heroMarginTop, globeTop: insets.top + heroMarginTop + GLOBE_OFFSET };
+  return {
+    isCompact,
+    heroMarginTop,
+    globeTop: insets.top + Math.min(heroMarginTop + GLOBE_OFFSET, MAX_GLOBE_TOP),
+    backdropHeight: insets.top + heroMarginTop + GLOBE_OFFSET + GLOBE_HEIGHT,
+  };
 }
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
   controls: { gap: spacing.sm },
-  bottomAligned: { marginTop: 'auto' },
 });

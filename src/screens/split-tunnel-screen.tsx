@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { StatusBanner } from '@/components/common/status-banner';
 import { StorageNotice } from '@/components/settings/storage-notice';
 import { AppSectionList } from '@/components/split-tunnel/app-section-list';
+import { Introduction } from '@/components/split-tunnel/introduction';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useSessionStatus } from '@/hooks/use-session-status';
 import { EmptyState } from '@/ui/empty-state';
@@ -49,7 +50,10 @@ export function SplitTunnelScreen(): ReactElement {
       <StorageNotice recordNames={['excludedApps']} />
       {isListShown && <AppSectionList installedApps={installedApps} query={query} />}
       {!isListShown && !hasFailed && (
-        <SkeletonRows label={t('splitTunnel.loading')} rowCount={8} isGrouped />
+        <>
+          <Introduction />
+          <SkeletonRows label={t('splitTunnel.loading')} rowCount={8} isGrouped />
+        </>
       )}
       {isLoadingError && (
         <EmptyState

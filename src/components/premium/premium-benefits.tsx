@@ -5,7 +5,6 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/ui/card';
 import { Row, RowGroup } from '@/ui/row';
 
 const BENEFITS = [
@@ -18,17 +17,15 @@ const BENEFITS = [
 export function PremiumBenefits(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
-      <RowGroup>
-        {BENEFITS.map(({ name, icon }) => (
-          <Row
-            key={name}
-            icon={icon}
-            title={t(`premium.benefits.${name}.title`)}
-            description={t(`premium.benefits.${name}.description`)}
-          />
-        ))}
-      </RowGroup>
-    </Card>
+    <RowGroup>
+      {BENEFITS.map(({ name, icon }) => (
+        <Row
+          key={name}
+          icon={icon}
+          title={t(`premium.benefits.${name}.title`)}
+          description={t(`premium.benefits.${name}.description`)}
+        />
+      ))}
+    </RowGroup>
   );
 }

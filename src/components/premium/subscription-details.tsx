@@ -10,7 +10,6 @@ import { useLocale } from '@/hooks/use-locale';
 import { useRuntime } from '@/hooks/use-runtime';
 import { formatPrice } from '@/i18n/format';
 import type { Subscription } from '@/premium/subscription';
-import { Card } from '@/ui/card';
 import { LinkRow, Row, RowGroup } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { spacing, useColors } from '@/ui/theme';
@@ -36,27 +35,25 @@ export function SubscriptionDetails({
 
   return (
     <View style={styles.details}>
-      <Card>
-        <RowGroup>
-          {purchaseToken !== null && <ActivationCodeRow purchaseToken={purchaseToken} />}
-          {devices && (isActive || refusal === 'replaced') && (
-            <Row
-              icon={Smartphone}
-              title={t('premium.devices.title', { used: devices.count, limit: devices.limit })}
-              description={t('premium.devices.description')}
-            />
-          )}
-          {isActive && <AddTimeRow {...checkout} />}
-          {needsSupport && helpUrl !== null && (
-            <LinkRow
-              isExternal
-              icon={LifeBuoy}
-              title={t('premium.getHelp')}
-              onPress={() => openPage(helpUrl)}
-            />
-          )}
-        </RowGroup>
-      </Card>
+      <RowGroup>
+        {purchaseToken !== null && <ActivationCodeRow purchaseToken={purchaseToken} />}
+        {devices && (isActive || refusal === 'replaced') && (
+          <Row
+            icon={Smartphone}
+            title={t('premium.devices.title', { used: devices.count, limit: devices.limit })}
+            description={t('premium.devices.description')}
+          />
+        )}
+        {isActive && <AddTimeRow {...checkout} />}
+        {needsSupport && helpUrl !== null && (
+          <LinkRow
+            isExternal
+            icon={LifeBuoy}
+            title={t('premium.getHelp')}
+            onPress={() => openPage(helpUrl)}
+          />
+        )}
+      </RowGroup>
       {!needsSupport && (
         <Text variant="caption" color="textTertiary" style={styles.advice}>
           {t('activationCode.keepSafe')}
