@@ -15,12 +15,14 @@ export type CheckoutOutcome = keyof typeof TEST_PURCHASE_TOKENS | 'cancelled';
 interface BillingBehavior {
   outcome: CheckoutOutcome;
   planDelayMs: number;
+  canLoadPlan: boolean;
   checkoutDelayMs: number;
 }
 
 const DEFAULT_BEHAVIOR: BillingBehavior = {
   outcome: 'active',
   planDelayMs: 200,
+  canLoadPlan: true,
   checkoutDelayMs: 900,
 };
 
@@ -56,6 +58,9 @@ export class FakeBilling implements Billing {
 
   async getPlan(): Promise<Plan> {
     await sleep(this.clock, this.behavior.planDelayMs);
+    if (!this.behavior.canLoadPlan) {
+      throw new Error('Cannot load the plan: behavior.canLoadPlan is false');
+    }
     return this.billing.getPlan();
   }
 

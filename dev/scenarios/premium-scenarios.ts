@@ -78,6 +78,11 @@ export const premiumScenarios: ScenarioGroup = {
       fakes.billing.behavior.planDelayMs = SLOW_DELAY_MS;
     },
 
+    // Opening Premium then shows the error boundary.
+    'premium-screen-error': ({ fakes }) => {
+      fakes.billing.behavior.canLoadPlan = false;
+    },
+
     'premium-purchasing': (context) => {
       context.fakes.billing.behavior.checkoutDelayMs = SLOW_DELAY_MS;
       return runCheckout(context, 'active');
