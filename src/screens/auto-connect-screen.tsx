@@ -16,6 +16,7 @@ import { RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/theme';
+import { useLargeText } from '@/ui/use-large-text';
 import { useCompactWindow } from '@/ui/window-size';
 
 const MODES: AutoConnectMode[] = ['off', 'publicWifi', 'anyWifi'];
@@ -23,6 +24,7 @@ const MODES: AutoConnectMode[] = ['off', 'publicWifi', 'anyWifi'];
 export function AutoConnectScreen(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useCompactWindow();
+  const isLargeText = useLargeText();
   const selectedMode = useStore(useRuntime().settings, (settings) => settings.autoConnect);
   const { canDetectOpenWifi } = useSystemOverrides();
   const { selectMode, requestPermissions, isRequestingPermissions } = useAutoConnectSetup();
@@ -35,7 +37,7 @@ export function AutoConnectScreen(): ReactElement {
 
   return (
     <Screen variant="stack" title={t('autoConnect.title')}>
-      {isCompact ? (
+      {isCompact || isLargeText ? (
         <Text color="textSecondary" isCentered>
           {t('autoConnect.description')}
         </Text>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { MapBackdrop } from '@/components/common/map-backdrop';
 import { SessionActions } from '@/components/common/session-actions';
-import { TONE_COLORS } from '@/components/common/tone-colors';
+import { TONE_FILL_COLORS } from '@/components/common/tone-colors';
 import { Wordmark } from '@/components/common/wordmark';
 import { ConnectionRing } from '@/components/home/connection-ring';
 import { StatusCards } from '@/components/home/status-cards';
@@ -15,10 +15,12 @@ import {
   getDisplayedCountry,
 } from '@/connection-status/connection-presentation';
 import { useConnectionFeedback } from '@/hooks/use-connection-feedback';
+import { useRingLayout } from '@/hooks/use-ring-layout';
 import { useRuntime } from '@/hooks/use-runtime';
 import { FASTEST } from '@/settings/settings-store';
 import { CONTENT_PADDING_TOP, Screen } from '@/ui/screen';
 import { spacing } from '@/ui/theme';
+import { useMeasuredHeight } from '@/ui/use-measured-height';
 import { useCompactWindow, useLandscapePhone } from '@/ui/window-size';
 
 const TABLET_WINDOW_HEIGHT = 1_000;
@@ -33,6 +35,10 @@ export function HomeScreen(): ReactElement {
   const state = useStore(connection.store);
   const context = useStore(statusContext);
   const [mapArea, setMapArea] = useState<LayoutRectangle | null>(null);
+  const [chipsHeight, onChipsLayout] = useMeasuredHeight();
+  const [actionsHeight, onActionsLayout] = useMeasuredHeight();
+  const [cardsHeight, onCardsLayout] = useMeasuredHeight();
+  const ringLayout = useRingLayout(chipsHeight + actionsHeight + cardsHeight);
   useConnectionFeedback();
 
   const { tone } = getConnectionPresentation(state, context);
@@ -41,12 +47,16 @@ export function HomeScreen(): ReactElement {
   const backdrop = mapArea && (
     <MapBackdrop
       countryCode={country === FASTEST ? null : country}
-      color={TONE_COLORS[tone]}
+      color={TONE_FILL_COLORS[tone]}
       focus={getMapFocus(mapArea, insets.top + CONTENT_PADDING_TOP)}
     />
   );
-  const powerButton = <ConnectionRing state={state} />;
-  const cards = <StatusCards country={country} state={state} />;
+  const powerButton = <ConnectionRing state={state} layout={ringLayout} />;
+  const cards = (
+    <View onLayout={onCardsLayout}>
+      <StatusCards country={country} state={state} />
+    </View>
+  );
 
   return (
     <Screen variant="tab" backdrop={backdrop}>
@@ -57,7 +67,9 @@ export function HomeScreen(): ReactElement {
           style={[styles.mapArea, { maxHeight: maxMapHeight }]}
           onLayout={(event) => setMapArea(event.nativeEvent.layout)}
         >
-          <StatusChips state={state} />
+          <View onLayout={onChipsLayout}>
+            <StatusChips state={state} />
+          </View>
         </View>
         {isLandscapePhone ? (
           <View style={styles.columns}>
@@ -67,7 +79,9 @@ export function HomeScreen(): ReactElement {
         ) : (
           powerButton
         )}
-        {!isCompact && <SessionActions style={styles.sessionActions} />}
+        <View onLayout={onActionsLayout}>
+          {!isCompact && <SessionActions style={styles.sessionActions} />}
+        </View>
         {!isLandscapePhone && <View style={styles.bottomCards}>{cards}</View>}
       </View>
     </Screen>

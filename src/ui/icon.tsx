@@ -8,7 +8,7 @@ export interface IconProps {
   icon: LucideIcon;
   color?: ColorName;
   size?: number;
-  isFilled?: boolean;
+  fillColor?: ColorName;
 }
 
 /** Decorative: the text or the control around it carries the accessible name. */
@@ -16,14 +16,14 @@ export function Icon({
   icon: Glyph,
   color = 'textTertiary',
   size = sizes.icon,
-  isFilled = false,
+  fillColor,
 }: IconProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph
         color={colors[color]}
-        fill={isFilled ? colors[color] : 'none'}
+        fill={fillColor ? colors[fillColor] : 'none'}
         size={size}
         strokeWidth={sizes.iconStroke}
       />

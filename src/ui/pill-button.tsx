@@ -7,19 +7,21 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 import { useNarrowWindow } from './window-size';
 
 /** A quiet, opaque button that stays legible above the map. */
 export function PillButton({ icon, label, onPress }: Action & { icon: LucideIcon }): ReactElement {
   const colors = useColors();
   const isNarrow = useNarrowWindow();
+  const isLargeText = useLargeText();
   return (
     <Touchable
       style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}
       onPress={onPress}
     >
-      {!isNarrow && <Icon icon={icon} color="textPrimary" size={18} />}
-      <Text variant="action" style={styles.label}>
+      {!isNarrow && !isLargeText && <Icon icon={icon} color="textPrimary" size={18} />}
+      <Text variant="action" maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Touchable>

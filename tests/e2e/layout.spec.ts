@@ -12,6 +12,13 @@ test.describe('on a small phone', () => {
     await expect(page.getByRole('button', { name: 'Waiting' })).toBeInViewport({ ratio: 1 });
   });
 
+  test('the longest notice leaves the location card in view', async ({ page }) => {
+    await page.goto('/?scenario=premium-replaced-while-connected');
+    await page.getByRole('button', { name: 'Use on this phone' }).waitFor();
+
+    await expect(page.getByRole('button', { name: 'Fastest' })).toBeInViewport({ ratio: 1 });
+  });
+
   test('the power button does not move between connecting and connected', async ({ page }) => {
     // The first-run notice is taller than the stats, so it is dismissed first.
     await page.goto('/');
@@ -40,5 +47,14 @@ test.describe('on a phone in landscape', () => {
     await page.goto('/?scenario=permission-denied');
 
     await expect(page.getByText(/^Android asks once/)).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test("a notice leaves Premium's main button in view", async ({ page }) => {
+  await page.goto('/premium?scenario=premium-server-error');
+  await page.getByText("Tern's service has a problem").waitFor();
+
+  await expect(page.getByRole('button', { name: 'Connect to the fastest' })).toBeInViewport({
+    ratio: 1,
   });
 });

@@ -8,3 +8,9 @@ export const TONE_COLORS: Record<ConnectionTone, ColorName> = {
   recovering: 'warning',
   error: 'error',
 };
+
+/** For large areas, where the light theme's `warning` is brown rather than amber. */
+export const TONE_FILL_COLORS: Record<ConnectionTone, ColorName> = {
+  ...TONE_COLORS,
+  recovering: 'warningFill',
+};

@@ -67,7 +67,7 @@ function Reading({ direction, mbps, totalBytes }: ReadingProps): ReactElement {
           {t(`speedTest.${direction}`)}
         </Text>
       </View>
-      <Text variant={isNarrow ? 'headline' : 'screenTitle'} isTabular>
+      <Text variant={isNarrow ? 'headline' : 'screenTitle'} isTabular maxFontSizeMultiplier={1.5}>
         {formatMbps(mbps, locale)}{' '}
         <Text variant="caption" color="textTertiary">
           {t('speedTest.speedUnit')}
@@ -81,7 +81,12 @@ function Reading({ direction, mbps, totalBytes }: ReadingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readings: { gap: spacing.xs, padding: spacing.md, paddingBottom: spacing.xs },
+  readings: {
+    columnGap: spacing.xs,
+    rowGap: spacing.md,
+    padding: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   reading: { width: '100%', flexShrink: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   chartLabel: { paddingHorizontal: spacing.md, paddingTop: spacing.xxs },

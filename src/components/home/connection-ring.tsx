@@ -5,26 +5,29 @@ import { useStore } from 'zustand';
 import { getConnectionPresentation } from '@/connection-status/connection-presentation';
 import { formatCountdown, getSnoozePeriod, type SnoozePeriod } from '@/connection-status/snooze';
 import { useNow } from '@/hooks/use-now';
+import type { RingLayout } from '@/hooks/use-ring-layout';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useCompactWindow } from '@/ui/window-size';
 import { isStable, type ConnectionState } from '@/vpn/connection-state';
 
 import { PowerButton, type PowerButtonProps } from './power-button';
-import { TONE_COLORS } from '../common/tone-colors';
+
+interface ConnectionRingProps {
+  state: ConnectionState;
+  layout: RingLayout;
+}
 
 /** The power button, as it looks in `state`. */
-export function ConnectionRing({ state }: { state: ConnectionState }): ReactElement {
+export function ConnectionRing({ state, layout }: ConnectionRingProps): ReactElement {
   const { connection, statusContext } = useRuntime();
-  const isCompact = useCompactWindow();
   const { tone, title, detail } = getConnectionPresentation(state, useStore(statusContext));
   const snoozePeriod = getSnoozePeriod(state);
   const buttonProps: PowerButtonProps = {
     title,
     detail,
-    color: TONE_COLORS[tone],
+    tone,
     isFilled: state.status === 'connected',
     isBusy: !isStable(state) || (state.status === 'connected' && state.isSwitching),
-    isCompact,
+    layout,
     onPress: () => connection.handleTap(),
   };
   return snoozePeriod ? (

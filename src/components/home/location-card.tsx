@@ -16,6 +16,7 @@ import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { useColors } from '@/ui/theme';
+import { useLargeText } from '@/ui/use-large-text';
 import { useCompactWindow, useNarrowWindow } from '@/ui/window-size';
 import type { ConnectionState } from '@/vpn/connection-state';
 import { MAX_RETRY_COUNT } from '@/vpn/retry-policy';
@@ -53,6 +54,7 @@ function useLocationDescription(country: string, state: ConnectionState): string
   const { t } = useTranslation();
   const language = useLanguage();
   const isNarrow = useNarrowWindow();
+  const isLargeText = useLargeText();
   const { selectedSource } = useStore(useRuntime().settings);
   const isSubscribed = useIsSubscribed();
   const summary = useFreeCountries()?.find(({ countryCode }) => countryCode === country);
@@ -82,5 +84,6 @@ function useLocationDescription(country: string, state: ConnectionState): string
   if (country === FASTEST) {
     return isSubscribed || isPremium ? sourceName : t('locations.fastestDescription');
   }
-  return joinDetails([!isNarrow && isCountryCode(country) && country, describeServers()]);
+  const showsCountryCode = !isNarrow && !isLargeText && isCountryCode(country);
+  return joinDetails([showsCountryCode && country, describeServers()]);
 }

@@ -3,21 +3,24 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
+import type { ConnectionTone } from '@/connection-status/connection-presentation';
+import type { RingLayout } from '@/hooks/use-ring-layout';
 import { playPressHaptic } from '@/native/haptics';
 import { Icon } from '@/ui/icon';
 import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
-import { opacity, radius, spacing, useColors, withOpacity, type ColorName } from '@/ui/theme';
-import { useLargeText } from '@/ui/use-large-text';
+import { opacity, radius, spacing, useColors, withOpacity } from '@/ui/theme';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 import { HALO_WIDTH, ProgressArc, RingArc } from './ring-arc';
+import { TONE_COLORS, TONE_FILL_COLORS } from '../common/tone-colors';
 
 /** A title above `maxTitleLength` characters takes a smaller type size. */
 const RING_SIZES = {
   regular: { diameter: 192, iconSize: 52, maxTitleLength: 13, countdownVariant: 'headerTitle' },
   compact: { diameter: 164, iconSize: 40, maxTitleLength: 12, countdownVariant: 'action' },
-  iconOnly: { diameter: 120, iconSize: 52, maxTitleLength: 20, countdownVariant: 'cardTitle' },
+  labelBelow: { diameter: 120, iconSize: 52, maxTitleLength: 20, countdownVariant: 'cardTitle' },
+  labelBeside: { diameter: 56, iconSize: 28, maxTitleLength: 20, countdownVariant: 'cardTitle' },
 } as const;
 const HALO_OPACITY = 0.2;
 const PRESSED_SCALE = 0.96;
@@ -31,10 +34,10 @@ interface Countdown {
 export interface PowerButtonProps {
   title: string;
   detail: string;
-  color: ColorName;
+  tone: ConnectionTone;
   isFilled: boolean;
   isBusy: boolean;
-  isCompact: boolean;
+  layout: RingLayout;
   /** Is drawn instead of `title`, which stays the label so that TalkBack reads no tick. */
   countdown?: Countdown;
   onPress: () => void;
@@ -43,28 +46,29 @@ export interface PowerButtonProps {
 export function PowerButton({
   title,
   detail,
-  color,
+  tone,
   isFilled,
   isBusy,
-  isCompact,
+  layout,
   countdown,
   onPress,
 }: PowerButtonProps): ReactElement {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
-  // Large text does not fit in a circle, so it moves below the ring.
-  const isLabelOutside = useLargeText();
   const [scale] = useState(() => new Animated.Value(1));
 
-  const labelledSize = isCompact ? RING_SIZES.compact : RING_SIZES.regular;
-  const { diameter, iconSize, maxTitleLength, countdownVariant } = isLabelOutside
-    ? RING_SIZES.iconOnly
-    : labelledSize;
+  const { diameter, iconSize, maxTitleLength, countdownVariant } = RING_SIZES[layout];
+  const isLabelBeside = layout === 'labelBeside';
+  const isLabelOutside = isLabelBeside || layout === 'labelBelow';
+  const surfaceColors = { backgroundColor: colors.surface, borderColor: colors.border };
   const haloSize = diameter + 2 * HALO_WIDTH;
   const titleVariant = title.length > maxTitleLength ? 'action' : 'cardTitle';
   const isLabelOnFill = isFilled && !isLabelOutside;
-  const haloColor = withOpacity(colors[color], HALO_OPACITY);
-  const glowColor = withOpacity(colors[color], opacity.selected);
+  const color = TONE_COLORS[tone];
+  const fillColor = colors[TONE_FILL_COLORS[tone]];
+  const colorOnFill = tone === 'recovering' ? 'onWarningFill' : 'onAccent';
+  const haloColor = withOpacity(fillColor, HALO_OPACITY);
+  const glowColor = withOpacity(fillColor, opacity.selected);
 
   function animateScale(toValue: number): void {
     if (!isMotionReduced) {
@@ -74,7 +78,7 @@ export function PowerButton({
 
   function getRingColor(isPressed: boolean): string {
     if (isFilled) {
-      return withOpacity(colors[color], isPressed ? opacity.pressed : 1);
+      return withOpacity(fillColor, isPressed ? opacity.pressed : 1);
     }
     return isPressed ? colors.surfacePressed : colors.surface;
   }
@@ -85,16 +89,11 @@ export function PowerButton({
   }
 
   const label = (
-    <View
-      style={[
-        styles.label,
-        isLabelOutside && [styles.outsideLabel, { backgroundColor: colors.surface }],
-      ]}
-    >
+    <View style={[styles.label, layout === 'labelBelow' && [styles.labelBelow, surfaceColors]]}>
       <Text
         variant={countdown ? countdownVariant : titleVariant}
-        color={isLabelOnFill ? 'onAccent' : 'textPrimary'}
-        isCentered
+        color={isLabelOnFill ? colorOnFill : 'textPrimary'}
+        isCentered={!isLabelBeside}
         isTabular
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -104,9 +103,10 @@ export function PowerButton({
       </Text>
       <Text
         variant="caption"
-        color={isLabelOnFill ? 'onAccent' : 'textSecondary'}
-        isCentered
-        style={styles.detail}
+        color={isLabelOnFill ? colorOnFill : 'textSecondary'}
+        isCentered={!isLabelBeside}
+        maxFontSizeMultiplier={1.5}
+        style={!isLabelBeside && styles.detail}
       >
         {detail}
       </Text>
@@ -117,7 +117,7 @@ export function PowerButton({
     <Pressable
       role="button"
       aria-label={`${title}, ${detail}`}
-      style={styles.button}
+      style={[styles.button, isLabelBeside && [styles.pill, surfaceColors]]}
       onPress={handlePress}
       onPressIn={() => animateScale(PRESSED_SCALE)}
       onPressOut={() => animateScale(1)}
@@ -143,7 +143,7 @@ export function PowerButton({
             >
               <Icon
                 icon={countdown ? Timer : Power}
-                color={isFilled ? 'onAccent' : color}
+                color={isFilled ? colorOnFill : color}
                 size={iconSize}
               />
               {!isLabelOutside && label}
@@ -162,6 +162,14 @@ export function PowerButton({
 
 const styles = StyleSheet.create({
   button: { maxWidth: '100%', alignSelf: 'center', alignItems: 'center', gap: spacing.xs },
+  pill: {
+    flexDirection: 'row',
+    gap: 0,
+    padding: spacing.xxs,
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.round,
+  },
   halo: { padding: HALO_WIDTH, borderRadius: radius.round },
   ring: {
     alignItems: 'center',
@@ -170,7 +178,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.round,
   },
-  label: { maxWidth: '100%', paddingHorizontal: spacing.sm },
-  outsideLabel: { paddingVertical: spacing.xs, borderRadius: radius.card },
+  label: { maxWidth: '100%', flexShrink: 1, paddingHorizontal: spacing.sm },
+  labelBelow: { paddingVertical: spacing.xs, borderWidth: 1, borderRadius: radius.card },
   detail: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxs },
 });

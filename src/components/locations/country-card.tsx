@@ -106,7 +106,7 @@ function FavoriteButton({ countryCode, countryName }: FavoriteButtonProps): Reac
       <IconButton
         icon={Star}
         color={isFavorite ? 'premium' : 'textTertiary'}
-        isFilled={isFavorite}
+        fillColor={isFavorite ? 'premiumFill' : undefined}
         label={t(labelKey, { country: countryName })}
         onPress={toggleFavorite}
       />

@@ -31,4 +31,10 @@ describe.each(Object.entries(palettes))('the %s theme', (_name, colors) => {
 
     expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
   });
+
+  test('onWarningFill has enough contrast on warningFill', () => {
+    const ratio = getContrastRatio(colors.onWarningFill, colors.warningFill);
+
+    expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+  });
 });
