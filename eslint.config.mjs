@@ -51,6 +51,12 @@ const oversizedImports = [
   },
 ];
 
+const unguardedPressableImport = {
+  name: 'react-native',
+  importNames: ['Pressable'],
+  message: 'Import @/ui/pressable, which counts a double tap once.',
+};
+
 const reactImports = [
   'react',
   'react-i18next',
@@ -101,6 +107,16 @@ export default defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-imports': ['error', { paths: oversizedImports }],
+    },
+  },
+  {
+    files: REACT_DIRECTORIES.map((directory) => `src/${directory}/**`),
+    ignores: ['src/ui/pressable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [...oversizedImports, unguardedPressableImport] },
+      ],
     },
   },
   {
