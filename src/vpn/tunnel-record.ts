@@ -6,7 +6,7 @@ import {
   type StorageServices,
 } from '@/storage/persistent-store';
 
-import type { TunnelState } from './state-machine/tunnel-state';
+import type { ConnectedState, TunnelState } from './state-machine/tunnel-state';
 
 const serverSchema = z.object({
   source: z.enum(['free', 'premium']),
@@ -15,8 +15,15 @@ const serverSchema = z.object({
   latencyMs: z.number().nullable(),
 });
 
+const tunnelSchema = z.object({
+  tunnelId: z.string(),
+  server: serverSchema,
+  /** Null for a gateway, whose target holds a private key. */
+  relay: z.object({ ip: z.string(), port: z.number(), tlsServerName: z.string() }).nullable(),
+});
+
 const tunnelRecordSchema = z.object({
-  tunnel: z.object({ tunnelId: z.string(), server: serverSchema }).nullable(),
+  tunnel: tunnelSchema.nullable(),
   since: z.string().datetime().nullable(),
   isAutoConnected: z.boolean(),
   snoozedAtMs: z.number().nullable(),
@@ -59,7 +66,7 @@ export function getTunnelRecord(state: TunnelState, previous: TunnelRecord): Tun
   const snooze = state.name === 'snoozed' ? state : null;
   const target = state.name === 'loggingIn' ? state.login.target : null;
   return {
-    tunnel: state.name === 'connected' ? { tunnelId: state.tunnelId, server: state.server } : null,
+    tunnel: state.name === 'connected' ? describeTunnel(state) : null,
     since: session?.since ?? null,
     isAutoConnected: (session ?? snooze)?.isAutoConnected ?? false,
     snoozedAtMs: snooze?.snoozedAtMs ?? null,
@@ -67,4 +74,9 @@ export function getTunnelRecord(state: TunnelState, previous: TunnelRecord): Tun
     wireGuardAddress:
       target?.source === 'premium' ? target.wireGuard.address : previous.wireGuardAddress,
   };
+}
+
+function describeTunnel({ tunnelId, server, session }: ConnectedState): TunnelRecord['tunnel'] {
+  const relay = session.lastTarget?.source === 'free' ? session.lastTarget.relay : null;
+  return { tunnelId, server, relay };
 }

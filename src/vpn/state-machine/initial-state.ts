@@ -52,8 +52,10 @@ function adoptTunnel(
   if (!record.tunnel || record.tunnel.tunnelId !== tunnelId || !interfaceConfig) {
     return null;
   }
-  const { server } = record.tunnel;
-  const session = { ...createSession(record.isAutoConnected, context), since: record.since };
+  const { isAutoConnected, since } = record;
+  const { server, relay } = record.tunnel;
+  const lastTarget = relay && { ...server, source: 'free' as const, relay };
+  const session = { ...createSession(isAutoConnected, context), since, lastTarget };
   const fitsSettings =
     context.settingsStatus === 'loaded' &&
     isInLocation(server, session.location) &&

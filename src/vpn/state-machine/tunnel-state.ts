@@ -154,7 +154,7 @@ export interface Session {
   location: LocationSelection;
   /** ISO time of the first connection. */
   since: string | null;
-  /** Null for a tunnel from an earlier runtime, because a target can hold a key and is not stored. */
+  /** Null for a paid tunnel from an earlier runtime, whose target holds a key and is not stored. */
   lastTarget: TunnelTarget | null;
   /** The last time that a server ended a tunnel. */
   serverClose: { serverId: string; closedAtMs: number } | null;

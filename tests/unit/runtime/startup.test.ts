@@ -1,3 +1,4 @@
+import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import { startPaidConnection } from '../premium/premium-runtime';
 import {
   MINUTE_MS,
@@ -26,6 +27,16 @@ test('a runtime that starts while the tunnel runs reports its server and start t
   const app = await restartRuntime(previousApp);
 
   expect(app.getState()).toMatchObject({ status: 'connected', serverId, since, countryCode: 'JP' });
+});
+
+test('a runtime that starts while the tunnel runs returns to its relay in a handover', async () => {
+  const app = await restartRuntime(await startConnectedRuntime());
+  const relayIp = app.engine.tunnel?.ip;
+
+  app.engine.setNetwork(NETWORKS.mobile);
+  await app.clock.advanceBy(0);
+
+  expect(app.engine.startedIps).toEqual([relayIp, relayIp]);
 });
 
 test('a runtime that starts while traffic is blocked reconnects on the same interface', async () => {

@@ -162,6 +162,19 @@ describe('a country change', () => {
     expect(app.getState()).toMatchObject({ countryCode: 'KR', errorCode: null });
   });
 
+  test('whose logins time out is not prolonged by a handover', async () => {
+    const app = await startConnectedRuntime();
+    app.engine.behavior.getServerBehavior = failCountry('KR', { tunnelFailure: 'timeout' });
+    await app.connection.selectLocation(KOREA);
+    await app.advanceUntil((state) => state.isTrafficBlocked);
+
+    await app.clock.advanceBy(5_000);
+    app.engine.setNetwork(NETWORKS.mobile);
+    await app.clock.advanceBy(5_000);
+
+    expect(app.getState()).toMatchObject({ status: 'connected', countryCode: 'JP' });
+  });
+
   test('that cannot be saved leaves the tunnel in its location', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await startConnectedRuntime();

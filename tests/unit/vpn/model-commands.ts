@@ -56,6 +56,10 @@ const systemCommands = [
     app.engine.permission = 'granted';
     app.connection.restoreSession();
   }),
+  createReleasingCommand('startOtherVpn', (app) => {
+    app.engine.revokePermission();
+    app.engine.hasOtherVpn = true;
+  }),
   createCommand('rejectNextLogin', (app) => {
     jest.spyOn(app.engine, 'startSstpTunnel').mockRejectedValueOnce(new Error('Out of memory'));
   }),

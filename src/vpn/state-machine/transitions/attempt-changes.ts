@@ -31,7 +31,7 @@ export function redirectAttempt(
         : beginAttempt({ session: movedSession, attempt: resetAttempt(attempt, purpose) }, context);
     }
     case 'networkChanged': {
-      const purpose = restartPurpose(attempt.purpose, context);
+      const purpose = restartPurpose(state, context);
       return beginAttempt({ session, attempt: resetAttempt(attempt, purpose) }, context);
     }
     case 'subscriptionEnded': {
@@ -90,15 +90,17 @@ export function handleAttemptTimer(
   }
 }
 
-/** Failures on another network or in another location use up no retry and no time. */
-function restartPurpose(purpose: Purpose, { elapsedMs }: Context): Purpose {
+/** Failures on another network or in another location use up no retry. */
+function restartPurpose(state: AttemptState, { elapsedMs }: Context): Purpose {
+  const { purpose } = state.attempt;
   switch (purpose.type) {
     case 'firstConnect':
       return FIRST_CONNECT;
     case 'restart':
       return purpose;
     case 'switch':
-      return { ...purpose, startedAtMs: elapsedMs };
+      // Time without a network says nothing about the new location.
+      return state.name === 'waitingForNetwork' ? { ...purpose, startedAtMs: elapsedMs } : purpose;
     case 'reconnect':
     case 'recheck':
       return IMMEDIATE_RECONNECT;
@@ -106,12 +108,14 @@ function restartPurpose(purpose: Purpose, { elapsedMs }: Context): Purpose {
 }
 
 function getPurposeForLocation(
-  { session, attempt: { purpose } }: AttemptData,
+  state: AttemptState,
   location: LocationSelection,
   context: Context,
 ): Purpose {
+  const { session } = state;
+  const { purpose } = state.attempt;
   if (purpose.type !== 'switch' && purpose.type !== 'restart') {
-    return restartPurpose(purpose, context);
+    return restartPurpose(state, context);
   }
   const previousLocation = purpose.type === 'switch' ? purpose.previousLocation : session.location;
   return isSameLocation(previousLocation, location)
