@@ -88,7 +88,7 @@ test('says when there is no activity yet', async () => {
 test("lists recent activity in the user's words, newest first", async () => {
   await renderHelp('help-activity');
 
-  const texts = screen.getAllByText(/^(Connected in|The server|Joined a public)/);
+  const texts = screen.getAllByText(/^(Connected in|The server|Joined public)/);
 
   expect(texts.map((text) => text.props.children)).toEqual([
     'Connected in Japan',
