@@ -1,11 +1,12 @@
 import '@expo/metro-runtime';
 
-import { getDeviceLanguageTags, uses24HourClock } from '@/native/device-locale';
-import { registerApp } from '@/screens/register-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getLinkingURL, parse } from 'expo-linking';
 import { Platform } from 'react-native';
+
+import { getDeviceLanguageTags, uses24HourClock } from '@/native/device-locale';
+import { registerApp } from '@/screens/register-app';
 
 import { applyBrowserAdjustments } from './browser-adjustments';
 import { createFakeServices } from './fakes/fake-services';

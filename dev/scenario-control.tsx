@@ -1,6 +1,7 @@
-import { useRuntime } from '@/hooks/use-runtime';
 import { useState, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StatusBar, StyleSheet, Text, View } from 'react-native';
+
+import { useRuntime } from '@/hooks/use-runtime';
 
 import type { FakeServices } from './fakes/fake-services';
 import { runScenario, SCENARIO_GROUPS } from './scenarios/run-scenario';

@@ -1,8 +1,8 @@
 import type { IpLookup } from '@/api/ip-lookup';
 import type { Clock } from '@/time/clock';
+import { sleep } from '@/time/sleep';
 
 import type { FakeVpnEngine } from './fake-vpn-engine';
-import { sleep } from '@/time/sleep';
 
 export const DEVICE_PUBLIC_IP = '198.51.100.23';
 

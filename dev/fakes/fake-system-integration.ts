@@ -9,9 +9,9 @@ import type {
   SystemStatus,
 } from '@/native/system-integration';
 import type { Clock } from '@/time/clock';
+import { sleep } from '@/time/sleep';
 
 import { SAMPLE_APPS } from './sample-apps';
-import { sleep } from '@/time/sleep';
 
 export interface SystemBehavior {
   overrides: Partial<SystemOverrides>;

@@ -1,5 +1,6 @@
-import { normalizePurchaseToken, releaseRequestSchema } from '@/api/operator-schemas';
 import type { FastifyInstance } from 'fastify';
+
+import { normalizePurchaseToken, releaseRequestSchema } from '@/api/operator-schemas';
 
 import { TEST_PURCHASE_TOKENS } from './test-purchase-tokens';
 import type { Database } from '../../server/database/tables';

@@ -1,9 +1,10 @@
+import { create, getAdapter } from 'axios';
+
 import { createOperatorApi } from '@/api/operator-api';
 import type { PremiumConfig } from '@/config/app-config';
 import type { PremiumServices } from '@/premium/premium-service';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
-import { create, getAdapter } from 'axios';
 
 import { FakeBilling } from './fake-billing';
 import { fakeRandomSource } from './fake-random-source';

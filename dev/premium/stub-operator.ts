@@ -1,3 +1,5 @@
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+
 import type { ConnectionFailureReason, DownloadFailure } from '@/api/http-transport';
 import {
   peerRequestSchema,
@@ -9,7 +11,6 @@ import {
 } from '@/api/operator-schemas';
 import type { Clock } from '@/time/clock';
 import { sleep } from '@/time/sleep';
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { fakeRandomSource } from './fake-random-source';
 import { SAMPLE_GATEWAYS, type SampleGateway } from './sample-gateways';

@@ -1,6 +1,7 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { KeyValueStorage, ReadStatus, StoredRecord } from '@/storage/persistent-store';
 import { waitForState } from '@/storage/wait-for-state';
-import type { StoreApi } from 'zustand/vanilla';
 
 import type { ScenarioGroup } from './scenario';
 

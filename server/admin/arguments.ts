@@ -1,9 +1,10 @@
 import { isIPv4 } from 'node:net';
 
-import { purchaseTokenSchema, serverIdSchema, wireGuardKeySchema } from '@/api/operator-schemas';
 import { InvalidArgumentError } from 'commander';
 import { getAlpha2Codes } from 'i18n-iso-countries';
 import { z } from 'zod/v3';
+
+import { purchaseTokenSchema, serverIdSchema, wireGuardKeySchema } from '@/api/operator-schemas';
 
 import { SUBSCRIPTION_STATUSES } from '../database/tables';
 import type { SubscriptionSelector } from '../repositories/subscriptions';

@@ -1,5 +1,6 @@
-import { parseEnvironment } from '@/config/environment';
 import { Command } from 'commander';
+
+import { parseEnvironment } from '@/config/environment';
 
 import { addAdminCommands, type TaskRunner } from './commands';
 import { databaseUrlSchema, withDatabase } from '../database/connection';

@@ -1,6 +1,7 @@
-import type { ErrorCode, ErrorResponse } from '@/api/operator-schemas';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { ZodError } from 'zod/v3';
+
+import type { ErrorCode, ErrorResponse } from '@/api/operator-schemas';
 
 import { DatabaseUnavailableError } from '../database/connection';
 import { DeviceReplacedError } from '../repositories/devices';

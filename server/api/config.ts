@@ -1,3 +1,5 @@
+import { z } from 'zod/v3';
+
 import {
   type Environment,
   ipv4ListSchema,
@@ -5,7 +7,6 @@ import {
   parseEnvironment,
   requiredVariableSchema,
 } from '@/config/environment';
-import { z } from 'zod/v3';
 
 import { databaseUrlSchema } from '../database/connection';
 

@@ -1,3 +1,6 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
+
 import {
   peerRequestSchema,
   type PeerResponse,
@@ -7,8 +10,6 @@ import {
   verifyRequestSchema,
   type VerifyResponse,
 } from '@/api/operator-schemas';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
 
 import { ApiError } from './api-error';
 import type { EntitlementTokens } from './entitlement-tokens';

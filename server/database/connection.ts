@@ -1,6 +1,7 @@
-import { requiredVariableSchema } from '@/config/environment';
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import { type ClientConfig, DatabaseError, Pool, type QueryResult } from 'pg';
+
+import { requiredVariableSchema } from '@/config/environment';
 
 import type { Database, Tables } from './tables';
 import { getErrorMessage, type Logger } from '../process/logger';

@@ -1,6 +1,7 @@
+import { z } from 'zod/v3';
+
 import { serverIdSchema } from '@/api/operator-schemas';
 import { parseEnvironment, requiredVariableSchema } from '@/config/environment';
-import { z } from 'zod/v3';
 
 import { startGatewayAgent } from './gateway-agent';
 import { createWireGuardInterface } from './wireguard-interface';

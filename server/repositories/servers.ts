@@ -1,5 +1,6 @@
-import type { PremiumServer } from '@/api/operator-schemas';
 import { sql } from 'kysely';
+
+import type { PremiumServer } from '@/api/operator-schemas';
 
 import type { Database } from '../database/tables';
 

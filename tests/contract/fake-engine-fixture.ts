@@ -1,11 +1,12 @@
-import { sleep } from '@/time/sleep';
 import { createStore } from 'zustand/vanilla';
+
+import type { Clock } from '@/time/clock';
+import { sleep } from '@/time/sleep';
 
 import type { EngineFixture, FixtureOptions, RelayFault } from './engine-fixture';
 import { FakeVpnEngine } from '../../dev/fakes/fake-vpn-engine';
 import { NETWORKS } from '../../dev/fakes/sample-networks';
 import type { ServerBehavior } from '../../dev/fakes/server-behaviors';
-import type { Clock } from '@/time/clock';
 
 const RELAY_BEHAVIORS: Record<RelayFault, ServerBehavior> = {
   wrongName: { probeFailure: 'certificateMismatch' },

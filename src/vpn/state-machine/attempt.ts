@@ -5,9 +5,9 @@ import {
   type LocationSelection,
 } from '@/settings/location-selection';
 
-import type { ServerSummary, TunnelTarget } from '../search/server-search';
 import type { AwaitAnswerTask, Context } from './transition';
 import type { Attempt, AttemptData, Purpose, Session, TrafficHold } from './tunnel-state';
+import type { ServerSummary, TunnelTarget } from '../search/server-search';
 
 const HOLD_DURATION_MS = 10_000;
 

@@ -1,7 +1,7 @@
-import type { InterfaceConfig, StartupPlan } from '../engine/vpn-engine';
 import { getInterfaceForSource, getRequiredInterface } from './interface-policy';
 import type { Context } from './transition';
 import type { TunnelState } from './tunnel-state';
+import type { InterfaceConfig, StartupPlan } from '../engine/vpn-engine';
 
 /** What the engine must be doing in a state. */
 export interface EngineRequirements {

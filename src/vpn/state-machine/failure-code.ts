@@ -1,8 +1,8 @@
 import type { FailureCode } from '../connection-state';
-import type { NetworkState } from '../engine/vpn-engine';
-import { getNoServerCause, type SearchFailureCause } from '../search/server-search';
 import { isAutomaticRetry } from './attempt';
 import type { AttemptData } from './tunnel-state';
+import type { NetworkState } from '../engine/vpn-engine';
+import { getNoServerCause, type SearchFailureCause } from '../search/server-search';
 
 /** One relay that forwards nothing is common. Several in a row point to the DNS servers. */
 const MIN_SILENT_RELAY_COUNT = 2;

@@ -1,8 +1,8 @@
+import type { Context } from './transition';
+import type { Attempt, AttemptData, Login, TunnelState } from './tunnel-state';
 import { buildInterfaceConfig } from '../engine/interface-config';
 import type { InterfaceConfig } from '../engine/vpn-engine';
 import type { ServerSummary } from '../search/server-search';
-import type { Context } from './transition';
-import type { Attempt, AttemptData, Login, TunnelState } from './tunnel-state';
 
 /** Returns the interface that must be open in `state`, or null when traffic flows directly. */
 export function getRequiredInterface(state: TunnelState, context: Context): InterfaceConfig | null {

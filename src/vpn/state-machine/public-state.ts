@@ -1,11 +1,11 @@
 import { isSameLocation } from '@/settings/location-selection';
 
 import { IDLE_STATE, type ConnectionState } from '../connection-state';
-import type { ServerSummary } from '../search/server-search';
 import { getLastTarget } from './attempt';
 import { isTrafficBlocked } from './interface-policy';
 import type { Context } from './transition';
 import type { AttemptState, ConnectedState, TunnelState } from './tunnel-state';
+import type { ServerSummary } from '../search/server-search';
 
 type Fields = Partial<ConnectionState>;
 

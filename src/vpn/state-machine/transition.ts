@@ -3,10 +3,10 @@ import type { LocationSelection } from '@/settings/location-selection';
 import type { Settings } from '@/settings/settings-store';
 import type { ReadStatus } from '@/storage/persistent-store';
 
+import type { TunnelState } from './tunnel-state';
 import type { DnsConfig } from '../engine/interface-config';
 import type { NetworkState, StartupPlan } from '../engine/vpn-engine';
 import type { ServerSummary, TunnelTarget } from '../search/server-search';
-import type { TunnelState } from './tunnel-state';
 
 /** Everything outside the state that a handler may read. */
 export interface Context {

@@ -1,10 +1,11 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import { getSubscriptionPhase } from '@/premium/subscription';
 import { requirePremium, type AppRuntime } from '@/runtime/app-runtime';
 import { listStoredServers } from '@/servers/server-list-cache';
 import type { LocationSelection } from '@/settings/location-selection';
 import { getIsoTime } from '@/time/clock';
 import type { VpnEngine } from '@/vpn/engine/vpn-engine';
-import type { StoreApi } from 'zustand/vanilla';
 
 import type { LinuxBridge } from './linux-bridge';
 import type { PhoneState } from './phone-state';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { APP_DATA_DIRECTORY, ROOT_CERTIFICATE_PATH } from './phone-paths';
 import { INSTALLED_APPS } from './installed-apps';
+import { APP_DATA_DIRECTORY, ROOT_CERTIFICATE_PATH } from './phone-paths';
 import type { PhoneState } from './phone-state';
 import { UPLINK_DNS_IP } from '../testbed/addresses';
 import { readOutput, REPOSITORY_ROOT, spawnChild } from '../testbed/processes';

@@ -1,5 +1,7 @@
 import { webcrypto } from 'node:crypto';
 
+import { create } from 'axios';
+
 import { createHttpClient } from '@/api/http-client';
 import { createIpLookup } from '@/api/ip-lookup';
 import { createOperatorApi } from '@/api/operator-api';
@@ -8,14 +10,13 @@ import type { AppConfig } from '@/config/app-config';
 import type { Services } from '@/runtime/services';
 import { createDerivedStore } from '@/storage/derived-store';
 import type { ReadonlyStore } from '@/storage/persistent-store';
-import { create } from 'axios';
 
-import { APP_DATA_DIRECTORY } from './phone-paths';
 import { sendWithCallTimeout } from './call-timeout-adapter';
+import { FileStorage } from './file-storage';
 import type { LinuxBridge } from './linux-bridge';
 import { PhoneClock } from './phone-clock';
+import { APP_DATA_DIRECTORY } from './phone-paths';
 import type { PhoneState } from './phone-state';
-import { FileStorage } from './file-storage';
 import { createFakeServices } from '../../../dev/fakes/fake-services';
 import { SAMPLE_CONFIG } from '../../../dev/fakes/sample-config';
 import { createNativeSystemIntegration } from '../../../modules/vpn-engine/src/native-system-integration';

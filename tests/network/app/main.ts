@@ -4,10 +4,11 @@
 import { globalAgent } from 'node:https';
 import { createInterface } from 'node:readline';
 
+import { createStore } from 'zustand/vanilla';
+
 import type { LogEntry } from '@/diagnostics/event-log';
 import { createAppRuntime } from '@/runtime/app-runtime';
 import { runHeadlessTask } from '@/runtime/headless-task';
-import { createStore } from 'zustand/vanilla';
 
 import { createPhoneCommands, createRuntimeCommands } from './app-commands';
 import { LinuxBridge } from './linux-bridge';

@@ -5,8 +5,8 @@ import type { Host } from './host';
 import { hasExitCode } from './processes';
 import { CONGESTION_CONTROL, type Router } from './router';
 import { waitUntil } from './wait-until';
-import { ROOT_CERTIFICATE_PATH } from '../app/phone-paths';
 import { MAIL_APP } from '../app/installed-apps';
+import { ROOT_CERTIFICATE_PATH } from '../app/phone-paths';
 import { DEFAULT_PHONE_STATE, type PhoneState, type PhysicalNetwork } from '../app/phone-state';
 
 const CURL_TIMEOUT_EXIT_CODE = 28;

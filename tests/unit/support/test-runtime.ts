@@ -3,8 +3,8 @@ import type { Settings } from '@/settings/settings-store';
 import { isStable, type ConnectionState } from '@/vpn/connection-state';
 
 import { ManualClock } from './manual-clock';
-import type { MemoryStorage } from '../../../dev/fakes/memory-storage';
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/fake-services';
+import type { MemoryStorage } from '../../../dev/fakes/memory-storage';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
