@@ -7,7 +7,6 @@ const esModulePackages = [
   'd3-',
   'internmap',
   'jose',
-  'cookie',
 ];
 
 const sharedConfig = {
