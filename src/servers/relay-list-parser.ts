@@ -77,6 +77,13 @@ export class RelayListParser {
   }
 }
 
+/** Parses a complete list. Throws when `csvText` is oversized or is not a relay list. */
+export function parseRelayList(csvText: string): Server[] {
+  const parser = new RelayListParser();
+  parser.appendText(csvText);
+  return parser.finishList();
+}
+
 function parseHeader(row: string[]): string[] | null {
   const names = row.map((field) => field.trim().toLowerCase());
   return REQUIRED_NAMES.every((name) => names.includes(name)) ? names : null;

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { MAX_LIST_LENGTH, RelayListParser } from '@/servers/relay-list-parser';
+import { parseRelayList, MAX_LIST_LENGTH, RelayListParser } from '@/servers/relay-list-parser';
 import { serverSchema } from '@/servers/server';
 
 import { formatRelayList, type RelayRow } from '../../../dev/fakes/relay-list-csv';
-import { createRelayRow, parseRelayList } from '../support/relay-fixtures';
+import { createRelayRow } from '../support/relay-fixtures';
 
 const ONE_RELAY_CSV = formatRelayList([createRelayRow()]);
 

@@ -1,4 +1,4 @@
-import { RelayListParser } from '@/servers/relay-list-parser';
+import { parseRelayList } from '@/servers/relay-list-parser';
 import type { Server } from '@/servers/server';
 
 import { formatRelayList, type RelayRow } from '../../../dev/fakes/relay-list-csv';
@@ -18,12 +18,6 @@ export function createRelayRow(overrides: Partial<RelayRow> = {}): RelayRow {
     protocol: 'tcp',
     ...overrides,
   };
-}
-
-export function parseRelayList(csvText: string): Server[] {
-  const parser = new RelayListParser();
-  parser.appendText(csvText);
-  return parser.finishList();
 }
 
 export function createServer(overrides: Partial<Server> = {}): Server {
