@@ -97,6 +97,7 @@ test('a failed first connect leaves direct traffic working', async () => {
 
   await testbed.app.sendCommand('connect');
   await testbed.app.waitForState({ status: 'error' });
+  await testbed.client.waitForInterface('closed');
 
   expect(await testbed.client.fetchVisibleIp()).toBe(UPLINKS.wifi.clientIp);
 });

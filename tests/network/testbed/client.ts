@@ -152,9 +152,13 @@ export class Client {
   /** For the default settings, under which the interface takes all IPv6 traffic. */
   waitForInterface(expected: 'open' | 'closed'): Promise<void> {
     return waitUntil(`the VPN interface is ${expected}`, async () => {
-      // The IPv6 routes are the last to be added.
-      const routes = await this.host.runScript('ip -6 route show table all default');
-      return routes.includes('dev tun') === (expected === 'open');
+      // The IPv6 routes are the last to be added, and the DNS server is the last to be restored.
+      const output = await this.host.runScript(
+        'ip -6 route show table all default; cat /run/resolv.conf',
+      );
+      return expected === 'open'
+        ? output.includes('dev tun')
+        : !output.includes('dev tun') && output.endsWith(`nameserver ${UPLINK_DNS_IP}`);
     });
   }
 
