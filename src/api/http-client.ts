@@ -21,7 +21,7 @@ type RequestTransport = Pick<HttpTransport, 'getSnapshot' | 'sendProtectedReques
  */
 export function createHttpClient(
   engine: RequestTransport,
-  sendUnprotected: AxiosAdapter = getAdapter(['xhr', 'http']),
+  sendUnprotected: AxiosAdapter = (config) => getAdapter(['xhr', 'http'])(config),
 ): AxiosInstance {
   const client: AxiosInstance = create({
     timeout: DEFAULT_TIMEOUT_MS,
