@@ -22,6 +22,8 @@ export interface ListHostBehavior {
   failure: RelayListFailureReason | null;
   /** The number of lines that arrive before `failure`. */
   lineCountBeforeFailure: number;
+  /** How long the packets in flight keep arriving after a response is cancelled. */
+  drainDurationMs: number;
 }
 
 const DEFAULT_BEHAVIOR: ListHostBehavior = {
@@ -30,6 +32,7 @@ const DEFAULT_BEHAVIOR: ListHostBehavior = {
   lineIntervalMs: 0,
   failure: null,
   lineCountBeforeFailure: 0,
+  drainDurationMs: 200,
 };
 
 export class FakeRelayListClient implements RelayListClient {
@@ -38,10 +41,18 @@ export class FakeRelayListClient implements RelayListClient {
   behaviorsByUrl: Record<string, Partial<ListHostBehavior>> = {};
   requestCount = 0;
 
+  private openResponseCount = 0;
+  private drainedAtMs = -Infinity;
+
   constructor(
     private readonly clock: Clock,
     private readonly engine: FakeVpnEngine,
   ) {}
+
+  /** Whether a response occupies the link. */
+  get isSending(): boolean {
+    return this.openResponseCount > 0 || this.clock.getElapsedMs() < this.drainedAtMs;
+  }
 
   resetBehavior(): void {
     this.behavior = { ...DEFAULT_BEHAVIOR };
@@ -52,9 +63,17 @@ export class FakeRelayListClient implements RelayListClient {
     this.requestCount += 1;
     const behavior = { ...this.behavior, ...this.behaviorsByUrl[url] };
     await this.waitForData(behavior.delayMs, signal);
-    for (const chunk of listChunks(behavior)) {
-      await onText(chunk);
-      await this.waitForData(behavior.lineIntervalMs, signal);
+    this.openResponseCount += 1;
+    try {
+      for (const chunk of listChunks(behavior)) {
+        await onText(chunk);
+        await this.waitForData(behavior.lineIntervalMs, signal);
+      }
+    } finally {
+      this.openResponseCount -= 1;
+      if (signal.aborted) {
+        this.drainedAtMs = this.clock.getElapsedMs() + behavior.drainDurationMs;
+      }
     }
     if (behavior.failure) {
       const isSilent = behavior.failure === 'timeout';

@@ -8,10 +8,15 @@ import type { ReadonlyStore } from '@/storage/persistent-store';
 import { waitForState } from '@/storage/wait-for-state';
 import type { Clock } from '@/time/clock';
 
-import { DownloadGate } from './download-gate';
 import { MirrorDownload, type DownloadResult } from './mirror-download';
 import { isSameLink, type NetworkLink } from './network-link';
-import type { Server } from './server';
+import { removeDuplicateServers, type Server } from './server';
+import { TimedGate } from './timed-gate';
+
+/** How long the link may still hold the list's packets after a row, or after a request is closed. */
+const DRAIN_DURATION_MS = 1_000;
+/** One for a tap and one for its login. Without a limit, a slow download might never finish. */
+const MAX_INTERRUPTION_COUNT = 2;
 
 export interface RefreshState {
   isRefreshing: boolean;
@@ -27,9 +32,14 @@ export interface ListRefresher {
   refresh(): Promise<void>;
   /**
    * Keeps the list's 1.3 MB off the link for `durationMs`, so that probes and logins do not queue
-   * behind it. Replaces the duration of an earlier call.
+   * behind it. Replaces the duration of an earlier call. An open request is closed and later sent
+   * again: not reading it would stop nothing, because a socket's buffer can hold the whole list.
    */
   pauseDownload(durationMs: number): void;
+  resumeDownload(): void;
+  /** False while the list may be filling the link's queue, which adds to every round trip. */
+  isLinkIdle(): boolean;
+  waitUntilLinkIdle(): Promise<void>;
 }
 
 export interface ListRefresherDependencies {
@@ -50,46 +60,56 @@ export function createListRefresher(
     failureCauses: [],
     receivedServers: [],
   }));
-  const gate = new DownloadGate(clock);
+  const requestGate = new TimedGate(clock);
+  const idleLinkGate = new TimedGate(clock);
   const failureLog = new RepeatedFailureLog(eventLog, 'listDownload');
-  let download: MirrorDownload | null = null;
-  let linkChangeCount = 0;
+  let activeDownload: MirrorDownload | null = null;
+  let interruptionCount = 0;
 
   // A socket of the previous network would stay silent until its timeout.
   network.subscribe((link, previousLink) => {
     if (!isSameLink(link, previousLink)) {
-      linkChangeCount += 1;
-      download?.cancel();
-      gate.closeFor(0);
+      activeDownload?.cancel();
+      requestGate.open();
       refreshState.setState({ failureCauses: [] });
     }
   });
 
-  /** Differs after any change of network, interface or tunnel, each of which can break a request. */
+  /** Differs after any change of interface or tunnel, each of which can break a request. */
   async function getRouteKey(): Promise<string> {
     const { interfaceConfig, tunnelId } = await engine.getSnapshot();
-    return [linkChangeCount, interfaceConfig !== null, tunnelId].join();
+    return [interfaceConfig !== null, tunnelId].join();
   }
 
-  async function downloadList(): Promise<DownloadResult> {
-    await gate.waitUntilOpen();
+  /** `earlierServers` are the rows that the interrupted downloads of this refresh have received. */
+  async function downloadList(earlierServers: Server[]): Promise<DownloadResult> {
+    await requestGate.waitUntilOpen();
+    const download = new MirrorDownload({
+      relayListClient,
+      clock,
+      onProgress(servers) {
+        idleLinkGate.closeFor(DRAIN_DURATION_MS);
+        const receivedServers = removeDuplicateServers([...servers, ...earlierServers]);
+        refreshState.setState({ receivedServers });
+      },
+    });
+    activeDownload = download;
     const routeKey = await getRouteKey();
     const { status } = network.getState();
     if (status !== 'online') {
       return { ok: false, causes: [status] };
     }
-    download = new MirrorDownload({
-      relayListClient,
-      clock,
-      gate,
-      onProgress: (receivedServers) => refreshState.setState({ receivedServers }),
-    });
     const result = await download.run(config.relayListUrls);
-    return result.ok || routeKey === (await getRouteKey()) ? result : downloadList();
+    const isInterrupted =
+      !result.ok && (routeKey !== (await getRouteKey()) || download.isCancelled);
+    return isInterrupted ? downloadList(refreshState.getState().receivedServers) : result;
   }
 
   function finishRefresh(result: DownloadResult): void {
+    activeDownload = null;
+    interruptionCount = 0;
     if (result.ok) {
+      idleLinkGate.open();
       failureLog.recordSuccess();
       onList(result.servers);
       refreshState.setState(refreshState.getInitialState());
@@ -101,12 +121,23 @@ export function createListRefresher(
 
   return {
     refreshState,
-    pauseDownload: (durationMs) => gate.closeFor(durationMs),
+    resumeDownload: () => requestGate.open(),
+    isLinkIdle: () => idleLinkGate.isOpen,
+    waitUntilLinkIdle: () => idleLinkGate.waitUntilOpen(),
+
+    pauseDownload(durationMs) {
+      requestGate.closeFor(durationMs);
+      if (activeDownload?.isCancelled === false && interruptionCount < MAX_INTERRUPTION_COUNT) {
+        interruptionCount += 1;
+        activeDownload.cancel();
+        idleLinkGate.closeFor(DRAIN_DURATION_MS);
+      }
+    },
 
     async refresh() {
       if (!refreshState.getState().isRefreshing) {
         refreshState.setState({ isRefreshing: true });
-        downloadList().then(finishRefresh, (error: unknown) =>
+        downloadList([]).then(finishRefresh, (error: unknown) =>
           finishRefresh({ ok: false, causes: [getErrorCause(error)] }),
         );
       }

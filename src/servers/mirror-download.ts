@@ -3,7 +3,6 @@ import { getErrorCause } from '@/diagnostics/event-log';
 import type { Clock } from '@/time/clock';
 import { sleep } from '@/time/sleep';
 
-import type { DownloadGate } from './download-gate';
 import { RelayListParser } from './relay-list-parser';
 import type { Server } from './server';
 
@@ -13,7 +12,6 @@ const NEXT_MIRROR_DELAY_MS = 2_500;
 interface Dependencies {
   relayListClient: RelayListClient;
   clock: Clock;
-  gate: DownloadGate;
   /** Receives the relays that have arrived so far, whenever there are more. */
   onProgress(servers: Server[]): void;
 }
@@ -34,12 +32,15 @@ export class MirrorDownload {
 
   constructor(private readonly dependencies: Dependencies) {}
 
+  get isCancelled(): boolean {
+    return this.abortController.signal.aborted && this.servers === null;
+  }
+
   async run(urls: string[]): Promise<DownloadResult> {
-    const { clock, gate } = this.dependencies;
+    const { clock } = this.dependencies;
     const { signal } = this.abortController;
     const requests: Promise<void>[] = [];
     for (const url of urls) {
-      await gate.waitUntilOpen();
       await this.lastQueuedRequest;
       if (signal.aborted) {
         break;
@@ -67,7 +68,7 @@ export class MirrorDownload {
     url: string,
     waitForEarlierRequests: () => Promise<void>,
   ): Promise<void> {
-    const { relayListClient, gate, onProgress } = this.dependencies;
+    const { relayListClient, onProgress } = this.dependencies;
     const { signal } = this.abortController;
     const parser = new RelayListParser();
     let earlierRequests: Promise<void> | undefined;
@@ -80,7 +81,6 @@ export class MirrorDownload {
         await (earlierRequests ??= waitForEarlierRequests());
         if (!signal.aborted) {
           onProgress(servers);
-          await gate.waitUntilOpen();
         }
       }
     }

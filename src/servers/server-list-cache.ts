@@ -34,6 +34,8 @@ const cacheSchema = z.object({
   unlistedServers: serversSchema,
   /** The network on which the latencies and failure marks were measured. */
   networkId: z.string().nullable(),
+  /** Each country's lowest latency on the last earlier network where any was measured. */
+  previousLatenciesMs: z.record(z.number()),
 });
 
 export type ServerListCache = z.infer<typeof cacheSchema>;
@@ -44,7 +46,13 @@ export function createServerListCache(services: StorageServices): PersistentStor
     version: 2,
     migrations: { 1: migrateFromVersion1 },
     schema: cacheSchema,
-    defaultValue: { fetchedAt: null, servers: [], unlistedServers: [], networkId: null },
+    defaultValue: {
+      fetchedAt: null,
+      servers: [],
+      unlistedServers: [],
+      networkId: null,
+      previousLatenciesMs: {},
+    },
     // The probes of one batch finish within a second or two of each other.
     writeDelayMs: 2_000,
   });
@@ -108,6 +116,20 @@ export function storeServer(
   return { unlistedServers: pruneUnlistedServers(updatedServers, nowMs) };
 }
 
+/**
+ * Returns each country's lowest latency on this network or, if nothing has been measured here, on
+ * the previous one. Not for display.
+ */
+export function estimateCountryLatenciesMs(cache: ServerListCache): Record<string, number> {
+  const latenciesMs: Record<string, number> = {};
+  for (const { countryCode, probeLatencyMs } of listStoredServers(cache)) {
+    if (probeLatencyMs !== null) {
+      latenciesMs[countryCode] = Math.min(probeLatencyMs, latenciesMs[countryCode] ?? Infinity);
+    }
+  }
+  return Object.keys(latenciesMs).length > 0 ? latenciesMs : cache.previousLatenciesMs;
+}
+
 export function clearMeasurements(cache: ServerListCache): Partial<ServerListCache> {
   const clearServer = (server: Server): Server => ({
     ...server,
@@ -117,6 +139,7 @@ export function clearMeasurements(cache: ServerListCache): Partial<ServerListCac
   return {
     servers: cache.servers.map(clearServer),
     unlistedServers: cache.unlistedServers.map(clearServer),
+    previousLatenciesMs: estimateCountryLatenciesMs(cache),
   };
 }
 

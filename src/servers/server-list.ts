@@ -30,7 +30,10 @@ export interface ServerList extends ListRefresher {
   refreshIfStale(maxAgeMs?: number): Promise<void>;
   /** The usable relays of the cache, and the rows that an unfinished download has received. */
   listCandidates(): Server[];
-  recordProbe(serverId: string, latencyMs: number): void;
+  /** Records a probe that passed. Null keeps the relay's stored latency. */
+  recordProbe(serverId: string, latencyMs: number | null): void;
+  /** Ignores a relay that has been marked failed since its probe. */
+  recordLatency(serverId: string, latencyMs: number): void;
   markFailed(serverId: string): void;
 }
 
@@ -67,12 +70,18 @@ export function createServerList(dependencies: Dependencies): ServerList {
     ]);
   }
 
+  function findServer(serverId: string): Server | undefined {
+    const { receivedServers } = refresher.refreshState.getState();
+    return [
+      ...copyMeasurements(cache.getState(), receivedServers),
+      ...listStoredServers(cache.getState()),
+      ...replacedServers,
+    ].find(({ id }) => id === serverId);
+  }
+
   function updateServer(serverId: string, changes: Partial<Server>): void {
     const nowMs = clock.now();
-    const { receivedServers } = refresher.refreshState.getState();
-    const server = [receivedServers, listStoredServers(cache.getState()), replacedServers]
-      .flat()
-      .find(({ id }) => id === serverId);
+    const server = findServer(serverId);
     if (server) {
       cache.updateInBackground((current) => storeServer(current, { ...server, ...changes }, nowMs));
     }
@@ -92,8 +101,14 @@ export function createServerList(dependencies: Dependencies): ServerList {
     },
 
     recordProbe(serverId, latencyMs) {
-      const lastProbeAt = getIsoTime(clock);
-      updateServer(serverId, { probeLatencyMs: latencyMs, lastProbeAt, failedUntil: null });
+      const probeLatencyMs = latencyMs ?? findServer(serverId)?.probeLatencyMs ?? null;
+      updateServer(serverId, { probeLatencyMs, lastProbeAt: getIsoTime(clock), failedUntil: null });
+    },
+
+    recordLatency(serverId, latencyMs) {
+      if (findServer(serverId)?.failedUntil === null) {
+        updateServer(serverId, { probeLatencyMs: latencyMs });
+      }
     },
 
     markFailed(serverId) {

@@ -86,6 +86,7 @@ export function createRelayPingMeter(
         );
       }
     }
+    await Promise.all(servers.flatMap((server) => probes.getOutcome(server)?.idleLatencyMs ?? []));
     return hasAnswer();
   }
 

@@ -51,12 +51,23 @@ export class RelayProbeSet {
       this.servers.push(server);
       this.lastStartTimeMs = this.services.clock.getElapsedMs();
       const probe = this.services.prober.joinOrStartProbe(server).then(
-        (outcome) => this.outcomes.push(outcome),
+        (outcome) => this.addOutcome(outcome),
         (error: unknown) => this.errors.push(error),
       );
       this.probes.push(probe.then(() => this.notifyChange()));
     }
     return newServers.length > 0;
+  }
+
+  /** Lowers the latency of `bestProbe`, if its relay now answers sooner. */
+  async remeasureBestProbe(timeoutMs: number): Promise<void> {
+    const probe = this.bestProbe;
+    if (probe && !this.signal.aborted) {
+      this.lowerLatency(
+        probe.server,
+        await this.services.prober.remeasureLatency(probe, timeoutMs),
+      );
+    }
   }
 
   /**
@@ -93,5 +104,18 @@ export class RelayProbeSet {
     Promise.all(this.probes)
       .then(() => reviewProbes(this.outcomes, this.services))
       .catch((error: unknown) => console.warn('Failed to review a set of probes', error));
+  }
+
+  private addOutcome(outcome: ProbeOutcome): void {
+    this.outcomes.push(outcome);
+    void outcome.idleLatencyMs?.then((latencyMs) => this.lowerLatency(outcome.server, latencyMs));
+  }
+
+  private lowerLatency(server: Server, latencyMs: number): void {
+    const outcome = this.getOutcome(server);
+    if (outcome?.ok && latencyMs < outcome.latencyMs) {
+      this.outcomes[this.outcomes.indexOf(outcome)] = { ...outcome, latencyMs };
+      this.notifyChange();
+    }
   }
 }

@@ -23,7 +23,15 @@ export interface RelayServices {
   eventLog: EventLog;
 }
 
-export type ProbeOutcome = ProbeResult & { server: Server; durationMs: number };
+export type ProbeOutcome = ProbeResult & {
+  server: Server;
+  durationMs: number;
+  /**
+   * Set when the list's download may have inflated `latencyMs`. Resolves once the relay has been
+   * measured again on the idle link, and never rejects.
+   */
+  idleLatencyMs?: Promise<number>;
+};
 export type PassedProbe = Extract<ProbeOutcome, { ok: true }>;
 
 interface ReusableProbe {
@@ -73,6 +81,7 @@ export class RelayProber {
   async startProbe(server: Server): Promise<ProbeOutcome> {
     const { engine, serverList, network, clock } = this.services;
     const link = network.getState();
+    const wasLinkIdle = serverList.isLinkIdle();
     const startedAtMs = clock.getElapsedMs();
     const result = await engine.probeRelay(getRelayEndpoint(server), PROBE_TIMEOUT_MS);
     const durationMs = clock.getElapsedMs() - startedAtMs;
@@ -80,14 +89,42 @@ export class RelayProber {
       return { ok: false, reason: 'cancelled', server, durationMs };
     }
 
-    const outcome = { ...result, server, durationMs };
+    const outcome: ProbeOutcome = { ...result, server, durationMs };
     if (outcome.ok) {
-      serverList.recordProbe(server.id, outcome.latencyMs);
+      const isLatencyReliable = wasLinkIdle && serverList.isLinkIdle();
+      serverList.recordProbe(server.id, isLatencyReliable ? outcome.latencyMs : null);
+      if (!isLatencyReliable) {
+        outcome.idleLatencyMs = this.recordIdleLatency(outcome, link).catch((error: unknown) => {
+          console.warn('Failed to measure a relay on the idle link', error);
+          return outcome.latencyMs;
+        });
+      }
       this.storeReusableProbe(server, Promise.resolve(outcome), outcome);
     } else if (outcome.reason === 'certificateMismatch') {
       serverList.markFailed(server.id);
     }
     return outcome;
+  }
+
+  /** Times another TCP handshake with the relay, and returns the lower of the two latencies. */
+  async remeasureLatency({ server, latencyMs }: PassedProbe, timeoutMs: number): Promise<number> {
+    const { ip, port } = server;
+    // A gateway's probe is TCP alone, so it leaves the relay's cached TLS connection in place.
+    const result = await this.services.engine.probeGateway({ ip, port }, timeoutMs);
+    return result.ok ? Math.min(latencyMs, result.latencyMs) : latencyMs;
+  }
+
+  private async recordIdleLatency(probe: PassedProbe, link: NetworkState): Promise<number> {
+    const { serverList, network } = this.services;
+    await serverList.waitUntilLinkIdle();
+    if (!isSameLink(link, network.getState())) {
+      return probe.latencyMs;
+    }
+    const latencyMs = await this.remeasureLatency(probe, PROBE_SOFT_TIMEOUT_MS);
+    if (isSameLink(link, network.getState())) {
+      serverList.recordLatency(probe.server.id, latencyMs);
+    }
+    return latencyMs;
   }
 
   private getReusableProbe({ id }: Server): ReusableProbe | null {

@@ -19,14 +19,16 @@ import {
   type PassedProbe,
   type RelayServices,
 } from './relay-prober';
+import {
+  expectsNearRelay,
+  hasNearRelay,
+  NEAR_PROBE_DURATION_MS,
+  remeasureUntilNear,
+} from './relay-proximity';
 import { recheckRelays } from './relay-recheck';
 import { getNoServerCause, type SearchFailureCause, type SearchRequest } from './server-search';
 import { getProbeAllowanceMs } from '../retry-policy';
 
-/** A relay this near is used immediately, because no other could be much better. */
-const NEAR_LATENCY_MS = 100;
-/** A near relay's probe takes this long. Until then nothing else is put on the link. */
-const NEAR_PROBE_DURATION_MS = 400;
 /** How long a farther relay waits for a new list, which may hold a nearer one. */
 const LIST_WAIT_MS = 3_000;
 /** Retries repeat for hours on a network that blocks VPNs, so not each may download the list. */
@@ -48,6 +50,7 @@ type RelaySearchResult = PassedProbe | { ok: false; cause: SearchFailureCause };
 export class RelaySearchRun {
   private readonly probes: RelayProbeSet;
   private readonly startTimeMs: number;
+  private readonly expectsNearRelay: boolean;
   private batches: CandidateBatches;
   private startedBatchNames: (keyof CandidateBatches)[] = [];
   /** When the last probe of the first batch started. A new list moves it. */
@@ -61,6 +64,8 @@ export class RelaySearchRun {
     this.startTimeMs = services.clock.getElapsedMs();
     this.firstBatchTimeMs = this.startTimeMs;
     this.batches = this.selectBatches();
+    const cache = services.serverList.cache.getState();
+    this.expectsNearRelay = expectsNearRelay(this.batches.first, cache, services.clock.now());
   }
 
   async findRelay(): Promise<RelaySearchResult> {
@@ -118,7 +123,11 @@ export class RelaySearchRun {
   private async probeCandidates(): Promise<void> {
     const { serverList, network } = this.services;
     const { isFirstSearch } = this.request;
-    serverList.pauseDownload(this.batches.first.length > 0 ? NEAR_PROBE_DURATION_MS : 0);
+    if (this.expectsNearRelay) {
+      serverList.pauseDownload(NEAR_PROBE_DURATION_MS);
+    } else {
+      serverList.resumeDownload();
+    }
     void serverList.refreshIfStale(isFirstSearch ? FRESH_LIST_MAX_AGE_MS : USABLE_LIST_MAX_AGE_MS);
     const hasRequestedList = this.isListLoading;
     await this.probeBatches();
@@ -158,13 +167,15 @@ export class RelaySearchRun {
     if (!probes.bestProbe || !this.request.isFirstSearch) {
       return;
     }
-    const { durationMs } = probes.bestProbe;
-    const hasNearRelay = (): boolean =>
-      probes.outcomes.some((outcome) => outcome.ok && outcome.latencyMs <= NEAR_LATENCY_MS);
+    const { durationMs, idleLatencyMs } = probes.bestProbe;
     const deadlineMs = this.startTimeMs + LIST_WAIT_MS;
-    await probes.waitUntil(() => hasNearRelay() || !this.isListLoading, deadlineMs);
+    const mayBeInflated = idleLatencyMs !== undefined;
+    if (mayBeInflated && this.expectsNearRelay && this.isListLoading) {
+      await remeasureUntilNear(probes, this.services.clock, deadlineMs);
+    }
+    await probes.waitUntil(() => hasNearRelay(probes) || !this.isListLoading, deadlineMs);
     await probes.waitUntil(
-      () => hasNearRelay() || probes.isSettled,
+      () => hasNearRelay(probes) || probes.isSettled,
       Math.min(deadlineMs, this.firstBatchTimeMs + durationMs),
     );
   }

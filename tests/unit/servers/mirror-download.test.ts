@@ -1,4 +1,3 @@
-import { DownloadGate } from '@/servers/download-gate';
 import { MirrorDownload } from '@/servers/mirror-download';
 
 import type { ListHostBehavior } from '../../../dev/fakes/fake-relay-list-client';
@@ -15,8 +14,7 @@ async function downloadFromHosts(...behaviors: Partial<ListHostBehavior>[]) {
     const responseText = formatRelayList([createRelayRow({ hostName: `host-${index}` })]);
     relayListClient.behaviorsByUrl[`https://${index}.tern.example`] = { responseText, ...behavior };
   });
-  const gate = new DownloadGate(clock);
-  const outcome = new MirrorDownload({ relayListClient, clock, gate, onProgress: jest.fn() })
+  const outcome = new MirrorDownload({ relayListClient, clock, onProgress: jest.fn() })
     .run(Object.keys(relayListClient.behaviorsByUrl))
     .then((result) => ({
       ...result,

@@ -1,7 +1,7 @@
 import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import { SAMPLE_RELAYS } from '../../../dev/fakes/sample-relays';
 import { failCountry } from '../../../dev/fakes/server-behaviors';
-import { startRuntimeWithList } from '../servers/list-runtime';
+import { setLinkLatency, startRuntimeWithList, startSlowRefresh } from '../servers/list-runtime';
 import { SAMPLE_IPS } from '../support/relay-fixtures';
 import { MINUTE_MS, type TestRuntime } from '../support/test-runtime';
 
@@ -40,6 +40,27 @@ test('a country is not answering after two relays have failed', async () => {
 
   expect(app.relayPingMeter.statuses.getState()).toEqual({ JP: 'notAnswering' });
   expect(probedIps).not.toContain(SAMPLE_IPS[2]);
+});
+
+test("a country is being measured until the list's download has ended", async () => {
+  const app = await startRuntimeWithList();
+  await startSlowRefresh(app);
+
+  app.relayPingMeter.measureDueCountries();
+  await app.clock.advanceBy(2_000);
+
+  expect(app.relayPingMeter.statuses.getState().JP).toBe('measuring');
+  expect(app.serverList.listCandidates()[0]?.probeLatencyMs).toBeNull();
+});
+
+test("a ping excludes the queue of the list's download", async () => {
+  const app = await startRuntimeWithList();
+  setLinkLatency(app, 80);
+  await startSlowRefresh(app);
+
+  await measureDueCountries(app);
+
+  expect(app.serverList.listCandidates()[0]?.probeLatencyMs).toBe(80);
 });
 
 test('a dead link marks no relay', async () => {
