@@ -135,7 +135,7 @@ export function registerRoutes(api: FastifyInstance, dependencies: RouteDependen
     }
 
     const server = selectServer(servers, peerRequest);
-    const tunnelAddress = await provisionPeer(database, device, peerRequest.publicKey);
+    const tunnelAddress = await provisionPeer(database, device, peerRequest);
     await gatewayClient.waitForPeer(server.id, peerRequest.publicKey);
     return {
       address: `${tunnelAddress}/32`,

@@ -1,6 +1,8 @@
 import { type NotNull, type RawBuilder, sql } from 'kysely';
 import { DatabaseError } from 'pg';
 
+import type { PeerRequest } from '@/api/operator-schemas';
+
 import { DeviceReplacedError, type DeviceSelector } from './devices';
 import { allocateAddress, releaseAddresses } from './tunnel-addresses';
 import type { Database } from '../database/tables';
@@ -11,6 +13,8 @@ export interface EntitledPeer {
   expiresAt: Date;
 }
 
+type PeerChange = Pick<PeerRequest, 'publicKey' | 'replacedAddress'>;
+
 export class PublicKeyInUseError extends Error {
   constructor() {
     super('publicKey belongs to another device');
@@ -19,6 +23,19 @@ export class PublicKeyInUseError extends Error {
 
 function matchDevice({ subscriptionId, deviceId }: DeviceSelector): RawBuilder<boolean> {
   return sql`subscription_ref = ${subscriptionId} and device_id = ${deviceId}`;
+}
+
+/** Setting `public_key` notifies every gateway, also when its value stays the same. */
+async function updatePeer(
+  transaction: Database,
+  device: DeviceSelector,
+  { publicKey, tunnelAddress }: Omit<EntitledPeer, 'expiresAt'>,
+): Promise<void> {
+  await transaction
+    .updateTable('devices')
+    .set({ public_key: publicKey, tunnel_address: tunnelAddress })
+    .where(matchDevice(device))
+    .execute();
 }
 
 async function storePublicKey(
@@ -51,11 +68,22 @@ async function storePublicKey(
     previousRegistration?.tunnel_address ??
     registration.tunnel_address ??
     (await allocateAddress(transaction));
-  await transaction
-    .updateTable('devices')
-    .set({ public_key: publicKey, tunnel_address: tunnelAddress })
-    .where(matchDevice(device))
-    .execute();
+  await updatePeer(transaction, device, { publicKey, tunnelAddress });
+  return tunnelAddress;
+}
+
+async function storePeer(
+  transaction: Database,
+  device: DeviceSelector,
+  { publicKey, replacedAddress }: PeerChange,
+): Promise<string> {
+  const currentAddress = await storePublicKey(transaction, device, publicKey);
+  if (replacedAddress !== `${currentAddress}/32`) {
+    return currentAddress;
+  }
+  const tunnelAddress = await allocateAddress(transaction);
+  await updatePeer(transaction, device, { publicKey, tunnelAddress });
+  await releaseAddresses(transaction, [{ tunnel_address: currentAddress }]);
   return tunnelAddress;
 }
 
@@ -63,12 +91,12 @@ async function storePublicKey(
 export async function provisionPeer(
   database: Database,
   device: DeviceSelector,
-  publicKey: string,
+  change: PeerChange,
 ): Promise<string> {
   try {
     return await database
       .transaction()
-      .execute((transaction) => storePublicKey(transaction, device, publicKey));
+      .execute((transaction) => storePeer(transaction, device, change));
   } catch (error) {
     if (error instanceof DatabaseError && error.constraint === 'devices_public_key_unique') {
       throw new PublicKeyInUseError();

@@ -49,15 +49,19 @@ export const releaseRequestSchema = verifyRequestSchema.omit({ claimSlot: true }
 
 export const releaseResponseSchema = verifyResponseSchema.pick({ deviceCount: true });
 
+const tunnelAddressSchema = z.string().cidr({ version: 'v4' });
+
 export const peerRequestSchema = z.object({
   deviceId: deviceIdSchema,
   publicKey: wireGuardKeySchema,
   serverId: serverIdSchema.optional(),
+  /** The `address` of an earlier response. A device that still has it gets a new one. */
+  replacedAddress: tunnelAddressSchema.optional(),
 });
 
 export const peerResponseSchema = z.object({
   /** The device's IPv4 address with a /32 prefix. It is the same on every gateway. */
-  address: z.string().cidr({ version: 'v4' }),
+  address: tunnelAddressSchema,
   peerPublicKey: wireGuardKeySchema,
   endpoint: z.string().regex(/^\d{1,3}(\.\d{1,3}){3}:\d{1,5}$/, 'must be a numeric IPv4:port'),
   /** Comma-separated CIDR blocks. */

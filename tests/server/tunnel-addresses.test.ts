@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { generatePublicKey, matchError, type TestDevice } from './support/api-client';
 import { SERVER_ID, setUpOperator, type TestApi } from './support/operator-fixture';
 import { runConcurrently } from './support/run-concurrently';
+import { waitUntil } from '../network/testbed/wait-until';
 
 const LAST_ASSIGNABLE_OFFSET = 2 ** 20 - 3;
 
@@ -110,4 +111,72 @@ test('returns 503 when entitled devices hold every address', async () => {
   const response = await api.requestPeer(await api.createSubscriber());
 
   expect(response).toEqual(matchError(503, 'addressPoolExhausted'));
+});
+
+describe('replacedAddress', () => {
+  async function createCollidingDevice() {
+    const device = await api.createSubscriber();
+    return { ...device, replacedAddress: await api.requestAddress(device) };
+  }
+
+  test('gives the device a new address', async () => {
+    const device = await createCollidingDevice();
+
+    expect(await api.requestAddress(device)).toBe('100.80.0.3/32');
+  });
+
+  test('replaces the address once for repeated requests', async () => {
+    const device = await createCollidingDevice();
+
+    const addresses = await runConcurrently(10, () => api.requestAddress(device));
+
+    expect(new Set(addresses)).toEqual(new Set(['100.80.0.3/32']));
+  });
+
+  test('reaches a gateway that the request does not name', async () => {
+    const { wireGuard } = await operator.startGateway({ serverId: 'de-fra-2' });
+    const device = await createCollidingDevice();
+
+    const address = await api.requestAddress(device, SERVER_ID);
+
+    await waitUntil(
+      'the peer has changed',
+      () => wireGuard.peers.get(device.publicKey) === address,
+    );
+    expect(wireGuard.peers.size).toBe(1);
+  });
+
+  test("has no effect with another device's address", async () => {
+    const { replacedAddress, ...otherDevice } = await createCollidingDevice();
+
+    await api.requestAddress({ ...(await api.createSubscriber()), replacedAddress });
+
+    expect(await api.requestAddress(otherDevice)).toBe(replacedAddress);
+  });
+
+  test('returns the old address to the pool', async () => {
+    const device = await createCollidingDevice();
+    await api.requestAddress(device);
+    await setUnusedAddressCount(0);
+
+    expect(await api.requestAddress(await api.createSubscriber())).toBe(device.replacedAddress);
+  });
+
+  test('keeps the address when no other is left', async () => {
+    const { replacedAddress, ...device } = await createCollidingDevice();
+    await setUnusedAddressCount(0);
+
+    const response = await api.requestPeer({ ...device, replacedAddress });
+
+    expect(response).toEqual(matchError(503, 'addressPoolExhausted'));
+    expect(await api.requestAddress(device)).toBe(replacedAddress);
+  });
+
+  test('is refused by name when it is malformed', async () => {
+    const device = { ...(await api.createSubscriber()), replacedAddress: '100.80.0' };
+
+    expect(await api.requestPeer(device)).toEqual(
+      matchError(400, 'invalidRequest', 'replacedAddress'),
+    );
+  });
 });

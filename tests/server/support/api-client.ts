@@ -9,6 +9,7 @@ export interface TestDevice {
   publicKey: string;
   purchaseToken: string;
   entitlementToken: string;
+  replacedAddress?: string;
 }
 
 export function generatePublicKey() {
@@ -58,12 +59,13 @@ export function createApiClient(api: FastifyInstance) {
     });
   }
 
-  function requestPeer({ deviceId, publicKey, entitlementToken }: TestDevice, serverId?: string) {
+  function requestPeer(device: TestDevice, serverId?: string) {
+    const { deviceId, publicKey, replacedAddress, entitlementToken } = device;
     return sendRequest({
       method: 'POST',
       url: '/v1/wireguard/peer',
       headers: { authorization: `Bearer ${entitlementToken}` },
-      payload: { deviceId, publicKey, serverId },
+      payload: { deviceId, publicKey, serverId, replacedAddress },
     });
   }
 
