@@ -94,6 +94,11 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
     return this.interfaceConfig?.scope === 'allApps' && this.tunnel === null;
   }
 
+  get isLinkWorking(): boolean {
+    const { status, localAddresses } = this.network;
+    return status === 'online' && !localAddresses.includes(this.interfaceConfig?.ipv4Address ?? '');
+  }
+
   get isWakeLockHeld(): boolean {
     return this.clock.getElapsedMs() < this.wakeLockExpiryMs;
   }
@@ -108,11 +113,11 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
 
   /** A network that stops carrying packets also stalls the tunnel, and its return resumes it. */
   setNetwork(network: NetworkState): void {
-    const hasStatusChanged = network.status !== this.network.status;
+    const wasLinkWorking = this.isLinkWorking;
     this.network = network;
     this.emitEvent({ type: 'networkChanged', network });
-    if (hasStatusChanged) {
-      this.setTunnelStalled(network.status !== 'online');
+    if (this.isLinkWorking !== wasLinkWorking) {
+      this.setTunnelStalled(!this.isLinkWorking);
     }
   }
 
@@ -309,7 +314,7 @@ export class FakeVpnEngine extends FakeHttpTransport implements VpnEngine {
   }
 
   private getBehavior(ip: string): ServerBehavior {
-    return this.network.status === 'online'
+    return this.isLinkWorking
       ? this.behavior.getServerBehavior(ip)
       : { probeFailure: 'unreachable' };
   }

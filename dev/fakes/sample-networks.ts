@@ -10,12 +10,14 @@ const MOBILE: NetworkState = {
   isMetered: true,
   isValidated: true,
   wifi: null,
+  localAddresses: ['10.41.7.10', '10.41.7.9', '10.74.210.210'],
 };
 
 function createWifiNetwork(wifi: WifiState): NetworkState {
   const isValidated = wifi.signIn !== 'required';
   const status = isValidated ? 'online' : 'captivePortal';
-  return { status, networkId: wifi.networkId, isMetered: false, isValidated, wifi };
+  const localAddresses = ['192.168.1.1', '192.168.1.23'];
+  return { status, networkId: wifi.networkId, isMetered: false, isValidated, wifi, localAddresses };
 }
 
 export const NETWORKS = {
@@ -29,5 +31,12 @@ export const NETWORKS = {
   mobile: MOBILE,
   mobileWithCaptiveWifi: { ...MOBILE, wifi: CAFE_WIFI },
   mobileWithoutSignal: { ...MOBILE, status: 'offline' },
-  none: { status: 'offline', networkId: null, isMetered: false, isValidated: false, wifi: null },
+  none: {
+    status: 'offline',
+    networkId: null,
+    isMetered: false,
+    isValidated: false,
+    wifi: null,
+    localAddresses: [],
+  },
 } satisfies Record<string, NetworkState>;

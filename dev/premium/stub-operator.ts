@@ -69,17 +69,22 @@ export class StubOperator {
   behavior: OperatorBehavior;
   readonly requests: RecordedRequest[] = [];
   private subscriptions = createStubSubscriptions();
+  private addressOffset = 2;
   private readonly entitlementsByAuthorization = new Map<string | null, Entitlement>();
 
   constructor(
     private readonly clock: Clock,
-    private readonly engine: Pick<FakeVpnEngine, 'network'>,
+    private readonly engine: Pick<FakeVpnEngine, 'isLinkWorking'>,
   ) {
     this.behavior = createDefaultBehavior(clock);
   }
 
   get deviceIds(): string[] {
     return this.subscriptions.flatMap((subscription) => subscription.deviceIds);
+  }
+
+  private get tunnelAddress(): string {
+    return `100.80.0.${this.addressOffset}/32`;
   }
 
   resetBehavior(): void {
@@ -124,7 +129,7 @@ export class StubOperator {
     if (responseDelayMs > timeoutMs) {
       throw new AxiosError(`No response within ${timeoutMs} ms`, AxiosError.ECONNABORTED, config);
     }
-    if (!this.behavior.isReachable || this.engine.network.status !== 'online') {
+    if (!this.behavior.isReachable || !this.engine.isLinkWorking) {
       throw new AxiosError('The stub operator is unreachable', AxiosError.ERR_NETWORK, config);
     }
     const response = this.behavior.forcedResponse ?? this.routeRequest(request);
@@ -215,7 +220,7 @@ export class StubOperator {
     if (path === '/v1/servers') {
       return { status: 200, data: { servers } };
     }
-    const { serverId } = peerRequestSchema.parse(json);
+    const { serverId, replacedAddress } = peerRequestSchema.parse(json);
     const server = servers.find(({ id }) => id === serverId);
     if (!server) {
       return createErrorResponse(404, 'serverNotFound');
@@ -223,8 +228,11 @@ export class StubOperator {
     if (unavailableServerIds.includes(server.id)) {
       return createErrorResponse(503, 'gatewayUnavailable');
     }
+    if (replacedAddress === this.tunnelAddress) {
+      this.addressOffset += 1;
+    }
     const peer: PeerResponse = {
-      address: '100.80.0.2/32',
+      address: this.tunnelAddress,
       peerPublicKey: GATEWAY_PUBLIC_KEY,
       endpoint: server.endpoint,
       allowedIps: '0.0.0.0/0',

@@ -19,6 +19,7 @@ const UNKNOWN_NETWORK: NetworkState = {
   isMetered: false,
   isValidated: false,
   wifi: null,
+  localAddresses: [],
 };
 
 export function getSystemStatus(state: ConnectionState, context: StatusContext): SystemStatus {

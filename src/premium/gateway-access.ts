@@ -1,5 +1,5 @@
 import type { OperatorApi, OperatorFailureReason, OperatorResult } from '@/api/operator-api';
-import type { PeerResponse } from '@/api/operator-schemas';
+import type { PeerRequest, PeerResponse } from '@/api/operator-schemas';
 import type { KeyValueStorage } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
 import { sleep } from '@/time/sleep';
@@ -77,12 +77,12 @@ export function createGatewayAccess(
   }
 
   function requestPeer(
-    serverId: string,
+    request: Pick<PeerRequest, 'serverId' | 'replacedAddress'>,
     { publicKey }: KeyPair,
   ): Promise<OperatorResult<PeerResponse>> {
     return sendEntitledRequest((entitlementToken) => {
       const { deviceId } = store.getState();
-      return operatorApi.provisionPeer({ deviceId, publicKey, serverId }, { entitlementToken });
+      return operatorApi.provisionPeer({ deviceId, publicKey, ...request }, { entitlementToken });
     });
   }
 
@@ -97,12 +97,13 @@ export function createGatewayAccess(
     },
 
     async provisionPeer(serverId, options) {
+      const request = { serverId, replacedAddress: options?.replacedAddress };
       let keyPair = options?.replacesKey ? keys.getNextKeyPair() : await keys.getKeyPair();
-      let result = await requestPeer(serverId, keyPair);
+      let result = await requestPeer(request, keyPair);
       if (!result.ok && result.reason === 'publicKeyInUse') {
         // The key is registered under an earlier device ID of this phone.
         keyPair = keys.getNextKeyPair();
-        result = await requestPeer(serverId, keyPair);
+        result = await requestPeer(request, keyPair);
       }
       const peer = requireBody(result);
       await keys.adoptKeyPair(keyPair);

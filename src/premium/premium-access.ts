@@ -30,6 +30,8 @@ export class PremiumError extends Error {
 export interface PeerOptions {
   /** Gateways drop the previous key immediately, and with it a running tunnel. */
   replacesKey: boolean;
+  /** The device gets a new address if it has this one. That too ends a running tunnel. */
+  replacedAddress?: string;
 }
 
 /** What the connection controller needs from the subscription. */

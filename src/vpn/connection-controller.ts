@@ -237,7 +237,7 @@ export class ConnectionController {
     if (state.name !== previousName || hasNewError) {
       this.dependencies.eventLog.recordEvent(describeTransition(state, cause, connection));
     }
-    const record = getTunnelRecord(state, this.tunnelRecord.getState());
+    const record = getTunnelRecord(state, this.tunnelRecord.getState(), context);
     if (JSON.stringify(record) !== JSON.stringify(this.tunnelRecord.getState())) {
       this.tunnelRecord.updateInBackground(record);
     }
@@ -245,6 +245,7 @@ export class ConnectionController {
 
   private createContext(): Context {
     const { settings, excludedApps, config, network, clock } = this.dependencies;
+    const { wireGuardAddress, avoidedAddresses } = this.tunnelRecord.getState();
     this.contextCount += 1;
     return {
       settings: settings.getState(),
@@ -253,7 +254,8 @@ export class ConnectionController {
       initialPlan: this.initialPlan,
       config,
       network: network.getState(),
-      wireGuardAddress: this.tunnelRecord.getState().wireGuardAddress,
+      wireGuardAddress,
+      avoidedAddresses: avoidedAddresses ?? network.getState().localAddresses,
       newTunnelId: `${clock.now()}-${this.contextCount}`,
       nowMs: clock.now(),
       elapsedMs: clock.getElapsedMs(),

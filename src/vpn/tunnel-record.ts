@@ -6,6 +6,8 @@ import {
   type StorageServices,
 } from '@/storage/persistent-store';
 
+import { hasAddressCollision } from './engine/interface-address';
+import type { Context } from './state-machine/transition';
 import type { ConnectedState, TunnelState } from './state-machine/tunnel-state';
 
 const serverSchema = z.object({
@@ -30,6 +32,11 @@ const tunnelRecordSchema = z.object({
   dismissedWifiId: z.string().nullable(),
   /** Outlasts the session, so that a blocking interface needs no replacement for the next tunnel. */
   wireGuardAddress: z.string().nullable(),
+  /**
+   * The network's addresses at the session's first collision. Later collisions are ignored: replacing
+   * the interface can leak, and a hostile Wi-Fi could otherwise cause that any number of times.
+   */
+  avoidedAddresses: z.array(z.string()).nullable(),
 });
 
 /** The details of `TunnelState` that a new runtime needs, beside the engine's startup plan. */
@@ -51,28 +58,36 @@ export function createTunnelRecordStore(services: StorageServices): PersistentSt
       snoozedAtMs: null,
       dismissedWifiId: null,
       wireGuardAddress: null,
+      avoidedAddresses: null,
     },
   });
 }
 
-export function getTunnelRecord(state: TunnelState, previous: TunnelRecord): TunnelRecord {
+export function getTunnelRecord(
+  state: TunnelState,
+  previous: TunnelRecord,
+  context: Context,
+): TunnelRecord {
   if (state.name === 'checkingConsent') {
     return previous;
   }
   if (state.name === 'disconnecting') {
-    return getTunnelRecord(state.next, previous);
+    return getTunnelRecord(state.next, previous, context);
   }
   const session = 'session' in state ? state.session : null;
   const snooze = state.name === 'snoozed' ? state : null;
   const target = state.name === 'loggingIn' ? state.login.target : null;
+  const { wireGuardAddress, avoidedAddresses } = context;
+  const hadCollision =
+    previous.avoidedAddresses !== null || hasAddressCollision(wireGuardAddress, avoidedAddresses);
   return {
     tunnel: state.name === 'connected' ? describeTunnel(state) : null,
     since: session?.since ?? null,
     isAutoConnected: (session ?? snooze)?.isAutoConnected ?? false,
     snoozedAtMs: snooze?.snoozedAtMs ?? null,
     dismissedWifiId: state.name === 'idle' ? state.dismissedWifiId : null,
-    wireGuardAddress:
-      target?.source === 'premium' ? target.wireGuard.address : previous.wireGuardAddress,
+    wireGuardAddress: target?.source === 'premium' ? target.wireGuard.address : wireGuardAddress,
+    avoidedAddresses: session && hadCollision ? avoidedAddresses : null,
   };
 }
 

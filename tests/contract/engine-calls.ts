@@ -21,6 +21,7 @@ export const INTERFACE_CONFIG = buildInterfaceConfig({
   excludedApps: [],
   config: { standardDnsServers: [STANDARD_DNS_IP], filteringDnsServers: [FILTERING_DNS_IP] },
   wireGuardAddress: null,
+  avoidedAddresses: [],
 });
 
 export function createSstpRequest(relay: RelayEndpoint, tunnelId = 'first'): SstpTunnelRequest {

@@ -173,5 +173,15 @@ export function describeSessionContract(createFixture: CreateFixture): void {
       expect(network.networkId).not.toBe(previousNetwork.networkId);
       expect(events.at(-1)).toEqual({ type: 'networkChanged', network });
     });
+
+    test('local addresses are reported only while their network is joined', async () => {
+      const { engine, moveToNetwork } = await createFixture();
+      const { network: joinedNetwork } = await engine.getSnapshot();
+
+      await moveToNetwork('none');
+
+      expect(joinedNetwork.localAddresses).toContainEqual(expect.stringMatching(/^[\d.]+\.1$/));
+      expect((await engine.getSnapshot()).network.localAddresses).toEqual([]);
+    });
   });
 }

@@ -3,14 +3,10 @@ import { APPLICATION_ID } from '@/config/application-id';
 import type { ExcludedApp } from '@/settings/excluded-apps-store';
 import type { Settings } from '@/settings/settings-store';
 
+import { selectInterfaceAddress } from './interface-address';
 import { getIpv4Routes, getIpv6Routes } from './routes';
 import type { InterfaceConfig } from './vpn-engine';
 
-/**
- * Fixed, so that the interface outlives the relay. The core translates it to the relay's. It is in
- * the block that RFC 6890 reserves for protocols, so no Wi-Fi's subnet or router collides with it.
- */
-const SSTP_IPV4_ADDRESS = '192.0.0.83';
 /** On Android, IPv6 routes leak unless the interface has an IPv6 address. */
 const BLOCKING_IPV6_ADDRESS = 'fd74:6572:6e00::2';
 const SSTP_MTU = 1400;
@@ -31,6 +27,7 @@ interface InterfaceInputs {
   config: DnsConfig;
   /** The device's address from the operator, with or without its prefix. Null for SSTP. */
   wireGuardAddress: string | null;
+  avoidedAddresses: string[];
 }
 
 /** The one definition of routes, DNS and exclusions. Engines apply the result as it is. */
@@ -39,12 +36,13 @@ export function buildInterfaceConfig({
   excludedApps,
   config,
   wireGuardAddress,
+  avoidedAddresses,
 }: InterfaceInputs): InterfaceConfig {
   const dnsServers = settings.blockAds ? config.filteringDnsServers : config.standardDnsServers;
   const ipv6Routes = settings.blockIPv6 ? getIpv6Routes(settings.allowLocalNetwork) : [];
 
   return {
-    ipv4Address: wireGuardAddress?.split('/')[0] ?? SSTP_IPV4_ADDRESS,
+    ipv4Address: selectInterfaceAddress(wireGuardAddress, avoidedAddresses),
     ipv6Address: settings.blockIPv6 ? BLOCKING_IPV6_ADDRESS : null,
     routes: [...getIpv4Routes(settings.allowLocalNetwork, dnsServers), ...ipv6Routes],
     dnsServers,

@@ -10,5 +10,6 @@ export function createNetworkStore(): StoreApi<NetworkState> {
     isMetered: false,
     isValidated: false,
     wifi: null,
+    localAddresses: [],
   }));
 }

@@ -128,6 +128,8 @@ export interface NetworkState {
   isValidated: boolean;
   /** The joined Wi-Fi, also while mobile data is still the default network. */
   wifi: WifiState | null;
+  /** The IPv4 addresses of the phone, its routers and its DNS servers, on every joined network. */
+  localAddresses: string[];
 }
 
 export interface WifiState {

@@ -1,5 +1,5 @@
 import type { PremiumServer } from '@/api/operator-schemas';
-import { PremiumError, type PremiumAccess } from '@/premium/premium-access';
+import { PremiumError, type PremiumAccess, type WireGuardConfig } from '@/premium/premium-access';
 import { matchesCountry } from '@/settings/location-selection';
 import type { ReadonlyStore } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
@@ -11,12 +11,14 @@ import type { GatewayProbes } from './gateway-probes';
 import { rankGateways, type RankedGateway } from './gateway-ranking';
 import {
   getNoServerCause,
+  needsAvoidedAddress,
   type SearchFailureCause,
   type SearchRequest,
   type SearchResult,
   type ServerSearch,
   type TunnelTarget,
 } from './server-search';
+import { isAddressAmong } from '../engine/interface-address';
 import type { NetworkState, VpnEngine } from '../engine/vpn-engine';
 import { PACKET_LOSS_ALLOWANCE_MS } from '../retry-policy';
 
@@ -24,6 +26,8 @@ const FAILURE_DURATION_MS = 30 * 60_000;
 const LIST_RETRY_INTERVAL_MS = 10_000;
 /** This many unanswered handshakes mean blocked UDP, and each further one would cost 12 s. */
 const MAX_FAILED_LOGIN_COUNT = 3;
+/** Addresses are assigned in sequence, and so are a router's, a DNS server's and the phone's. */
+const MAX_PEER_REQUEST_COUNT = 4;
 const API_FAILURE_CAUSES: SearchFailureCause[] = ['operatorUnreachable', 'certificateInvalid'];
 
 type GatewayTarget = Extract<TunnelTarget, { source: 'premium' }>;
@@ -87,11 +91,31 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
     return hasFallenSilent ? null : { ...target, latencyMs };
   }
 
-  async function provisionTarget(gateway: RankedGateway): Promise<GatewayTarget | null> {
+  /** Tells the operator only of an address that the operator has assigned. */
+  async function provisionPeer(
+    serverId: string,
+    avoidedAddresses: string[],
+  ): Promise<WireGuardConfig> {
+    let replacedAddress: string | undefined;
+    for (let requestCount = 0; requestCount < MAX_PEER_REQUEST_COUNT; requestCount += 1) {
+      const replacesKey = keyPolicy.needsNewKey();
+      const peer = await premium.provisionPeer(serverId, { replacesKey, replacedAddress });
+      keyPolicy.recordPeer(peer);
+      if (!isAddressAmong(peer.address, avoidedAddresses)) {
+        return peer;
+      }
+      replacedAddress = peer.address;
+    }
+    throw new PremiumError('unreachable');
+  }
+
+  async function provisionTarget(
+    gateway: RankedGateway,
+    { avoidedAddresses }: SearchRequest,
+  ): Promise<GatewayTarget | null> {
     const { id, countryCode, latencyMs } = gateway;
     try {
-      const wireGuard = await premium.provisionPeer(id, { replacesKey: keyPolicy.needsNewKey() });
-      keyPolicy.recordPeer(wireGuard);
+      const wireGuard = await provisionPeer(id, avoidedAddresses);
       return { source: 'premium', serverId: id, countryCode, latencyMs, wireGuard };
     } catch (error) {
       if (error instanceof PremiumError && error.reason === 'serverUnavailable') {
@@ -126,7 +150,7 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
 
   async function searchListedGateways(request: SearchRequest): Promise<SearchResult> {
     for (const gateway of await listCandidates(request)) {
-      const target = !request.signal.aborted && (await provisionTarget(gateway));
+      const target = !request.signal.aborted && (await provisionTarget(gateway, request));
       if (target) {
         return { ok: true, target };
       }
@@ -184,10 +208,13 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
 }
 
 /** The peer configuration that the session holds. A login with it needs no request. */
-function getHeldTarget({ lastTarget, excludedServerIds }: SearchRequest): GatewayTarget | null {
-  return lastTarget?.source === 'premium' && !excludedServerIds.includes(lastTarget.serverId)
-    ? lastTarget
-    : null;
+function getHeldTarget(request: SearchRequest): GatewayTarget | null {
+  const { lastTarget, excludedServerIds, avoidedAddresses } = request;
+  const isUsable =
+    lastTarget?.source === 'premium' &&
+    !excludedServerIds.includes(lastTarget.serverId) &&
+    !needsAvoidedAddress(lastTarget, avoidedAddresses);
+  return isUsable ? lastTarget : null;
 }
 
 function getFailedLoginCount({ isFirstSearch, excludedServerIds }: SearchRequest): number {

@@ -1,6 +1,7 @@
 import type { WireGuardConfig } from '@/premium/premium-access';
 import { FASTEST } from '@/settings/settings-store';
 
+import { isAddressAmong } from '../engine/interface-address';
 import type { RelayEndpoint } from '../engine/vpn-engine';
 
 export interface ServerSummary {
@@ -34,6 +35,8 @@ export interface SearchRequest {
   excludedServerIds: string[];
   /** Tried last, like the servers that are marked failed. */
   avoidedServerIds: string[];
+  /** No returned target needs one of these as the interface's address. */
+  avoidedAddresses: string[];
   /** The session's last server, if it is in `selectedCountry`. */
   lastTarget: TunnelTarget | null;
   /** True while the link, and not the last server, may be what failed. */
@@ -66,4 +69,8 @@ export interface ServerSearch {
 
 export function getNoServerCause(selectedCountry: string): SearchFailureCause {
   return selectedCountry === FASTEST ? 'noServersReachable' : 'noServersInCountry';
+}
+
+export function needsAvoidedAddress(target: TunnelTarget, avoidedAddresses: string[]): boolean {
+  return target.source === 'premium' && isAddressAmong(target.wireGuard.address, avoidedAddresses);
 }

@@ -20,6 +20,8 @@ export interface Context {
   network: NetworkState;
   /** The device's address on paid gateways, once one has assigned it. */
   wireGuardAddress: string | null;
+  /** The network's addresses, which the interface must not have. */
+  avoidedAddresses: string[];
   /** An ID that no tunnel has had. */
   newTunnelId: string;
   nowMs: number;
@@ -55,6 +57,7 @@ export interface SearchTask {
   excludedServerIds: string[];
   /** Change server must not return to a server that the user has just left. */
   excludesAvoidedServers: boolean;
+  avoidedAddresses: string[];
   lastTarget: TunnelTarget | null;
   prefersLastTarget: boolean;
   isFirstSearch: boolean;

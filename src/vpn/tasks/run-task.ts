@@ -54,7 +54,7 @@ async function readSettings({ settings, excludedApps, clock, signal }: TaskConte
 }
 
 async function findTarget(task: SearchTask, context: TaskContext): Promise<void> {
-  const { location, lastTarget, prefersLastTarget, isFirstSearch } = task;
+  const { location, avoidedAddresses, lastTarget, prefersLastTarget, isFirstSearch } = task;
   const { searches, avoidedServers, signal, sendReport } = context;
   const avoidedServerIds = avoidedServers.listServerIds();
   const result = await searches[location.selectedSource].findTarget({
@@ -63,6 +63,7 @@ async function findTarget(task: SearchTask, context: TaskContext): Promise<void>
       task.excludesAvoidedServers ? avoidedServerIds : [],
     ),
     avoidedServerIds,
+    avoidedAddresses,
     lastTarget,
     prefersLastTarget,
     isFirstSearch,

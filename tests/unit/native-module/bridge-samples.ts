@@ -167,6 +167,7 @@ const network: NetworkState = {
   isMetered: true,
   isValidated: true,
   wifi: { networkId: 'wifi', isOpen: true, signIn: 'required' },
+  localAddresses: ['192.168.1.1'],
 };
 
 const events: { [Type in EngineEvent['type']]: Extract<EngineEvent, { type: Type }> } = {

@@ -9,6 +9,7 @@ const DEFAULT_INPUTS = {
   excludedApps: [],
   config: { standardDnsServers: ['10.0.0.53'], filteringDnsServers: ['192.0.2.54'] },
   wireGuardAddress: null,
+  avoidedAddresses: [],
 };
 
 function buildConfig(settings: Partial<Settings>) {

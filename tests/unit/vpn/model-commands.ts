@@ -4,6 +4,7 @@ import { FASTEST, type Settings } from '@/settings/settings-store';
 
 import { NETWORKS } from '../../../dev/fakes/sample-networks';
 import { failCountry, type ServerBehavior } from '../../../dev/fakes/server-behaviors';
+import { createWifiWithRouter } from '../support/colliding-wifi';
 import { HOUR_MS, restartProcess, restartRuntime, type TestRuntime } from '../support/test-runtime';
 
 export interface Command {
@@ -126,7 +127,13 @@ const locationCommands = (
   ),
 );
 
-const networkCommands = Object.entries(NETWORKS).map(([name, network]) =>
+const networks = {
+  ...NETWORKS,
+  sstpCollision: createWifiWithRouter('192.0.0.83'),
+  wireGuardCollision: createWifiWithRouter('100.80.0.2'),
+};
+
+const networkCommands = Object.entries(networks).map(([name, network]) =>
   createCommand(`setNetwork(${name})`, (app) => app.engine.setNetwork(network)),
 );
 

@@ -1,6 +1,6 @@
 // The entries into an attempt's states, with the tasks that each starts.
 import { PROBE_INTERVAL_MS } from '../../retry-policy';
-import type { TunnelTarget } from '../../search/server-search';
+import { needsAvoidedAddress, type TunnelTarget } from '../../search/server-search';
 import { createAwaitAnswerTask, getLastTarget, isAutomaticRetry, startHold } from '../attempt';
 import { getLoginInterface } from '../interface-policy';
 import {
@@ -50,7 +50,7 @@ export function handleServerAnswer(
 }
 
 export function enterSearching({ session, attempt }: AttemptData, context: Context): Transition {
-  const tasks: Task[] = [createSearchTask({ session, attempt })];
+  const tasks: Task[] = [createSearchTask({ session, attempt }, context)];
   // On a dead link a search waits for its timeouts, and would miss the link's return meanwhile.
   if (attempt.purpose.type === 'reconnect' && !attempt.hasServerAnswered) {
     tasks.push(createAwaitAnswerTask(session, context.elapsedMs + PROBE_INTERVAL_MS));
@@ -71,6 +71,9 @@ export function enterLoggingIn(
   login: Login,
   context: Context,
 ): Transition {
+  if (needsAvoidedAddress(login.target, context.avoidedAddresses)) {
+    return enterSearching({ session, attempt }, context);
+  }
   const hold = attempt.hold.status === 'available' ? startHold(context) : attempt.hold;
   const data = { session, attempt: { ...attempt, hold } };
   const interfaceConfig = getLoginInterface(data, login, context);
@@ -108,7 +111,10 @@ export function enterConnected(
   );
 }
 
-function createSearchTask({ session, attempt }: AttemptData): SearchTask {
+function createSearchTask(
+  { session, attempt }: AttemptData,
+  { avoidedAddresses }: Context,
+): SearchTask {
   const { purpose, failedLogins, hasServerAnswered } = attempt;
   const rejectedServerIds =
     purpose.type === 'switch' && purpose.excludedServerId ? [purpose.excludedServerId] : [];
@@ -117,6 +123,7 @@ function createSearchTask({ session, attempt }: AttemptData): SearchTask {
     location: session.location,
     excludedServerIds: [...rejectedServerIds, ...failedLogins.map((login) => login.serverId)],
     excludesAvoidedServers: rejectedServerIds.length > 0,
+    avoidedAddresses,
     lastTarget: getLastTarget(session),
     prefersLastTarget: isAutomaticRetry({ session, attempt }) && !hasServerAnswered,
     isFirstSearch:

@@ -65,7 +65,7 @@ export function applyPendingChange(state: ConnectedState, context: Context): Tra
   }
   return isLeavingServer(state)
     ? keepState({ ...state, pendingChange: { ...change, applyAtMs: null } }, [
-        createSearchTask(change),
+        createSearchTask(change, context),
       ])
     : keepTunnel(state);
 }
@@ -134,12 +134,16 @@ function isInterfaceOutdated(
   return !isSameInterface(interfaceConfig, getInterfaceForSource(server.source, context));
 }
 
-function createSearchTask({ location, excludedServerId }: PendingChange): SearchTask {
+function createSearchTask(
+  { location, excludedServerId }: PendingChange,
+  { avoidedAddresses }: Context,
+): SearchTask {
   return {
     type: 'search',
     location,
     excludedServerIds: excludedServerId === null ? [] : [excludedServerId],
     excludesAvoidedServers: excludedServerId !== null,
+    avoidedAddresses,
     lastTarget: null,
     prefersLastTarget: false,
     isFirstSearch: true,
