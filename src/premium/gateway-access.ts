@@ -107,7 +107,11 @@ export function createGatewayAccess(
       }
       const peer = requireBody(result);
       await keys.adoptKeyPair(keyPair);
-      return { ...peer, ...keyPair };
+      return peer;
+    },
+
+    async getPrivateKey() {
+      return store.getState().status === 'active' ? (await keys.getKeyPair()).privateKey : null;
     },
 
     async verifyUntilActive(signal) {

@@ -1,16 +1,6 @@
-import type { PremiumServer } from '@/api/operator-schemas';
+import type { PeerResponse, PremiumServer } from '@/api/operator-schemas';
 
 import type { RequestFailure } from './request-failure';
-
-export interface WireGuardConfig {
-  privateKey: string;
-  publicKey: string;
-  address: string;
-  peerPublicKey: string;
-  endpoint: string;
-  allowedIps: string;
-  dns: string;
-}
 
 /**
  * `notSubscribed`: the subscription does not cover this phone, and its store says why.
@@ -38,7 +28,9 @@ export interface PeerOptions {
 export interface PremiumAccess {
   /** The gateways that are up. Rejects with `PremiumError`, as `provisionPeer` does. */
   listServers(signal?: AbortSignal): Promise<PremiumServer[]>;
-  provisionPeer(serverId: string, options?: PeerOptions): Promise<WireGuardConfig>;
+  provisionPeer(serverId: string, options?: PeerOptions): Promise<PeerResponse>;
+  /** The key of the last `provisionPeer`, which every gateway accepts. Null unless the status is `active`. */
+  getPrivateKey(): Promise<string | null>;
   /** Calls `listener` when the status becomes `active` or leaves it. */
   subscribeToAccess(listener: (isActive: boolean) => void): void;
   /** Verifies once, and again with backoff while a payment can make the subscription active. */
@@ -51,6 +43,7 @@ export interface PremiumAccess {
 export const NO_PREMIUM_ACCESS: PremiumAccess = {
   listServers: () => Promise.reject(new PremiumError('notSubscribed')),
   provisionPeer: () => Promise.reject(new PremiumError('notSubscribed')),
+  getPrivateKey: async () => null,
   subscribeToAccess: () => {},
   verifyUntilActive: async () => {},
   verifyHourly: async () => {},

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { peerResponseSchema } from '@/api/operator-schemas';
 import {
   createPersistentStore,
   type PersistentStore,
@@ -8,24 +9,26 @@ import {
 
 import { hasAddressCollision } from './engine/interface-address';
 import type { Context } from './state-machine/transition';
-import type { ConnectedState, TunnelState } from './state-machine/tunnel-state';
+import type { TunnelState } from './state-machine/tunnel-state';
 
 const serverSchema = z.object({
-  source: z.enum(['free', 'premium']),
   serverId: z.string(),
   countryCode: z.string(),
   latencyMs: z.number().nullable(),
 });
 
-const tunnelSchema = z.object({
-  tunnelId: z.string(),
-  server: serverSchema,
-  /** Null for a gateway, whose target holds a private key. */
-  relay: z.object({ ip: z.string(), port: z.number(), tlsServerName: z.string() }).nullable(),
-});
+const targetSchema = z.discriminatedUnion('source', [
+  serverSchema.extend({
+    source: z.literal('free'),
+    relay: z.object({ ip: z.string(), port: z.number(), tlsServerName: z.string() }),
+  }),
+  serverSchema.extend({ source: z.literal('premium'), wireGuard: peerResponseSchema }),
+]);
 
 const tunnelRecordSchema = z.object({
-  tunnel: tunnelSchema.nullable(),
+  /** The established tunnel, which leads to `lastTarget`. */
+  tunnelId: z.string().nullable(),
+  lastTarget: targetSchema.nullable(),
   since: z.string().datetime().nullable(),
   isAutoConnected: z.boolean(),
   snoozedAtMs: z.number().nullable(),
@@ -45,14 +48,20 @@ export type TunnelRecord = z.infer<typeof tunnelRecordSchema>;
 export function createTunnelRecordStore(services: StorageServices): PersistentStore<TunnelRecord> {
   return createPersistentStore(services, {
     key: 'tern.tunnel',
-    version: 2,
+    version: 3,
     migrations: {
       // Version 1 kept `since` after a disconnect, and no tunnel outlasts an app update.
       1: ({ wireGuardAddress }) => ({ wireGuardAddress }),
+      // Version 2 stored no peer configuration, so only a relay becomes a valid target.
+      2: ({ tunnel, ...fields }) => {
+        const { server, relay } = (tunnel ?? {}) as { server?: object; relay?: unknown };
+        return { ...fields, lastTarget: { ...server, relay } };
+      },
     },
     schema: tunnelRecordSchema,
     defaultValue: {
-      tunnel: null,
+      tunnelId: null,
+      lastTarget: null,
       since: null,
       isAutoConnected: false,
       snoozedAtMs: null,
@@ -81,7 +90,8 @@ export function getTunnelRecord(
   const hadCollision =
     previous.avoidedAddresses !== null || hasAddressCollision(wireGuardAddress, avoidedAddresses);
   return {
-    tunnel: state.name === 'connected' ? describeTunnel(state) : null,
+    tunnelId: state.name === 'connected' ? state.tunnelId : null,
+    lastTarget: session?.lastTarget ?? null,
     since: session?.since ?? null,
     isAutoConnected: (session ?? snooze)?.isAutoConnected ?? false,
     snoozedAtMs: snooze?.snoozedAtMs ?? null,
@@ -89,9 +99,4 @@ export function getTunnelRecord(
     wireGuardAddress: target?.source === 'premium' ? target.wireGuard.address : wireGuardAddress,
     avoidedAddresses: session && hadCollision ? avoidedAddresses : null,
   };
-}
-
-function describeTunnel({ tunnelId, server, session }: ConnectedState): TunnelRecord['tunnel'] {
-  const relay = session.lastTarget?.source === 'free' ? session.lastTarget.relay : null;
-  return { tunnelId, server, relay };
 }

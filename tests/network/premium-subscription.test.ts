@@ -54,3 +54,14 @@ test('a lost tunnel returns to its gateway while the operator API is black-holed
 
   expect(await client.fetchVisibleIp()).toBe(gateway.ip);
 });
+
+test('a restarted process returns to its gateway while the operator API is black-holed', async () => {
+  const { testbed, app, client, gateway } = await startSubscribedApp();
+  await app.connect();
+  await app.kill();
+  await testbed.router.addBlackHole(OPERATOR_API_IP);
+
+  await app.waitForTunnelAfter(async () => app.start());
+
+  expect(await client.fetchVisibleIp()).toBe(gateway.ip);
+});

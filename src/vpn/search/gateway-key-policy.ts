@@ -1,4 +1,3 @@
-import type { WireGuardConfig } from '@/premium/premium-access';
 import type { Clock } from '@/time/clock';
 
 /** After a smaller step, the clock catches up before a login has sent its last handshake. */
@@ -12,7 +11,6 @@ export class GatewayKeyPolicy {
   /** Nothing is known about the timestamps that an earlier process has sent. */
   private isKeySuspect = true;
   private tunnelSignal: AbortSignal | null = null;
-  private publicKey: string | null = null;
   private maxClockOffsetMs = -Infinity;
 
   constructor(private readonly clock: Clock) {}
@@ -24,10 +22,6 @@ export class GatewayKeyPolicy {
     return !this.isTunnelRunning() && (this.isKeySuspect || hasClockMovedBack);
   }
 
-  isUsable({ publicKey }: WireGuardConfig): boolean {
-    return publicKey === this.publicKey && !this.needsNewKey();
-  }
-
   markKeySuspect(): void {
     this.isKeySuspect = !this.isTunnelRunning();
   }
@@ -36,12 +30,9 @@ export class GatewayKeyPolicy {
     this.maxClockOffsetMs = Math.max(this.maxClockOffsetMs, this.getClockOffsetMs());
   }
 
-  recordPeer({ publicKey }: WireGuardConfig): void {
-    if (publicKey !== this.publicKey) {
-      this.publicKey = publicKey;
-      this.isKeySuspect = false;
-      this.maxClockOffsetMs = this.getClockOffsetMs();
-    }
+  recordNewKey(): void {
+    this.isKeySuspect = false;
+    this.maxClockOffsetMs = this.getClockOffsetMs();
   }
 
   /** The tunnel runs until `signal` is aborted. */

@@ -1,5 +1,5 @@
-import type { PremiumServer } from '@/api/operator-schemas';
-import { PremiumError, type PremiumAccess, type WireGuardConfig } from '@/premium/premium-access';
+import type { PeerResponse, PremiumServer } from '@/api/operator-schemas';
+import { PremiumError, type PremiumAccess } from '@/premium/premium-access';
 import { matchesCountry } from '@/settings/location-selection';
 import type { ReadonlyStore } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
@@ -64,6 +64,14 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
     return gateways;
   }
 
+  /** Each search requests the list, so only a session that a new runtime continues can lack one. */
+  function fetchMissingGateways(): void {
+    const isDue = clock.getElapsedMs() - lastListRequestAtMs >= LIST_RETRY_INTERVAL_MS;
+    if (gatewaysById.size === 0 && isDue) {
+      void fetchGateways().catch(convertPremiumError);
+    }
+  }
+
   async function measureLatencyMs(serverId: string): Promise<number | null> {
     const gateway = gatewaysById.get(serverId);
     return gateway ? gatewayProbes.measureLatencyMs(gateway) : null;
@@ -78,8 +86,8 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
     target: GatewayTarget,
     request: SearchRequest,
   ): Promise<GatewayTarget | null> {
-    const { serverId, wireGuard } = target;
-    if (!keyPolicy.isUsable(wireGuard) || listDemotedServerIds(request).includes(serverId)) {
+    const { serverId } = target;
+    if (keyPolicy.needsNewKey() || listDemotedServerIds(request).includes(serverId)) {
       return null;
     }
     const timeoutMs = PACKET_LOSS_ALLOWANCE_MS + 2 * (target.latencyMs ?? 0);
@@ -95,12 +103,14 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
   async function provisionPeer(
     serverId: string,
     avoidedAddresses: string[],
-  ): Promise<WireGuardConfig> {
+  ): Promise<PeerResponse> {
     let replacedAddress: string | undefined;
     for (let requestCount = 0; requestCount < MAX_PEER_REQUEST_COUNT; requestCount += 1) {
       const replacesKey = keyPolicy.needsNewKey();
       const peer = await premium.provisionPeer(serverId, { replacesKey, replacedAddress });
-      keyPolicy.recordPeer(peer);
+      if (replacesKey) {
+        keyPolicy.recordNewKey();
+      }
       if (!isAddressAmong(peer.address, avoidedAddresses)) {
         return peer;
       }
@@ -175,9 +185,9 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
     },
 
     async probeTarget(target) {
-      // An answer leads to a login with `target`'s key.
+      // An answer leads to a login with the current key.
       const hasAnswered = (await measureLatencyMs(target.serverId)) !== null;
-      return hasAnswered && target.source === 'premium' && keyPolicy.isUsable(target.wireGuard);
+      return hasAnswered && !keyPolicy.needsNewKey();
     },
 
     async probeReference(selectedCountry, excludedServerId) {
@@ -190,16 +200,11 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
       return reference !== undefined && (await measureLatencyMs(reference.id)) !== null;
     },
 
-    refreshStaleServers() {
-      const isDue = clock.getElapsedMs() - lastListRequestAtMs >= LIST_RETRY_INTERVAL_MS;
-      // Each search requests the list, so probes need one only when none has arrived yet.
-      if (gatewaysById.size === 0 && isDue) {
-        void fetchGateways().catch(convertPremiumError);
-      }
-    },
+    refreshStaleServers: fetchMissingGateways,
 
     maintainSession(signal) {
       keyPolicy.recordTunnel(signal);
+      fetchMissingGateways();
       return premium.verifyHourly(signal);
     },
 

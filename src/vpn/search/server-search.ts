@@ -1,4 +1,4 @@
-import type { WireGuardConfig } from '@/premium/premium-access';
+import type { PeerResponse } from '@/api/operator-schemas';
 import { FASTEST } from '@/settings/settings-store';
 
 import { isAddressAmong } from '../engine/interface-address';
@@ -12,9 +12,9 @@ export interface ServerSummary {
   latencyMs: number | null;
 }
 
-/** A server, with everything that is needed to start a tunnel to it. */
+/** A server, with what a tunnel to it needs. It is stored, so it holds no secret. */
 export type TunnelTarget = ServerSummary &
-  ({ source: 'free'; relay: RelayEndpoint } | { source: 'premium'; wireGuard: WireGuardConfig });
+  ({ source: 'free'; relay: RelayEndpoint } | { source: 'premium'; wireGuard: PeerResponse });
 
 export type SearchFailureCause =
   | 'serverListUnavailable'

@@ -11,7 +11,8 @@ import {
 import { getInterfaceForSource } from './interface-policy';
 import { enterState, type Context, type Transition } from './transition';
 import { beginAttempt, enterConnected } from './transitions/attempt-steps';
-import { enterIdle, resumeSession } from './transitions/session-lifecycle';
+import { enterCheckingConsent, enterIdle } from './transitions/session-lifecycle';
+import type { Session } from './tunnel-state';
 
 /** Continues what an earlier runtime or process was doing. */
 export function enterInitialState(
@@ -20,13 +21,17 @@ export function enterInitialState(
   context: Context,
 ): Transition {
   const { isSessionRequested, resumeAtMs } = snapshot.startupPlan;
-  const { isAutoConnected, dismissedWifiId } = record;
+  const { isAutoConnected, since, lastTarget, dismissedWifiId } = record;
+  const restored = {
+    session: { ...createSession(isAutoConnected, context), since, lastTarget },
+    attempt: createAttempt(IMMEDIATE_RECONNECT),
+  };
 
   // An open interface proves consent, and must not close for a check of it.
   if (snapshot.interfaceConfig && isSessionRequested) {
-    const session = { ...createSession(isAutoConnected, context), since: record.since };
-    const attempt = createAttempt(IMMEDIATE_RECONNECT);
-    return adoptTunnel(snapshot, record, context) ?? beginAttempt({ session, attempt }, context);
+    const isRecordedTunnel = snapshot.tunnelId === record.tunnelId;
+    const adoption = isRecordedTunnel ? adoptTunnel(snapshot, restored.session, context) : null;
+    return adoption ?? beginAttempt(restored, context);
   }
   // Native code has blocked for a tap on the tile, so `record` describes an earlier session.
   if (snapshot.interfaceConfig) {
@@ -39,23 +44,20 @@ export function enterInitialState(
     return enterState({ name: 'snoozed', snoozedAtMs, resumeAtMs, isForSignIn, isAutoConnected });
   }
   return isSessionRequested
-    ? resumeSession(isAutoConnected, context)
+    ? enterCheckingConsent({ next: restored, isUnattended: true })
     : enterIdle({ name: 'idle', stopReason: null, dismissedWifiId }, context);
 }
 
-/** Returns null unless the engine runs the recorded tunnel, and it fits the current settings. */
+/** Returns null unless the engine runs a tunnel that fits the current settings. */
 function adoptTunnel(
   { tunnelId, interfaceConfig }: EngineSnapshot,
-  record: TunnelRecord,
+  session: Session,
   context: Context,
 ): Transition | null {
-  if (!record.tunnel || record.tunnel.tunnelId !== tunnelId || !interfaceConfig) {
+  const server = session.lastTarget;
+  if (!server || !tunnelId || !interfaceConfig) {
     return null;
   }
-  const { isAutoConnected, since } = record;
-  const { server, relay } = record.tunnel;
-  const lastTarget = relay && { ...server, source: 'free' as const, relay };
-  const session = { ...createSession(isAutoConnected, context), since, lastTarget };
   const fitsSettings =
     context.settingsStatus === 'loaded' &&
     isInLocation(server, session.location) &&

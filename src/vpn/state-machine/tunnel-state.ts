@@ -154,7 +154,6 @@ export interface Session {
   location: LocationSelection;
   /** ISO time of the first connection. */
   since: string | null;
-  /** Null for a paid tunnel from an earlier runtime, whose target holds a key and is not stored. */
   lastTarget: TunnelTarget | null;
   /** The last time that a server ended a tunnel. */
   serverClose: { serverId: string; closedAtMs: number } | null;

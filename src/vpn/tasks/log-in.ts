@@ -1,4 +1,5 @@
-import type { TunnelResult, VpnEngine } from '../engine/vpn-engine';
+import type { TaskContext } from './task-context';
+import type { TunnelResult } from '../engine/vpn-engine';
 import type { TunnelTarget } from '../search/server-search';
 
 /** VPN Gate's public login, the same on every relay. */
@@ -15,10 +16,10 @@ const TIMEOUTS = {
   wireGuard: { baseMs: 12_000, roundTripCount: 4 },
 };
 
-export function logIn(
-  engine: VpnEngine,
+export async function logIn(
   tunnelId: string,
   target: TunnelTarget,
+  { engine, premium, signal }: TaskContext,
 ): Promise<TunnelResult> {
   function getTimeoutMs(phase: keyof typeof TIMEOUTS): number {
     const { baseMs, roundTripCount } = TIMEOUTS[phase];
@@ -36,7 +37,14 @@ export function logIn(
       dnsTimeoutMs: getTimeoutMs('dns'),
     });
   }
-  const { privateKey, peerPublicKey, endpoint, allowedIps } = target.wireGuard;
+  const privateKey = await premium.getPrivateKey();
+  if (signal.aborted) {
+    return { ok: false, reason: 'cancelled' };
+  }
+  if (privateKey === null) {
+    return { ok: false, reason: 'loginRejected' };
+  }
+  const { peerPublicKey, endpoint, allowedIps } = target.wireGuard;
   return engine.startWireGuardTunnel({
     tunnelId,
     privateKey,

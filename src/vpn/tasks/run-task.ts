@@ -31,7 +31,7 @@ export async function runTask(task: Task, context: TaskContext): Promise<void> {
     case 'logIn':
       return sendReport({
         type: 'loginFinished',
-        result: await logIn(context.engine, task.tunnelId, task.target),
+        result: await logIn(task.tunnelId, task.target, context),
       });
     case 'diagnoseStall':
       return diagnoseStall(task, context);

@@ -1,4 +1,5 @@
 import { createAppRuntime, type AppRuntime } from '@/runtime/app-runtime';
+import { createTunnelRecordStore } from '@/vpn/tunnel-record';
 
 import { createFakeServices } from '../../../dev/fakes/fake-services';
 import { MemoryStorage } from '../../../dev/fakes/memory-storage';
@@ -100,6 +101,37 @@ const RELEASED_RECORDS = [
   },
 ];
 
+/** The records that release 1.1.0 added or changed. */
+const LATER_RECORDS = [
+  {
+    key: 'tern.serverList',
+    version: 2,
+    readValue: (runtime: AppRuntime) => runtime.serverList.cache.getState(),
+    data: {
+      fetchedAt: '2027-01-01T00:00:00.000Z',
+      servers: [RELEASED_RELAY],
+      unlistedServers: [
+        { ...RELEASED_RELAY, id: 'vpn8@192.0.2.8', hostName: 'vpn8', ip: '192.0.2.8' },
+      ],
+      networkId: 'wifi',
+    },
+  },
+  {
+    key: 'tern.eventLog',
+    version: 1,
+    readValue: (runtime: AppRuntime) => runtime.eventLog.store.getState(),
+    data: {
+      entries: [
+        { at: '2027-01-01T00:00:00.000Z', event: { type: 'tunnelStalled' } },
+        {
+          at: '2027-01-01T00:00:04.000Z',
+          event: { type: 'failure', operation: 'probe', cause: 'timeout', count: 3 },
+        },
+      ],
+    },
+  },
+];
+
 function createReleasedStorage() {
   const storage = new MemoryStorage();
   storage.values.set('tern.purchaseToken', PURCHASE_TOKEN);
@@ -114,6 +146,12 @@ async function startRuntimeWithStorage(storage: MemoryStorage) {
   const runtime = createAppRuntime({ ...fakes, secureStorage: storage });
   await runtime.ready;
   return runtime;
+}
+
+function startRuntimeWithRecord(key: string, version: number, data: object) {
+  const storage = createReleasedStorage();
+  storage.values.set(key, JSON.stringify({ version, data }));
+  return startRuntimeWithStorage(storage);
 }
 
 async function startRuntimeWithCorruptRecord(key: string) {
@@ -132,8 +170,16 @@ test.each(RELEASED_RECORDS)(
   },
 );
 
+test.each(LATER_RECORDS)(
+  '$key version $version loads with every field',
+  async ({ key, version, readValue, data }) => {
+    const runtime = await startRuntimeWithRecord(key, version, data);
+
+    expect(readValue(runtime)).toMatchObject(data);
+  },
+);
+
 test('tern.tunnel version 1 keeps the paid address', async () => {
-  const storage = createReleasedStorage();
   const data = {
     tunnelId: '1798761600000-1',
     wireGuardAddress: '100.80.0.2/32',
@@ -143,11 +189,41 @@ test('tern.tunnel version 1 keeps the paid address', async () => {
     latencyMs: null,
     since: '2027-01-01T00:00:00.000Z',
   };
-  storage.values.set('tern.tunnel', JSON.stringify({ version: 1, data }));
 
-  const { connection } = await startRuntimeWithStorage(storage);
+  const { connection } = await startRuntimeWithRecord('tern.tunnel', 1, data);
 
   expect(connection.machine.getState().context.wireGuardAddress).toBe('100.80.0.2/32');
+});
+
+describe('tern.tunnel version 2', () => {
+  const server = { source: 'free', serverId: 'vpn7@192.0.2.7', countryCode: 'KR', latencyMs: 38 };
+  const relay = { ip: '192.0.2.7', port: 995, tlsServerName: 'vpn7.opengw.net' };
+  const sessionFields = {
+    since: '2027-01-01T00:00:00.000Z',
+    isAutoConnected: true,
+    snoozedAtMs: 1798761600000,
+    dismissedWifiId: '12-441001902093',
+    wireGuardAddress: '100.80.0.2/32',
+  };
+
+  async function loadRecord(tunnel: object | null) {
+    const storage = new MemoryStorage();
+    const data = { ...sessionFields, tunnel };
+    storage.values.set('tern.tunnel', JSON.stringify({ version: 2, data }));
+    const store = createTunnelRecordStore({ storage, clock: new ManualClock() });
+    await store.load();
+    return store.getState();
+  }
+
+  test('keeps the session', async () => {
+    expect(await loadRecord(null)).toMatchObject({ ...sessionFields, lastTarget: null });
+  });
+
+  test("keeps the session's relay", async () => {
+    const { lastTarget } = await loadRecord({ tunnelId: '1798761600000-4', server, relay });
+
+    expect(lastTarget).toEqual({ ...server, relay });
+  });
 });
 
 test.each([

@@ -6,7 +6,13 @@ import {
   startSubscribedRuntime,
   ZURICH_IP,
 } from '../premium/premium-runtime';
-import { HOUR_MS, MINUTE_MS, restartProcess, type TestRuntime } from '../support/test-runtime';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  restartProcess,
+  restartRuntime,
+  type TestRuntime,
+} from '../support/test-runtime';
 
 /** The only sample gateway of its country. */
 const SWITZERLAND = { selectedCountry: 'CH' };
@@ -25,6 +31,18 @@ function endOutage(app: TestRuntime) {
 describe('a silent tunnel', () => {
   test('fails over when only another gateway answers', async () => {
     const app = await startPaidConnection();
+    app.engine.behavior.getServerBehavior = (ip) =>
+      ip === FRANKFURT_IP ? { probeFailure: 'timeout' } : {};
+
+    app.engine.setTunnelStalled(true);
+    await app.clock.advanceBy(3_000);
+
+    expect(app.engine.tunnel?.ip).toBe(BERLIN_IP);
+  });
+
+  test('fails over in a runtime that has taken it over', async () => {
+    const app = await restartRuntime(await startPaidConnection());
+    await app.clock.advanceBy(MINUTE_MS);
     app.engine.behavior.getServerBehavior = (ip) =>
       ip === FRANKFURT_IP ? { probeFailure: 'timeout' } : {};
 
@@ -99,6 +117,29 @@ describe('while the operator API does not respond', () => {
       expect(app.engine.tunnel?.ip).toBe(FRANKFURT_IP);
     },
   );
+
+  test("a new process returns to the session's gateway", async () => {
+    const previousApp = await startPaidConnection();
+    previousApp.operator.behavior.responseDelayMs = Infinity;
+
+    const app = await restartProcess(previousApp);
+    await app.clock.advanceBy(1_000);
+
+    expect(app.engine.tunnel?.ip).toBe(FRANKFURT_IP);
+  });
+});
+
+test("a new process does not log in to the session's gateway without a subscription", async () => {
+  const previousApp = await startPaidConnection();
+  previousApp.storage.values.delete('tern.subscription');
+  previousApp.fakes.secureStorage.values.clear();
+  previousApp.operator.behavior.isRevoked = true;
+
+  const app = await restartProcess(previousApp);
+  await app.advanceUntilStable();
+
+  expect(app.getState().errorCode).toBe('subscriptionExpired');
+  expect(app.engine.startedIps).toEqual([FRANKFURT_IP]);
 });
 
 describe('the WireGuard key', () => {
@@ -122,12 +163,14 @@ describe('the WireGuard key', () => {
     expect(listKeyChanges()).toEqual([true]);
   });
 
-  test('is replaced by a new process', async () => {
+  test('is replaced by a new process after a gateway has ignored it', async () => {
     const { app, listKeyChanges } = await startRecordingKeys();
+    app.engine.behavior.getServerBehavior = () =>
+      listKeyChanges().at(-1) ? {} : { tunnelFailure: 'noTraffic' };
 
     await (await restartProcess(app)).advanceUntilStable();
 
-    expect(listKeyChanges()).toEqual([true]);
+    expect(listKeyChanges()).toEqual([false, true]);
   });
 
   test('is replaced in a reconnect after the clock was set back', async () => {

@@ -91,8 +91,6 @@ function completeLogin(state: LoggingInState, context: Context): Transition {
     return enterLoggingIn(state, { target, evidence: 'trialLogin' }, context);
   }
 
-  const { source, serverId, countryCode, latencyMs } = target;
-  const server = { source, serverId, countryCode, latencyMs };
   const since = state.session.since ?? new Date(context.nowMs).toISOString();
   const session = { ...state.session, since, lastTarget: target };
   return prependEffects(
@@ -100,7 +98,7 @@ function completeLogin(state: LoggingInState, context: Context): Transition {
       ...listFailureMarks(state),
       { type: 'saveSettings', changes: { volunteerNoticeDismissed: true } },
     ],
-    enterConnected({ session, server, tunnelId, interfaceConfig }),
+    enterConnected({ session, server: target, tunnelId, interfaceConfig }),
   );
 }
 
