@@ -1,7 +1,9 @@
+import type { LocationSelection } from '@/settings/location-selection';
+
 import type { FailureCode } from '../connection-state';
 import { isAutomaticRetry } from './attempt';
 import type { AttemptData } from './tunnel-state';
-import type { NetworkState } from '../engine/vpn-engine';
+import type { FailureReason, NetworkState } from '../engine/vpn-engine';
 import { getNoServerCause, type SearchFailureCause } from '../search/server-search';
 
 /** One relay that forwards nothing is common. Several in a row point to the DNS servers. */
@@ -22,7 +24,11 @@ export function getFailureCode(
 ): FailureCode {
   const { failedLogins, hasServerAnswered } = data.attempt;
   const isOperatorCause = cause === 'subscriptionExpired' || cause === 'operatorUnreachable';
-  const code = failedLogins.length === 0 || isOperatorCause ? cause : getLoginFailureCode(data);
+  const reasons = failedLogins.flatMap((login) => (login.cause === 'link' ? [] : login.reason));
+  const code =
+    reasons.length === 0 || isOperatorCause
+      ? cause
+      : getLoginFailureCode(reasons, data.session.location);
 
   if (!network.isValidated && !hasServerAnswered && SILENT_NETWORK_CODES.includes(code)) {
     return 'noInternet';
@@ -30,8 +36,7 @@ export function getFailureCode(
   return code === 'noServersReachable' && isAutomaticRetry(data) ? 'reconnectFailed' : code;
 }
 
-function getLoginFailureCode({ session: { location }, attempt }: AttemptData): FailureCode {
-  const reasons = attempt.failedLogins.map((login) => login.reason);
+function getLoginFailureCode(reasons: FailureReason[], location: LocationSelection): FailureCode {
   if (location.selectedSource === 'premium') {
     // The operator lists only gateways that are up, so unanswered handshakes mean blocked UDP.
     return reasons.includes('dnsUnanswered') ? 'dnsUnreachable' : 'noServersReachable';

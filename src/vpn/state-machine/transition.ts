@@ -44,7 +44,7 @@ export type Task =
   | { type: 'readSettings' }
   | SearchTask
   | AwaitAnswerTask
-  | { type: 'logIn'; tunnelId: string; target: TunnelTarget }
+  | LogInTask
   | DiagnoseStallTask
   | { type: 'lookUpPublicIp' }
   | { type: 'maintainSession'; source: ServerSummary['source'] }
@@ -61,6 +61,13 @@ export interface SearchTask {
   lastTarget: TunnelTarget | null;
   prefersLastTarget: boolean;
   isFirstSearch: boolean;
+}
+
+export interface LogInTask {
+  type: 'logIn';
+  tunnelId: string;
+  target: TunnelTarget;
+  failedLoginCount: number;
 }
 
 export interface DiagnoseStallTask {

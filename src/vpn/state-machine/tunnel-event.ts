@@ -44,7 +44,8 @@ export type Report =
   | { type: 'batchStarted'; candidateCount: number }
   | { type: 'searchFinished'; result: SearchResult }
   | { type: 'serverAnswered'; isLastServer: boolean }
-  | { type: 'loginFinished'; result: TunnelResult }
+  /** `hasProbePassed`: the server answered a probe while the login was pending. */
+  | { type: 'loginFinished'; result: TunnelResult; hasProbePassed: boolean }
   | { type: 'serverFoundDead' }
   | { type: 'sessionExpired' }
   | { type: 'publicIpResolved'; publicIp: string | null }

@@ -170,8 +170,15 @@ export interface Attempt {
   purpose: Purpose;
   hasConsent: boolean;
   hasServerAnswered: boolean;
-  failedLogins: { serverId: string; reason: FailureReason }[];
+  failedLogins: FailedLogin[];
   hold: TrafficHold;
+}
+
+export interface FailedLogin {
+  serverId: string;
+  reason: FailureReason;
+  /** `unknown` for a silent gateway that had not answered the search's probe either. */
+  cause: 'server' | 'link' | 'unknown';
 }
 
 /** Decides how an attempt is shown, and what follows when it fails. */

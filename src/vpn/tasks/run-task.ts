@@ -29,10 +29,7 @@ export async function runTask(task: Task, context: TaskContext): Promise<void> {
     case 'awaitAnswer':
       return awaitAnswer(task, context);
     case 'logIn':
-      return sendReport({
-        type: 'loginFinished',
-        result: await logIn(task.tunnelId, task.target, context),
-      });
+      return logIn(task, context);
     case 'diagnoseStall':
       return diagnoseStall(task, context);
     case 'lookUpPublicIp':

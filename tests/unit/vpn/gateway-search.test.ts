@@ -102,4 +102,14 @@ describe('on a network that blocks UDP', () => {
 
     expect(app.engine.startedIps).toHaveLength(3);
   });
+
+  test('only the first gateway gets time for three handshakes', async () => {
+    const app = await startSubscribedRuntime(FASTEST_PREMIUM);
+    const { calls } = jest.spyOn(app.engine, 'startWireGuardTunnel').mock;
+
+    await connectWithoutUdp(app);
+
+    const handshakeCounts = calls.map(([{ timeoutMs }]) => Math.ceil(timeoutMs / 5_000));
+    expect(handshakeCounts).toEqual([3, 2, 2]);
+  });
 });

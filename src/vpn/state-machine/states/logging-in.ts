@@ -1,6 +1,6 @@
 import { isSameInterface } from '../../engine/interface-config';
-import type { FailureReason } from '../../engine/vpn-engine';
 import { getNoServerCause } from '../../search/server-search';
+import { createFailedLogin } from '../failed-logins';
 import { getLoginInterface } from '../interface-policy';
 import {
   keepState,
@@ -19,13 +19,12 @@ import { failAttempt } from '../transitions/attempt-failure';
 import { enterConnected, enterLoggingIn, enterSearching } from '../transitions/attempt-steps';
 import { endSession } from '../transitions/session-lifecycle';
 import type { Report, TunnelEvent } from '../tunnel-event';
-import type { LoggingInState } from '../tunnel-state';
+import type { FailedLogin, LoggingInState } from '../tunnel-state';
 
 /** Bounds an attempt on a network that lets TLS through and breaks every tunnel. */
 const MAX_LOGIN_COUNT = 8;
 /** Makes the next attempt start with other servers than the ones that have just failed. */
 const FAILED_LOGIN_AVOIDANCE_MS = 2 * 60_000;
-const SILENCE_REASONS: FailureReason[] = ['timeout', 'unreachable', 'noTraffic'];
 
 export function handleLoggingIn(
   state: LoggingInState,
@@ -70,14 +69,16 @@ function restartOnNewInterface(transition: Transition, context: Context): Transi
 
 function handleReport(state: LoggingInState, report: Report, context: Context): Transition {
   switch (report.type) {
-    case 'loginFinished':
-      return report.result.ok
+    case 'loginFinished': {
+      const { result, hasProbePassed } = report;
+      return result.ok
         ? completeLogin(state, context)
-        : tryNextServer(state, report.result.reason, context);
+        : tryNextServer(state, createFailedLogin(state, result.reason, hasProbePassed), context);
+    }
     // The drop event can overtake the login's result.
     case 'tunnelDropped':
       return report.tunnelId === state.tunnelId
-        ? tryNextServer(state, report.reason, context)
+        ? tryNextServer(state, createFailedLogin(state, report.reason, false), context)
         : keepState(state);
     default:
       return keepState(state);
@@ -104,27 +105,24 @@ function completeLogin(state: LoggingInState, context: Context): Transition {
 
 /** Only a successful login shows that earlier failures were the servers' and not the network's. */
 function listFailureMarks({ attempt: { failedLogins }, login }: LoggingInState): ImmediateEffect[] {
-  // Each server had just passed a probe, so several silent ones point to an outage of the link.
-  const hadOutage =
-    failedLogins.filter(({ reason }) => SILENCE_REASONS.includes(reason)).length > 1;
-  return hadOutage
-    ? []
-    : failedLogins.map(({ serverId }) => ({
-        type: 'markServerFailed',
-        source: login.target.source,
-        serverId,
-      }));
+  return failedLogins
+    .filter(({ cause }) => cause === 'server')
+    .map(({ serverId }) => ({ type: 'markServerFailed', source: login.target.source, serverId }));
 }
 
-function tryNextServer(state: LoggingInState, reason: FailureReason, context: Context): Transition {
+function tryNextServer(
+  state: LoggingInState,
+  failedLogin: FailedLogin,
+  context: Context,
+): Transition {
   const { session, attempt, login } = state;
   // That login's timeouts came from an earlier link, so the search may choose the server again.
   if (login.evidence === 'lastTunnel') {
     return enterSearching(state, context);
   }
 
-  const { serverId } = login.target;
-  const failedLogins = [...attempt.failedLogins, { serverId, reason }];
+  const { serverId } = failedLogin;
+  const failedLogins = [...attempt.failedLogins, failedLogin];
   const data = { session, attempt: { ...attempt, failedLogins } };
   return prependEffects(
     [{ type: 'avoidServer', serverId, durationMs: FAILED_LOGIN_AVOIDANCE_MS }],

@@ -2,6 +2,7 @@
 import { PROBE_INTERVAL_MS } from '../../retry-policy';
 import { needsAvoidedAddress, type TunnelTarget } from '../../search/server-search';
 import { createAwaitAnswerTask, getLastTarget, isAutomaticRetry, startHold } from '../attempt';
+import { listExhaustedServerIds } from '../failed-logins';
 import { getLoginInterface } from '../interface-policy';
 import {
   enterState,
@@ -79,7 +80,12 @@ export function enterLoggingIn(
   const interfaceConfig = getLoginInterface(data, login, context);
   const tunnelId = context.newTunnelId;
   return enterState({ name: 'loggingIn', ...data, login, tunnelId, interfaceConfig }, [
-    { type: 'logIn', tunnelId, target: login.target },
+    {
+      type: 'logIn',
+      tunnelId,
+      target: login.target,
+      failedLoginCount: attempt.failedLogins.length,
+    },
   ]);
 }
 
@@ -121,7 +127,7 @@ function createSearchTask(
   return {
     type: 'search',
     location: session.location,
-    excludedServerIds: [...rejectedServerIds, ...failedLogins.map((login) => login.serverId)],
+    excludedServerIds: [...rejectedServerIds, ...listExhaustedServerIds(failedLogins)],
     excludesAvoidedServers: rejectedServerIds.length > 0,
     avoidedAddresses,
     lastTarget: getLastTarget(session),
