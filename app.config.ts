@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   android: {
     package: 'app.tern.vpn',
-    versionCode: 2,
+    versionCode: 3,
     adaptiveIcon: {
       backgroundImage: './assets/adaptive-icon-background.png',
       foregroundImage: './assets/adaptive-icon-foreground.png',
