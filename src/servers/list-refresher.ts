@@ -37,8 +37,8 @@ export interface ListRefresher {
    */
   pauseDownload(durationMs: number): void;
   resumeDownload(): void;
-  /** False while the list may be filling the link's queue, which adds to every round trip. */
-  isLinkIdle(): boolean;
+  /** False if the list may have filled the link's queue after the elapsed time `timeMs`. */
+  isLinkIdleSince(timeMs: number): boolean;
   waitUntilLinkIdle(): Promise<void>;
 }
 
@@ -122,7 +122,7 @@ export function createListRefresher(
   return {
     refreshState,
     resumeDownload: () => requestGate.open(),
-    isLinkIdle: () => idleLinkGate.isOpen,
+    isLinkIdleSince: (timeMs) => idleLinkGate.isOpenSince(timeMs),
     waitUntilLinkIdle: () => idleLinkGate.waitUntilOpen(),
 
     pauseDownload(durationMs) {

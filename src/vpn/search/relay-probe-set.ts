@@ -59,14 +59,20 @@ export class RelayProbeSet {
     return newServers.length > 0;
   }
 
-  /** Lowers the latency of `bestProbe`, if its relay now answers sooner. */
+  /**
+   * Lowers the latency of `bestProbe`, if a TCP handshake now takes less. That saves the round trips
+   * of TLS, but SoftEther blocks an address after 60 connections without TLS, less two for each
+   * login. Call it at most twice in a search.
+   */
   async remeasureBestProbe(timeoutMs: number): Promise<void> {
-    const probe = this.bestProbe;
-    if (probe && !this.signal.aborted) {
-      this.lowerLatency(
-        probe.server,
-        await this.services.prober.remeasureLatency(probe, timeoutMs),
-      );
+    const server = this.bestProbe?.server;
+    if (!server || this.signal.aborted) {
+      return;
+    }
+    const { ip, port } = server;
+    const result = await this.services.engine.probeGateway({ ip, port }, timeoutMs);
+    if (result.ok) {
+      this.lowerLatency(server, result.latencyMs);
     }
   }
 

@@ -13,6 +13,8 @@ export const PROBE_SOFT_TIMEOUT_MS = 3_000;
 export const PROBE_TIMEOUT_MS = 12_000;
 /** Half of the time for which the engine keeps a passing probe's socket for the login. */
 const REUSE_DURATION_MS = 5_000;
+/** A download that ends this soon after a probe's start adds at most as much to its latency. */
+const LATENCY_TOLERANCE_MS = 10;
 
 export interface RelayServices {
   engine: VpnEngine;
@@ -81,7 +83,6 @@ export class RelayProber {
   async startProbe(server: Server): Promise<ProbeOutcome> {
     const { engine, serverList, network, clock } = this.services;
     const link = network.getState();
-    const wasLinkIdle = serverList.isLinkIdle();
     const startedAtMs = clock.getElapsedMs();
     const result = await engine.probeRelay(getRelayEndpoint(server), PROBE_TIMEOUT_MS);
     const durationMs = clock.getElapsedMs() - startedAtMs;
@@ -91,7 +92,7 @@ export class RelayProber {
 
     const outcome: ProbeOutcome = { ...result, server, durationMs };
     if (outcome.ok) {
-      const isLatencyReliable = wasLinkIdle && serverList.isLinkIdle();
+      const isLatencyReliable = serverList.isLinkIdleSince(startedAtMs + LATENCY_TOLERANCE_MS);
       serverList.recordProbe(server.id, isLatencyReliable ? outcome.latencyMs : null);
       if (!isLatencyReliable) {
         outcome.idleLatencyMs = this.recordIdleLatency(outcome, link).catch((error: unknown) => {
@@ -106,21 +107,14 @@ export class RelayProber {
     return outcome;
   }
 
-  /** Times another TCP handshake with the relay, and returns the lower of the two latencies. */
-  async remeasureLatency({ server, latencyMs }: PassedProbe, timeoutMs: number): Promise<number> {
-    const { ip, port } = server;
-    // A gateway's probe is TCP alone, so it leaves the relay's cached TLS connection in place.
-    const result = await this.services.engine.probeGateway({ ip, port }, timeoutMs);
-    return result.ok ? Math.min(latencyMs, result.latencyMs) : latencyMs;
-  }
-
   private async recordIdleLatency(probe: PassedProbe, link: NetworkState): Promise<number> {
-    const { serverList, network } = this.services;
+    const { engine, serverList, network } = this.services;
     await serverList.waitUntilLinkIdle();
     if (!isSameLink(link, network.getState())) {
       return probe.latencyMs;
     }
-    const latencyMs = await this.remeasureLatency(probe, PROBE_SOFT_TIMEOUT_MS);
+    const result = await engine.probeRelay(getRelayEndpoint(probe.server), PROBE_TIMEOUT_MS);
+    const latencyMs = Math.min(probe.latencyMs, result.ok ? result.latencyMs : Infinity);
     if (isSameLink(link, network.getState())) {
       serverList.recordLatency(probe.server.id, latencyMs);
     }

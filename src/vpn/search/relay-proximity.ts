@@ -12,7 +12,7 @@ import type { RelayProbeSet } from './relay-probe-set';
 const NEAR_LATENCY_MS = 100;
 export const NEAR_PROBE_DURATION_MS = 400;
 
-/** A list host that is farther than the relay can still be sending during the first one. */
+/** A list host that is farther than the relay can still be sending during the first handshake. */
 const MAX_REMEASUREMENT_COUNT = 2;
 const REMEASUREMENT_TIMEOUT_MS = 2 * NEAR_LATENCY_MS;
 

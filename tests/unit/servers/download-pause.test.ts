@@ -9,6 +9,10 @@ async function pauseEverySecond({ serverList, clock }: TestRuntime) {
   }
 }
 
+function isLinkIdle({ serverList, clock }: TestRuntime) {
+  return serverList.isLinkIdleSince(clock.getElapsedMs());
+}
+
 describe('a pause', () => {
   test('stops the sender', async () => {
     const app = await startRuntime();
@@ -74,7 +78,7 @@ describe('the link', () => {
   test('is idle as soon as the list is complete', async () => {
     const app = await startRuntimeWithList();
 
-    expect(app.serverList.isLinkIdle()).toBe(true);
+    expect(isLinkIdle(app)).toBe(true);
   });
 
   test('is idle while a blocked list host sends nothing', async () => {
@@ -83,7 +87,7 @@ describe('the link', () => {
 
     await startSlowRefresh(app);
 
-    expect(app.serverList.isLinkIdle()).toBe(true);
+    expect(isLinkIdle(app)).toBe(true);
   });
 
   test.each([
@@ -96,6 +100,6 @@ describe('the link', () => {
     app.serverList.pauseDownload(MINUTE_MS);
     await app.clock.advanceBy(elapsedMs);
 
-    expect(app.serverList.isLinkIdle()).toBe(expected);
+    expect(isLinkIdle(app)).toBe(expected);
   });
 });

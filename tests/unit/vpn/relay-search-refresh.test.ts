@@ -74,6 +74,18 @@ describe('a tap during a refresh', () => {
     },
   );
 
+  test('opens at most two connections without TLS', async () => {
+    const app = await startMeasuredRuntime(NEAR_LATENCY_MS);
+    setLinkLatency(app, FAR_LATENCY_MS);
+    const probeGateway = jest.spyOn(app.engine, 'probeGateway');
+    await startSlowRefresh(app);
+
+    await app.connect();
+    await app.clock.advanceBy(MINUTE_MS);
+
+    expect(probeGateway).toHaveBeenCalledTimes(2);
+  });
+
   test('leaves the download running when the relays were far', async () => {
     const app = await startMeasuredRuntime(FAR_LATENCY_MS);
     await startSlowRefresh(app);
@@ -131,12 +143,21 @@ describe('a latency that is measured after the download', () => {
 
   test('is not measured from another network', async () => {
     const app = await searchDuringRefresh();
-    const probeGateway = jest.spyOn(app.engine, 'probeGateway');
+    const probeCount = app.engine.probedIps.length;
 
     app.engine.setNetwork(NETWORKS.mobile);
     await app.clock.advanceBy(5_000);
 
-    expect(probeGateway).not.toHaveBeenCalled();
+    expect(app.engine.probedIps).toHaveLength(probeCount);
+  });
+
+  test('is not needed for the rows of the last chunk', async () => {
+    const app = await startRuntime();
+
+    await app.connect();
+    await app.clock.advanceBy(MINUTE_MS);
+
+    expect(app.engine.probedIps).toEqual([...new Set(app.engine.probedIps)]);
   });
 });
 
