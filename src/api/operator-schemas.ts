@@ -70,7 +70,7 @@ export const peerResponseSchema = z.object({
   dns: z.string().min(1),
 });
 
-const premiumServerSchema = z.object({
+export const premiumServerSchema = z.object({
   id: serverIdSchema,
   countryCode: z.string().regex(/^[A-Z]{2}$/, 'must be an ISO 3166-1 alpha-2 code'),
   city: z.string(),

@@ -61,7 +61,8 @@ export class WireGuardKeys {
       return privateKey.success ? deriveKeyPair(decodeKey(privateKey.data)) : this.getNextKeyPair();
     } catch {
       console.warn(`Failed to read ${PRIVATE_KEY_STORAGE_KEY}; using a temporary key pair`);
-      return this.generateKeyPair();
+      this.keyPair = null;
+      return this.getNextKeyPair();
     }
   }
 

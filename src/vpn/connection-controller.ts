@@ -111,6 +111,10 @@ export class ConnectionController {
 
   /** Also serves as Retry, which keeps blocked traffic blocked, and ends a snooze early. */
   connect(): void {
+    if (this.store.getState().status === 'error') {
+      // Only the user can allow the interface a second change of address.
+      this.tunnelRecord.updateInBackground({ avoidedAddresses: null });
+    }
     this.dispatchEvent({ type: 'connect' });
   }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { peerResponseSchema } from '@/api/operator-schemas';
+import { peerResponseSchema, premiumServerSchema } from '@/api/operator-schemas';
 import {
   createPersistentStore,
   type PersistentStore,
@@ -22,7 +22,11 @@ const targetSchema = z.discriminatedUnion('source', [
     source: z.literal('free'),
     relay: z.object({ ip: z.string(), port: z.number(), tlsServerName: z.string() }),
   }),
-  serverSchema.extend({ source: z.literal('premium'), wireGuard: peerResponseSchema }),
+  serverSchema.extend({
+    source: z.literal('premium'),
+    gateway: premiumServerSchema,
+    wireGuard: peerResponseSchema,
+  }),
 ]);
 
 const tunnelRecordSchema = z.object({
@@ -36,8 +40,8 @@ const tunnelRecordSchema = z.object({
   /** Outlasts the session, so that a blocking interface needs no replacement for the next tunnel. */
   wireGuardAddress: z.string().nullable(),
   /**
-   * The network's addresses at the session's first collision. Later collisions are ignored: replacing
-   * the interface can leak, and a hostile Wi-Fi could otherwise cause that any number of times.
+   * The network's addresses at the session's first collision. Later collisions are ignored until
+   * Retry: replacing the interface can leak, and a hostile Wi-Fi could otherwise repeat that at will.
    */
   avoidedAddresses: z.array(z.string()).nullable(),
 });
@@ -87,8 +91,9 @@ export function getTunnelRecord(
   const snooze = state.name === 'snoozed' ? state : null;
   const target = state.name === 'loggingIn' ? state.login.target : null;
   const { wireGuardAddress, avoidedAddresses } = context;
+  const usedAddress = session?.location.selectedSource === 'premium' ? wireGuardAddress : null;
   const hadCollision =
-    previous.avoidedAddresses !== null || hasAddressCollision(wireGuardAddress, avoidedAddresses);
+    previous.avoidedAddresses !== null || hasAddressCollision(usedAddress, avoidedAddresses);
   return {
     tunnelId: state.name === 'connected' ? state.tunnelId : null,
     lastTarget: session?.lastTarget ?? null,

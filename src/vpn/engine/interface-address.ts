@@ -31,9 +31,7 @@ export function hasAddressCollision(
   wireGuardAddress: string | null,
   localAddresses: string[],
 ): boolean {
-  return listPreferredAddresses(wireGuardAddress).some((address) =>
-    localAddresses.includes(address),
-  );
+  return isAddressAmong(wireGuardAddress ?? SSTP_ADDRESS, localAddresses);
 }
 
 function listPreferredAddresses(wireGuardAddress: string | null): string[] {

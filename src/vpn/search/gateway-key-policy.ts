@@ -8,8 +8,7 @@ const MAX_CLOCK_STEP_MS = 5_000;
  * older than the last one from the same key, so a key stops working when the clock is set back.
  */
 export class GatewayKeyPolicy {
-  /** Nothing is known about the timestamps that an earlier process has sent. */
-  private isKeySuspect = true;
+  private isKeySuspect = false;
   private tunnelSignal: AbortSignal | null = null;
   private maxClockOffsetMs = -Infinity;
 

@@ -24,7 +24,7 @@ import { PACKET_LOSS_ALLOWANCE_MS } from '../retry-policy';
 
 const FAILURE_DURATION_MS = 30 * 60_000;
 const LIST_RETRY_INTERVAL_MS = 10_000;
-/** This many unanswered handshakes mean blocked UDP, and each further one would cost 12 s. */
+/** This many unanswered handshakes mean blocked UDP, and each further one would cost 6 s. */
 const MAX_FAILED_LOGIN_COUNT = 3;
 /** Addresses are assigned in sequence, and so are a router's, a DNS server's and the phone's. */
 const MAX_PEER_REQUEST_COUNT = 4;
@@ -43,8 +43,7 @@ interface Dependencies {
 export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
   const { premium, gatewayProbes, engine, network, clock } = dependencies;
   const keyPolicy = new GatewayKeyPolicy(clock);
-  /** Every gateway that was ever listed, because a session can outlast its gateway's listing. */
-  const gatewaysById = new Map<string, PremiumServer>();
+  let listedGateways: PremiumServer[] = [];
   let failedServers = new AvoidedServers(clock);
   let lastListRequestAtMs = -Infinity;
   let referenceProbeCount = 0;
@@ -59,22 +58,16 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
   /** Takes no signal, because a late response can still report that the subscription has ended. */
   async function fetchGateways(): Promise<PremiumServer[]> {
     lastListRequestAtMs = clock.getElapsedMs();
-    const gateways = await premium.listServers();
-    gateways.forEach((gateway) => gatewaysById.set(gateway.id, gateway));
-    return gateways;
+    listedGateways = await premium.listServers();
+    return listedGateways;
   }
 
   /** Each search requests the list, so only a session that a new runtime continues can lack one. */
   function fetchMissingGateways(): void {
     const isDue = clock.getElapsedMs() - lastListRequestAtMs >= LIST_RETRY_INTERVAL_MS;
-    if (gatewaysById.size === 0 && isDue) {
+    if (listedGateways.length === 0 && isDue) {
       void fetchGateways().catch(convertPremiumError);
     }
-  }
-
-  async function measureLatencyMs(serverId: string): Promise<number | null> {
-    const gateway = gatewaysById.get(serverId);
-    return gateway ? gatewayProbes.measureLatencyMs(gateway) : null;
   }
 
   function listDemotedServerIds({ avoidedServerIds }: SearchRequest): string[] {
@@ -92,7 +85,7 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
     }
     const timeoutMs = PACKET_LOSS_ALLOWANCE_MS + 2 * (target.latencyMs ?? 0);
     const latencyMs = await Promise.race([
-      measureLatencyMs(serverId),
+      gatewayProbes.measureLatencyMs(target.gateway),
       sleep(clock, timeoutMs, request.signal).then(() => null),
     ]);
     const hasFallenSilent = latencyMs === null && target.latencyMs !== null;
@@ -102,7 +95,7 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
   /** Tells the operator only of an address that the operator has assigned. */
   async function provisionPeer(
     serverId: string,
-    avoidedAddresses: string[],
+    { avoidedAddresses, signal }: SearchRequest,
   ): Promise<PeerResponse> {
     let replacedAddress: string | undefined;
     for (let requestCount = 0; requestCount < MAX_PEER_REQUEST_COUNT; requestCount += 1) {
@@ -111,7 +104,7 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
       if (replacesKey) {
         keyPolicy.recordNewKey();
       }
-      if (!isAddressAmong(peer.address, avoidedAddresses)) {
+      if (signal.aborted || !isAddressAmong(peer.address, avoidedAddresses)) {
         return peer;
       }
       replacedAddress = peer.address;
@@ -120,13 +113,13 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
   }
 
   async function provisionTarget(
-    gateway: RankedGateway,
-    { avoidedAddresses }: SearchRequest,
+    { latencyMs, ...gateway }: RankedGateway,
+    request: SearchRequest,
   ): Promise<GatewayTarget | null> {
-    const { id, countryCode, latencyMs } = gateway;
+    const { id, countryCode } = gateway;
     try {
-      const wireGuard = await provisionPeer(id, avoidedAddresses);
-      return { source: 'premium', serverId: id, countryCode, latencyMs, wireGuard };
+      const wireGuard = await provisionPeer(id, request);
+      return { source: 'premium', serverId: id, countryCode, latencyMs, gateway, wireGuard };
     } catch (error) {
       if (error instanceof PremiumError && error.reason === 'serverUnavailable') {
         return null;
@@ -142,12 +135,12 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
       (gateway) =>
         matchesCountry(selectedCountry, gateway) && !excludedServerIds.includes(gateway.id),
     );
-    if (signal.aborted || getFailedLoginCount(request) >= MAX_FAILED_LOGIN_COUNT) {
+    if (signal.aborted || request.failedLoginCount >= MAX_FAILED_LOGIN_COUNT) {
       return [];
     }
     // The API responds, so a failed login was not the link's fault. A new connection holds no
     // configuration that a new key could cost it.
-    if (request.isFirstSearch || getFailedLoginCount(request) > 0) {
+    if (request.lastTarget === null || request.failedLoginCount > 0) {
       keyPolicy.markKeySuspect();
     }
 
@@ -186,18 +179,20 @@ export function createGatewaySearch(dependencies: Dependencies): ServerSearch {
 
     async probeTarget(target) {
       // An answer leads to a login with the current key.
-      const hasAnswered = (await measureLatencyMs(target.serverId)) !== null;
+      const hasAnswered =
+        target.source === 'premium' &&
+        (await gatewayProbes.measureLatencyMs(target.gateway)) !== null;
       return hasAnswered && !keyPolicy.needsNewKey();
     },
 
     async probeReference(selectedCountry, excludedServerId) {
       // With a key that must be replaced, the last gateway too is reached only through a search.
       const skippedServerId = keyPolicy.needsNewKey() ? null : excludedServerId;
-      const references = [...gatewaysById.values()].filter(
+      const references = listedGateways.filter(
         (gateway) => matchesCountry(selectedCountry, gateway) && gateway.id !== skippedServerId,
       );
       const reference = references[referenceProbeCount++ % references.length];
-      return reference !== undefined && (await measureLatencyMs(reference.id)) !== null;
+      return reference !== undefined && (await gatewayProbes.measureLatencyMs(reference)) !== null;
     },
 
     refreshStaleServers: fetchMissingGateways,
@@ -220,10 +215,6 @@ function getHeldTarget(request: SearchRequest): GatewayTarget | null {
     !excludedServerIds.includes(lastTarget.serverId) &&
     !needsAvoidedAddress(lastTarget, avoidedAddresses);
   return isUsable ? lastTarget : null;
-}
-
-function getFailedLoginCount({ isFirstSearch, excludedServerIds }: SearchRequest): number {
-  return isFirstSearch ? 0 : excludedServerIds.length;
 }
 
 function convertPremiumError(error: unknown): SearchResult {

@@ -1,4 +1,4 @@
-import type { PeerResponse } from '@/api/operator-schemas';
+import type { PeerResponse, PremiumServer } from '@/api/operator-schemas';
 import { FASTEST } from '@/settings/settings-store';
 
 import { isAddressAmong } from '../engine/interface-address';
@@ -14,7 +14,10 @@ export interface ServerSummary {
 
 /** A server, with what a tunnel to it needs. It is stored, so it holds no secret. */
 export type TunnelTarget = ServerSummary &
-  ({ source: 'free'; relay: RelayEndpoint } | { source: 'premium'; wireGuard: PeerResponse });
+  (
+    | { source: 'free'; relay: RelayEndpoint }
+    | { source: 'premium'; gateway: PremiumServer; wireGuard: PeerResponse }
+  );
 
 export type SearchFailureCause =
   | 'serverListUnavailable'
@@ -37,6 +40,7 @@ export interface SearchRequest {
   avoidedServerIds: string[];
   /** No returned target needs one of these as the interface's address. */
   avoidedAddresses: string[];
+  failedLoginCount: number;
   /** The session's last server, if it is in `selectedCountry`. */
   lastTarget: TunnelTarget | null;
   /** True while the link, and not the last server, may be what failed. */

@@ -24,7 +24,11 @@ export function getFailureCode(
 ): FailureCode {
   const { failedLogins, hasServerAnswered } = data.attempt;
   const isOperatorCause = cause === 'subscriptionExpired' || cause === 'operatorUnreachable';
-  const reasons = failedLogins.flatMap((login) => (login.cause === 'link' ? [] : login.reason));
+  // A gateway that falls silent while the API responds points to a filter, not to an outage.
+  const isPaid = data.session.location.selectedSource === 'premium';
+  const reasons = failedLogins
+    .filter((login) => isPaid || login.cause !== 'link')
+    .map((login) => login.reason);
   const code =
     reasons.length === 0 || isOperatorCause
       ? cause

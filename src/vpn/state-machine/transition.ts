@@ -20,7 +20,7 @@ export interface Context {
   network: NetworkState;
   /** The device's address on paid gateways, once one has assigned it. */
   wireGuardAddress: string | null;
-  /** The network's addresses, which the interface must not have. */
+  /** The interface must not have these: the network's addresses, fixed at a session's first collision. */
   avoidedAddresses: string[];
   /** An ID that no tunnel has had. */
   newTunnelId: string;
@@ -61,13 +61,15 @@ export interface SearchTask {
   lastTarget: TunnelTarget | null;
   prefersLastTarget: boolean;
   isFirstSearch: boolean;
+  failedLoginCount: number;
 }
 
 export interface LogInTask {
   type: 'logIn';
   tunnelId: string;
   target: TunnelTarget;
-  failedLoginCount: number;
+  /** No probe has preceded this login, or another one has failed. */
+  isSpeculative: boolean;
 }
 
 export interface DiagnoseStallTask {

@@ -18,8 +18,8 @@ const TIMEOUTS = {
   dns: { baseMs: 3_000, roundTripCount: 4 },
   /** WireGuard sends a lost handshake again after 5 s. This allows for two. */
   wireGuard: { baseMs: 12_000, roundTripCount: 4 },
-  /** After one silent gateway, blocked UDP is likelier than two lost handshakes. */
-  nextWireGuard: { baseMs: 6_000, roundTripCount: 4 },
+  /** A dead gateway or blocked UDP is then likelier than two lost handshakes. */
+  speculativeWireGuard: { baseMs: 6_000, roundTripCount: 4 },
   /** Most logins have finished by then, and a probe can still pass before `reply` ends. */
   slowLogin: { baseMs: 1_000, roundTripCount: 1 },
 };
@@ -55,7 +55,7 @@ function getTimeoutMs(phase: keyof typeof TIMEOUTS, { latencyMs }: TunnelTarget)
 }
 
 async function startTunnel(
-  { tunnelId, target, failedLoginCount }: LogInTask,
+  { tunnelId, target, isSpeculative }: LogInTask,
   { engine, premium, signal }: TaskContext,
 ): Promise<TunnelResult> {
   if (target.source === 'free') {
@@ -83,6 +83,6 @@ async function startTunnel(
     peerPublicKey,
     endpoint,
     allowedIps,
-    timeoutMs: getTimeoutMs(failedLoginCount === 0 ? 'wireGuard' : 'nextWireGuard', target),
+    timeoutMs: getTimeoutMs(isSpeculative ? 'speculativeWireGuard' : 'wireGuard', target),
   });
 }

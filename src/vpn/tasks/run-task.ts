@@ -61,6 +61,7 @@ async function findTarget(task: SearchTask, context: TaskContext): Promise<void>
     ),
     avoidedServerIds,
     avoidedAddresses,
+    failedLoginCount: task.failedLoginCount,
     lastTarget,
     prefersLastTarget,
     isFirstSearch,

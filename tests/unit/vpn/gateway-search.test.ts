@@ -84,6 +84,30 @@ describe('a gateway that answers no probe', () => {
   });
 });
 
+describe('behind a filter that blocks each gateway after its handshake', () => {
+  async function connectBehindFilter() {
+    const app = await startSubscribedRuntime();
+    const { engine, operator } = app;
+    const gateway = operator.behavior.servers.find(({ countryCode }) => countryCode === 'DE')!;
+    operator.behavior.servers = Array.from({ length: 8 }, (_, index) => {
+      const address = `192.0.2.${100 + index}`;
+      return { ...gateway, id: `de-fra-${index}`, address, endpoint: `${address}:51820` };
+    });
+    engine.behavior.getServerBehavior = (ip) =>
+      engine.startedIps.includes(ip) ? { probeFailure: 'timeout' } : { tunnelFailure: 'noTraffic' };
+    await app.connect();
+    return app;
+  }
+
+  test('a connect ends after three gateways', async () => {
+    expect((await connectBehindFilter()).engine.startedIps).toHaveLength(3);
+  });
+
+  test('the error names the network', async () => {
+    expect((await connectBehindFilter()).getState().errorCode).toBe('noServersReachable');
+  });
+});
+
 describe('on a network that blocks UDP', () => {
   async function connectWithoutUdp(app: TestRuntime) {
     app.engine.behavior.getServerBehavior = () => ({ tunnelFailure: 'noTraffic' });

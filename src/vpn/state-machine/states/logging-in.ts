@@ -105,8 +105,9 @@ function completeLogin(state: LoggingInState, context: Context): Transition {
 
 /** Only a successful login shows that earlier failures were the servers' and not the network's. */
 function listFailureMarks({ attempt: { failedLogins }, login }: LoggingInState): ImmediateEffect[] {
+  const hadOutage = failedLogins.some(({ cause }) => cause === 'link');
   return failedLogins
-    .filter(({ cause }) => cause === 'server')
+    .filter(({ cause }) => cause === 'server' && !hadOutage)
     .map(({ serverId }) => ({ type: 'markServerFailed', source: login.target.source, serverId }));
 }
 

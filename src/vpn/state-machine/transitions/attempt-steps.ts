@@ -79,13 +79,9 @@ export function enterLoggingIn(
   const data = { session, attempt: { ...attempt, hold } };
   const interfaceConfig = getLoginInterface(data, login, context);
   const tunnelId = context.newTunnelId;
+  const isSpeculative = login.evidence === 'lastTunnel' || attempt.failedLogins.length > 0;
   return enterState({ name: 'loggingIn', ...data, login, tunnelId, interfaceConfig }, [
-    {
-      type: 'logIn',
-      tunnelId,
-      target: login.target,
-      failedLoginCount: attempt.failedLogins.length,
-    },
+    { type: 'logIn', tunnelId, target: login.target, isSpeculative },
   ]);
 }
 
@@ -130,6 +126,7 @@ function createSearchTask(
     excludedServerIds: [...rejectedServerIds, ...listExhaustedServerIds(failedLogins)],
     excludesAvoidedServers: rejectedServerIds.length > 0,
     avoidedAddresses,
+    failedLoginCount: failedLogins.length,
     lastTarget: getLastTarget(session),
     prefersLastTarget: isAutomaticRetry({ session, attempt }) && !hasServerAnswered,
     isFirstSearch:

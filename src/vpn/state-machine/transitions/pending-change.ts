@@ -144,6 +144,7 @@ function createSearchTask(
     excludedServerIds: excludedServerId === null ? [] : [excludedServerId],
     excludesAvoidedServers: excludedServerId !== null,
     avoidedAddresses,
+    failedLoginCount: 0,
     lastTarget: null,
     prefersLastTarget: false,
     isFirstSearch: true,

@@ -44,7 +44,7 @@ export function startAutoConnect(failureCount: number, context: Context): Transi
   return enterCheckingConsent({ next: { session, attempt }, isUnattended: true });
 }
 
-/** For always-on, a new process and the end of a snooze. Unlike a first connect, it stays blocked. */
+/** For always-on and the end of a snooze. Unlike a first connect, it stays blocked. */
 export function resumeSession(isAutoConnected: boolean, context: Context): Transition {
   const session = createSession(isAutoConnected, context);
   const attempt = createAttempt(IMMEDIATE_RECONNECT);
