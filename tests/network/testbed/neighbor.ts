@@ -1,3 +1,5 @@
+import type { ChildProcess } from 'node:child_process';
+
 import { ECHO_IP, NEIGHBOR_IP, UPLINKS } from './addresses';
 import { CURL_COMMAND } from './client';
 import { Host } from './host';
@@ -25,10 +27,14 @@ export class Neighbor {
     return new Neighbor(host);
   }
 
+  startDownload(byteCount: number): ChildProcess {
+    const url = `http://${ECHO_IP}/download?byteCount=${byteCount}`;
+    return this.host.spawn([...CURL_COMMAND, url], { stdio: 'ignore' });
+  }
+
   startDownloads(): void {
-    const url = `http://${ECHO_IP}/download?byteCount=${BYTES_PER_FLOW}`;
     for (let flowIndex = 0; flowIndex < FLOW_COUNT; flowIndex += 1) {
-      this.host.spawn([...CURL_COMMAND, url], { stdio: 'ignore' });
+      this.startDownload(BYTES_PER_FLOW);
     }
   }
 

@@ -1,6 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import path from 'node:path';
 
+import { ROUTER_IP } from './addresses';
 import type { Credentials } from './certificates';
 import type { Host } from './host';
 import { killChild } from './processes';
@@ -86,6 +87,11 @@ export class Relay implements RelayListing {
     await waitUntil(`${this.hostName} has opened its tap device`, async () =>
       (await this.host.runScript('ip link show tap_hub')).includes('LOWER_UP'),
     );
+  }
+
+  /** Applies to the connections that clients open from now on. */
+  async setCongestionControl(algorithm: string): Promise<void> {
+    await this.host.runScript(`ip route replace default via ${ROUTER_IP} congctl ${algorithm}`);
   }
 
   async kill(): Promise<void> {
