@@ -1,6 +1,7 @@
 import { FILTERING_DNS_IP, RELAY_LIST_IP, UPLINKS } from './testbed/addresses';
 import { PROTOCOLS, startWithTwoServers } from './testbed/protocols';
 import { Testbed } from './testbed/testbed';
+import { waitUntil } from './testbed/wait-until';
 
 const BYTE_COUNT = 100_000;
 
@@ -38,6 +39,23 @@ describe.each(PROTOCOLS)('%s', (protocol) => {
     await app.connect();
 
     expect(await client.downloadBytes(BYTE_COUNT)).toBe(BYTE_COUNT);
+  });
+
+  test('uploads over a path that silently drops packets above 1280 bytes toward the server', async () => {
+    const { app, client, router } = await startWithTwoServers(protocol);
+    await client.host.runScript('ip link set wifi gso_max_segs 1');
+    await router.dropPackets('iifname wifi ip length > 1280');
+    await app.connect();
+
+    // The upload that reveals the path can end with its tunnel.
+    await waitUntil('an upload succeeds', () =>
+      client.uploadBytes(BYTE_COUNT, { timeoutSeconds: 10 }).then(
+        (byteCount) => byteCount === BYTE_COUNT,
+        () => false,
+      ),
+    );
+
+    expect(await app.listFailedServers()).toEqual([]);
   });
 
   test('an unreachable filtering DNS is named, and marks no server', async () => {

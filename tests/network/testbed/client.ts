@@ -116,9 +116,15 @@ export class Client {
   }
 
   /** Returns how many bytes the echo host accepted. */
-  async uploadBytes(byteCount: number): Promise<number> {
+  async uploadBytes(byteCount: number, { timeoutSeconds = 120 } = {}): Promise<number> {
     await this.host.writeFile('/run/upload', randomBytes(byteCount));
-    const args = ['--upload-file', '/run/upload', `http://${ECHO_IP}/upload`];
+    const args = [
+      '--max-time',
+      String(timeoutSeconds),
+      '--upload-file',
+      '/run/upload',
+      `http://${ECHO_IP}/upload`,
+    ];
     return Number(
       await this.runCurl(['-o', '/dev/null', '--write-out', '%{size_upload}', ...args]),
     );
