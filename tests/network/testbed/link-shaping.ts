@@ -11,7 +11,7 @@ import { waitUntil } from './wait-until';
 const ETHERNET_FRAME_BYTES = 1514;
 const BURST_MS = 3;
 
-function getRateLimitCommand(
+export function getRateLimitCommand(
   deviceName: string,
   { rateMbps, bufferMs }: Pick<LinkProfile, 'rateMbps' | 'bufferMs'>,
 ): string {
@@ -19,11 +19,6 @@ function getRateLimitCommand(
   const burstBytes = Math.max(2 * ETHERNET_FRAME_BYTES, Math.round(bytesPerMs * BURST_MS));
   const limits = `rate ${rateMbps}mbit burst ${burstBytes} latency ${bufferMs}ms`;
   return `tc qdisc add dev ${deviceName} root tbf ${limits}`;
-}
-
-/** Limits the upload in the router, so that the client's kernel cannot see the queue. */
-export async function limitUploadRate({ router }: Testbed, rateMbps: number): Promise<void> {
-  await router.host.runScript(getRateLimitCommand('backbone', { rateMbps, bufferMs: 50 }));
 }
 
 /**
