@@ -23,7 +23,7 @@ export const LINK_PROFILES = {
   intermittent: { ...CLEAN_LINK, roundTripMs: 250, rateMbps: 5, bufferMs: 250, outageMs: 6_000 },
   bufferbloat: { ...CLEAN_LINK, roundTripMs: 80, rateMbps: 2, bufferMs: 4_000 },
   satellite: { ...CLEAN_LINK, roundTripMs: 1_700, rateMbps: 2, bufferMs: 500 },
-  // No test uses these two, so the benchmarks can check links that nothing was tuned to.
+  // No test or goal uses these two. The benchmarks repeat on them with `--link`.
   mobile: { ...CLEAN_LINK, roundTripMs: 60, rateMbps: 12, bufferMs: 400 },
   train: { ...CLEAN_LINK, roundTripMs: 180, rateMbps: 3, bufferMs: 300, lossPercent: 0.5 },
 } satisfies Record<string, LinkProfile>;
