@@ -6,10 +6,23 @@ import { parseEnvironment } from '@/config/environment';
 
 import { databaseUrlSchema, withDatabase } from '../../../server/database/connection';
 import { migrateDatabase } from '../../../server/database/migrate';
+import type { Database } from '../../../server/database/tables';
 
 export interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
+}
+
+/**
+ * `drop database ... with (force)` fails on PostgreSQL 15 while an autovacuum worker is connected,
+ * because the role may not signal it. A plain drop stops such a worker itself.
+ */
+async function dropDatabase(database: Database, name: string): Promise<void> {
+  await sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = ${name} and usename = current_user
+  `.execute(database);
+  await sql`drop database ${sql.id(name)}`.execute(database);
 }
 
 /** Creates a database beside the one at DATABASE_URL, whose role needs CREATEDB. */
@@ -24,11 +37,7 @@ export async function createEmptyDatabase(): Promise<TemporaryDatabase> {
   url.pathname = name;
   return {
     url: url.href,
-    drop: async () => {
-      await withDatabase(DATABASE_URL, (database) =>
-        sql`drop database ${sql.id(name)} with (force)`.execute(database),
-      );
-    },
+    drop: () => withDatabase(DATABASE_URL, (database) => dropDatabase(database, name)),
   };
 }
 
