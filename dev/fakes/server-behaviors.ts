@@ -45,8 +45,11 @@ export function planProbe(
 ): Outcome<ProbeResult> {
   const { probeFailure, ignoresProbes, latencyMs = getSampleLatencyMs(ip) } = behavior;
   const durationMs = PROBE_ROUND_TRIP_COUNTS[protocol] * latencyMs;
-  if (probeFailure === 'timeout' || ignoresProbes || durationMs > timeoutMs) {
+  if (probeFailure === 'timeout' || ignoresProbes || latencyMs > timeoutMs) {
     return { result: { ok: false, reason: 'timeout' }, durationMs: timeoutMs };
+  }
+  if (probeFailure === 'tlsTimeout' || durationMs > timeoutMs) {
+    return { result: { ok: false, reason: 'tlsTimeout' }, durationMs: timeoutMs };
   }
   return {
     result: probeFailure ? { ok: false, reason: probeFailure } : { ok: true, latencyMs },
@@ -65,6 +68,7 @@ export function planSstpLogin(
   const durationMs = Math.max(minDurationMs, LOGIN_ROUND_TRIP_COUNT * latencyMs);
   const timeoutsMs: Partial<Record<FailureReason, number>> = {
     timeout: probeFailure ? request.connectTimeoutMs : request.replyTimeoutMs,
+    tlsTimeout: request.connectTimeoutMs,
     noTraffic: request.dnsTimeoutMs,
   };
   return reason

@@ -22,6 +22,7 @@ import { createNetworkStore } from '@/vpn/engine/network-store';
 import { AvoidedServers } from '@/vpn/search/avoided-servers';
 import { createGatewayProbes, type GatewayProbes } from '@/vpn/search/gateway-probes';
 import { createGatewaySearch } from '@/vpn/search/gateway-search';
+import { HandshakeBackoff } from '@/vpn/search/handshake-backoff';
 import { createRelayPingMeter, type RelayPingMeter } from '@/vpn/search/relay-ping-meter';
 import { RelayProber } from '@/vpn/search/relay-prober';
 import { createRelaySearch } from '@/vpn/search/relay-search';
@@ -57,6 +58,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     storage: createLoggedStorage(services.storage, eventLog),
     secureStorage: createLoggedStorage(services.secureStorage, eventLog),
     network: createNetworkStore(),
+    handshakeBackoff: new HandshakeBackoff(services.clock),
   };
 
   const { premiumServices } = services;

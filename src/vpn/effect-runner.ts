@@ -49,7 +49,7 @@ export class EffectRunner {
   }
 
   private runEffect(effect: Effect): void {
-    const { settings, searches, avoidedServers } = this.services;
+    const { settings, searches, avoidedServers, handshakeBackoff } = this.services;
     switch (effect.type) {
       case 'cancelTask':
         return this.runningTasks.get(effect.taskType)?.abort();
@@ -59,6 +59,8 @@ export class EffectRunner {
         return searches[effect.source].markFailed(effect.serverId);
       case 'avoidServer':
         return avoidedServers.addServer(effect.serverId, effect.durationMs);
+      case 'skipHandshakeBackoff':
+        return handshakeBackoff.skipIntervals();
       default:
         return void this.startTask(effect);
     }

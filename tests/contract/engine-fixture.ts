@@ -22,6 +22,8 @@ export interface EngineFixture {
   addGateway(fault?: 'forwardsNothing'): Promise<Gateway>;
   /** A silent server receives and sends no packet. */
   setServerSilent(server: SocketAddress, isSilent: boolean): Promise<void>;
+  /** The network passes TCP handshakes with the relay, and drops TLS. */
+  filterTls(relay: RelayEndpoint): Promise<void>;
   /** Ends the relay's process, which closes its connections. */
   stopRelay(relay: RelayEndpoint): Promise<void>;
   /** Another app completes a request. */

@@ -48,6 +48,9 @@ export function createFakeEngineFixture(
       behaviorsByIp.set(ip, isSilent ? { probeFailure: 'timeout' } : {});
       engine.setTunnelStalled(isSilent);
     },
+    async filterTls({ ip }) {
+      behaviorsByIp.set(ip, { probeFailure: 'tlsTimeout' });
+    },
     stopRelay: async () => engine.dropTunnel('connectionClosed'),
     sendTraffic: () => sleep(clock, 1_000),
     moveToNetwork: async (name) => engine.setNetwork(NETWORKS[name]),

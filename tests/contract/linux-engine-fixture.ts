@@ -78,6 +78,7 @@ export const createLinuxEngineFixture: CreateFixture = async (options = {}) => {
       client.startBackgroundPing();
       return isSilent ? router.addBlackHole(ip) : router.removeBlackHole(ip);
     },
+    filterTls: ({ ip }) => router.dropPackets(`ip daddr ${ip} tcp flags psh`),
     stopRelay: ({ ip }) => relaysByIp.get(ip)!.kill(),
     async sendTraffic() {
       await client.fetchVisibleIp();

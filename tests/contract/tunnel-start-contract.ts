@@ -60,6 +60,16 @@ export function describeTunnelStartContract(createFixture: CreateFixture): void 
       expect(result).toEqual({ ok: false, reason: 'timeout' });
     });
 
+    test('reports filtered TLS as tlsTimeout', async () => {
+      const { engine, addRelay, filterTls } = await createFixture();
+      const relay = await addRelay();
+      await filterTls(relay);
+
+      const result = await engine.probeRelay(relay, HANDSHAKE_TIMEOUT_MS);
+
+      expect(result).toEqual({ ok: false, reason: 'tlsTimeout' });
+    });
+
     test('finds a relay unreachable with no network', async () => {
       const { engine, addRelay, moveToNetwork } = await createFixtureWithInterface();
       await moveToNetwork('none');

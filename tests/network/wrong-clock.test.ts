@@ -1,7 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { PROBE_INTERVAL_MS } from '@/vpn/retry-policy';
+
 import { PROTOCOLS, startWithTwoServers } from './testbed/protocols';
+import { Testbed } from './testbed/testbed';
+import { waitUntil } from './testbed/wait-until';
 import { sendHandshakeAt } from './testbed/wireguard-handshake';
 
-const HOUR_MS = 3_600_000;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 
 describe.each(PROTOCOLS)('%s', (protocol) => {
@@ -30,6 +37,29 @@ describe.each(PROTOCOLS)('%s', (protocol) => {
 
     expect(serverIps).toContain(await client.fetchVisibleIp());
   });
+});
+
+// SoftEther 4.x refuses an address after 60 failed TLS handshakes.
+test("a session's only relay accepts it again after four minutes with a wrong date", async () => {
+  const testbed = await Testbed.start();
+  const { app, client } = testbed;
+  const relay = await testbed.addRelay();
+  await app.connect();
+  await client.updateState({ dateErrorMs: YEAR_MS });
+  await relay.kill();
+  await relay.start();
+  for (let skippedMs = 0; skippedMs < 4 * MINUTE_MS; skippedMs += PROBE_INTERVAL_MS) {
+    await client.skipTime(PROBE_INTERVAL_MS);
+    await sleep(100);
+  }
+
+  await client.updateState({ dateErrorMs: 0 });
+  await waitUntil('the session has reconnected', async () => {
+    await client.skipTime(PROBE_INTERVAL_MS);
+    return app.state.status === 'connected';
+  });
+
+  expect(await client.fetchVisibleIp()).toBe(relay.ip);
 });
 
 describe('after gateways have seen a WireGuard handshake from a clock that was an hour ahead', () => {

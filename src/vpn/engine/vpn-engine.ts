@@ -144,6 +144,8 @@ export type PermissionStatus = 'granted' | 'notGranted' | 'otherVpnAlwaysOn';
 
 export type FailureReason =
   | ConnectionFailureReason
+  /** The relay's TCP handshake completed, and its TLS handshake did not. */
+  | 'tlsTimeout'
   | 'loginRejected'
   | 'noAddress'
   /** No packet came back through the tunnel. For WireGuard, the handshake got no response. */

@@ -5,6 +5,7 @@ import type { ServerList } from '@/servers/server-list';
 import type { ReadonlyStore } from '@/storage/persistent-store';
 import type { Clock } from '@/time/clock';
 
+import type { HandshakeBackoff } from './handshake-backoff';
 import type { NetworkState, ProbeResult, RelayEndpoint, VpnEngine } from '../engine/vpn-engine';
 
 /** A probe that takes longer is presumed dead, and other relays are tried meanwhile. */
@@ -20,6 +21,7 @@ export interface RelayServices {
   engine: VpnEngine;
   serverList: ServerList;
   prober: RelayProber;
+  handshakeBackoff: HandshakeBackoff;
   network: ReadonlyStore<NetworkState>;
   clock: Clock;
   eventLog: EventLog;
@@ -81,10 +83,10 @@ export class RelayProber {
 
   /** Always a new probe. It fails with `cancelled` when the network changes meanwhile. */
   async startProbe(server: Server): Promise<ProbeOutcome> {
-    const { engine, serverList, network, clock } = this.services;
+    const { serverList, network, clock } = this.services;
     const link = network.getState();
     const startedAtMs = clock.getElapsedMs();
-    const result = await engine.probeRelay(getRelayEndpoint(server), PROBE_TIMEOUT_MS);
+    const result = await this.probeEndpoint(getRelayEndpoint(server), PROBE_TIMEOUT_MS);
     const durationMs = clock.getElapsedMs() - startedAtMs;
     if (!isSameLink(link, network.getState())) {
       return { ok: false, reason: 'cancelled', server, durationMs };
@@ -107,13 +109,22 @@ export class RelayProber {
     return outcome;
   }
 
+  /** A new probe that changes nothing in the server list. */
+  async probeEndpoint(relay: RelayEndpoint, timeoutMs: number): Promise<ProbeResult> {
+    const { engine, handshakeBackoff } = this.services;
+    handshakeBackoff.recordStart(relay.ip);
+    const result = await engine.probeRelay(relay, timeoutMs);
+    handshakeBackoff.recordResult(relay.ip, result);
+    return result;
+  }
+
   private async recordIdleLatency(probe: PassedProbe, link: NetworkState): Promise<number> {
-    const { engine, serverList, network } = this.services;
+    const { serverList, network } = this.services;
     await serverList.waitUntilLinkIdle();
     if (!isSameLink(link, network.getState())) {
       return probe.latencyMs;
     }
-    const result = await engine.probeRelay(getRelayEndpoint(probe.server), PROBE_TIMEOUT_MS);
+    const result = await this.probeEndpoint(getRelayEndpoint(probe.server), PROBE_TIMEOUT_MS);
     const latencyMs = Math.min(probe.latencyMs, result.ok ? result.latencyMs : Infinity);
     if (isSameLink(link, network.getState())) {
       serverList.recordLatency(probe.server.id, latencyMs);

@@ -84,11 +84,11 @@ export async function reviewProbes(
   }
 }
 
-/** Bypasses the prober, which would clear the mark of a reference whose login has failed since. */
-function isAnyAnswering(servers: Server[], { engine }: RelayServices): Promise<boolean> {
+/** Avoids `startProbe`, which would clear the mark of a reference whose login has failed since. */
+function isAnyAnswering(servers: Server[], { prober }: RelayServices): Promise<boolean> {
   return new Promise((resolve, reject) => {
     const probes = servers.map(async (server) => {
-      if ((await engine.probeRelay(getRelayEndpoint(server), REFERENCE_TIMEOUT_MS)).ok) {
+      if ((await prober.probeEndpoint(getRelayEndpoint(server), REFERENCE_TIMEOUT_MS)).ok) {
         resolve(true);
       }
     });

@@ -27,7 +27,7 @@ const SESSION_REFRESH_INTERVAL_MS = 15 * 60_000;
 const METERED_SESSION_LIST_MAX_AGE_MS = 6 * FRESH_LIST_MAX_AGE_MS;
 
 export function createRelaySearch(services: RelayServices): ServerSearch {
-  const { engine, serverList, prober, network, clock, eventLog } = services;
+  const { serverList, prober, handshakeBackoff, network, clock, eventLog } = services;
   const failureLog = new RepeatedFailureLog(eventLog, 'probe');
   let referenceIndex = 0;
   let nextOutageRefreshAtMs = -Infinity;
@@ -64,15 +64,17 @@ export function createRelaySearch(services: RelayServices): ServerSearch {
       if (target.source !== 'free') {
         return false;
       }
-      const result = await engine.probeRelay(target.relay, PROBE_TIMEOUT_MS);
+      const result = await prober.probeEndpoint(target.relay, PROBE_TIMEOUT_MS);
       recordPeriodicProbe(result);
       return result.ok;
     },
 
     async probeReference(selectedCountry, excludedServerId) {
-      const servers = rankByMeasurement(serverList.listCandidates(), clock.now()).filter(
-        (server) => matchesCountry(selectedCountry, server) && server.id !== excludedServerId,
-      );
+      const servers = rankByMeasurement(serverList.listCandidates(), clock.now())
+        .filter(
+          (server) => matchesCountry(selectedCountry, server) && server.id !== excludedServerId,
+        )
+        .filter((server) => handshakeBackoff.isProbeDue(server.ip));
       const server = servers[referenceIndex % servers.length];
       if (!server) {
         return false;

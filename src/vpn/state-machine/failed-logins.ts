@@ -2,7 +2,13 @@
 import type { FailedLogin, LoggingInState } from './tunnel-state';
 import type { FailureReason } from '../engine/vpn-engine';
 
-const SILENCE_REASONS: FailureReason[] = ['timeout', 'unreachable', 'noTraffic', 'dnsUnanswered'];
+const SILENCE_REASONS: FailureReason[] = [
+  'timeout',
+  'tlsTimeout',
+  'unreachable',
+  'noTraffic',
+  'dnsUnanswered',
+];
 
 export function createFailedLogin(
   { login, attempt }: LoggingInState,

@@ -91,7 +91,8 @@ export type ImmediateEffect =
   | { type: 'cancelTask'; taskType: Task['type'] }
   | { type: 'saveSettings'; changes: Partial<Settings> }
   | { type: 'markServerFailed'; source: ServerSummary['source']; serverId: string }
-  | { type: 'avoidServer'; serverId: string; durationMs: number };
+  | { type: 'avoidServer'; serverId: string; durationMs: number }
+  | { type: 'skipHandshakeBackoff' };
 
 export function enterState(state: TunnelState, effects: Effect[] = []): Transition {
   return { state, effects, isEntry: true };

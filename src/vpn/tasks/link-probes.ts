@@ -67,10 +67,21 @@ export function awaitAnswer(
   { location, lastTarget, startAtMs }: AwaitAnswerTask,
   context: TaskContext,
 ): Promise<void> {
+  const search = context.searches[location.selectedSource];
   return repeatOnProbeSchedule(startAtMs, context, async () => {
-    context.searches[location.selectedSource].refreshStaleServers();
+    search.refreshStaleServers();
+    // A relay in backoff is probed early only when another has shown that handshakes work again.
+    const needsReferenceFirst =
+      lastTarget?.source === 'free' && !context.handshakeBackoff.isProbeDue(lastTarget.relay.ip);
+    const hasReferenceAnswered =
+      needsReferenceFirst &&
+      (await search.probeReference(location.selectedCountry, lastTarget.serverId));
+    if (context.signal.aborted || (needsReferenceFirst && !hasReferenceAnswered)) {
+      return;
+    }
+
     const comparison = await compareProbes(lastTarget, location, context);
-    if (comparison !== 'noAnswer') {
+    if (hasReferenceAnswered || comparison !== 'noAnswer') {
       context.sendReport({ type: 'serverAnswered', isLastServer: comparison === 'serverAnswered' });
     }
   });

@@ -7,6 +7,7 @@ import type { Clock } from '@/time/clock';
 
 import type { VpnEngine } from '../engine/vpn-engine';
 import type { AvoidedServers } from '../search/avoided-servers';
+import type { HandshakeBackoff } from '../search/handshake-backoff';
 import type { ServerSearch, ServerSummary } from '../search/server-search';
 import type { Report } from '../state-machine/tunnel-event';
 
@@ -17,6 +18,7 @@ export interface TaskServices {
   excludedApps: ExcludedAppsStore;
   searches: Record<ServerSummary['source'], ServerSearch>;
   avoidedServers: AvoidedServers;
+  handshakeBackoff: HandshakeBackoff;
   premium: PremiumAccess;
   ipLookup: IpLookup;
   eventLog: EventLog;

@@ -44,7 +44,6 @@ export function createSoftEtherConfig(options: SoftEtherOptions): string {
     bool DisableNatTraversal true
     bool EnableVpnAzure false
     bool DisableGetHostNameWhenAcceptTcp true
-    bool DisableDosProction true
     bool NoHighPriorityProcess true
     bool NoLinuxArpFilter true
     byte ServerCert ${certificateDer.toString('base64')}
@@ -55,7 +54,6 @@ export function createSoftEtherConfig(options: SoftEtherOptions): string {
     declare Listener0
     {
       bool Enabled true
-      bool DisableDos true
       uint Port ${port}
     }
   }

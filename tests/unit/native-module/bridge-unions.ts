@@ -45,6 +45,7 @@ export const UNION_MEMBERS = {
     protocolError: true,
     connectionClosed: true,
     cancelled: true,
+    tlsTimeout: true,
     loginRejected: true,
     noAddress: true,
     noTraffic: true,

@@ -38,7 +38,8 @@ export function handleBlocked(
     case 'wokeUp': {
       // One round of probes is too few: the radio may still be asleep, and half of all relays are dead.
       const probeStartAtMs = resetProbeBackoff(outage.startedAtMs, context.elapsedMs);
-      return keepState(state, listRecoveryTasks(state, probeStartAtMs, context));
+      const tasks = listRecoveryTasks(state, probeStartAtMs, context);
+      return keepState(state, [{ type: 'skipHandshakeBackoff' }, ...tasks]);
     }
     case 'networkChanged':
       return handleNetworkChange(state, context);
