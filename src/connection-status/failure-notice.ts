@@ -29,11 +29,7 @@ const ACTIONS_BY_CAUSE: Record<Exclude<Cause, 'subscriptionExpired'>, NoticeActi
 };
 
 /** Auto-reconnect does not retry these. */
-const CAUSES_AWAITING_USER: Cause[] = [
-  'subscriptionExpired',
-  'engineFailure',
-  'storageUnavailable',
-];
+const CAUSES_AWAITING_USER: Cause[] = ['subscriptionExpired', 'storageUnavailable'];
 
 /** Names the cause, says what happens to traffic meanwhile, and offers what helps. */
 export function getFailureNotice(

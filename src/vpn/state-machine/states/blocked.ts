@@ -8,7 +8,7 @@ import {
   canRecover,
   enterBlocked,
   enterError,
-  isPermanentError,
+  isNetworkIndependent,
   listRecoveryTasks,
 } from '../transitions/errors';
 import { endSession, stopAutoConnectedSession } from '../transitions/session-lifecycle';
@@ -34,7 +34,7 @@ export function handleBlocked(
     case 'timerElapsed':
       return event.timer === 'autoStop'
         ? stopAutoConnectedSession()
-        : enterSearching(createRecheck(state), context);
+        : beginSearch(createRecheck(state), context);
     case 'wokeUp': {
       // One round of probes is too few: the radio may still be asleep, and half of all relays are dead.
       const probeStartAtMs = resetProbeBackoff(outage.startedAtMs, context.elapsedMs);
@@ -72,10 +72,13 @@ function createRecheck({ session, outage }: BlockedState): AttemptData {
   return { session, attempt: createAttempt({ type: 'recheck', outage }) };
 }
 
-/** Searches without trying the last server first, because that one has already failed. */
 function retryImmediately(state: BlockedState, context: Context): Transition {
   const session = { ...state.session, location: getLocationSelection(context.settings) };
-  const data = { session, attempt: createAttempt(IMMEDIATE_RECONNECT) };
+  return beginSearch({ session, attempt: createAttempt(IMMEDIATE_RECONNECT) }, context);
+}
+
+/** Searches without trying the last server first, because that one has already failed. */
+function beginSearch(data: AttemptData, context: Context): Transition {
   const canSearch = context.network.status === 'online' && context.settingsStatus === 'loaded';
   return canSearch ? enterSearching(data, context) : beginAttempt(data, context);
 }
@@ -88,7 +91,7 @@ function handleNetworkChange(
     return beginAttempt({ session, attempt: createAttempt(IMMEDIATE_RECONNECT) }, context);
   }
   // Any other error described the previous network.
-  const errorCode = isPermanentError(outage.errorCode) ? outage.errorCode : 'connectionLost';
+  const errorCode = isNetworkIndependent(outage.errorCode) ? outage.errorCode : 'connectionLost';
   return enterError(session, errorCode, context);
 }
 

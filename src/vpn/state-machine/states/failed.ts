@@ -1,7 +1,7 @@
 import type { FailureCode } from '../../connection-state';
 import { matchesAutoConnect } from '../auto-connect';
 import { enterState, keepState, type Context, type Transition } from '../transition';
-import { isPermanentError } from '../transitions/errors';
+import { isNetworkIndependent } from '../transitions/errors';
 import {
   createStoppedState,
   enterIdle,
@@ -76,5 +76,5 @@ function wasCausedBySignInPage({ failedAtMs, errorCode }: FailedState, context: 
 
 /** `connectionLost` means that the user has turned auto-reconnect off. */
 function isRetryable(errorCode: FailureCode): boolean {
-  return errorCode !== 'connectionLost' && !isPermanentError(errorCode);
+  return errorCode !== 'connectionLost' && !isNetworkIndependent(errorCode);
 }

@@ -7,7 +7,7 @@ import { getFailureCode } from '../failure-code';
 import { prependEffects, type Context, type Transition } from '../transition';
 import type { AttemptData, SwitchPurpose } from '../tunnel-state';
 import { beginAttempt, enterBackingOff } from './attempt-steps';
-import { createOutage, enterBlocked, enterFailed } from './errors';
+import { addFailedRecheck, createOutage, enterBlocked, enterFailed } from './errors';
 
 export function failAttempt(
   data: AttemptData,
@@ -26,8 +26,7 @@ export function failAttempt(
     case 'reconnect':
       return retryWithBackoff(data, purpose.retryCount, errorCode, context);
     case 'recheck': {
-      const recheckCount = purpose.outage.recheckCount + 1;
-      const outage = { ...purpose.outage, errorCode, recheckCount, hasServerAnswered };
+      const outage = addFailedRecheck(purpose.outage, errorCode, hasServerAnswered);
       return enterBlocked(data.session, outage, context);
     }
   }

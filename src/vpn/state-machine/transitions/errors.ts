@@ -5,8 +5,7 @@ import { createAwaitAnswerTask } from '../attempt';
 import { enterState, type Context, type Task, type Transition } from '../transition';
 import type { BlockedState, Outage, Session } from '../tunnel-state';
 
-/** No network and no retry can end these. */
-const PERMANENT_ERROR_CODES: FailureCode[] = ['subscriptionExpired', 'engineFailure'];
+const NETWORK_INDEPENDENT_CODES: FailureCode[] = ['subscriptionExpired', 'engineFailure'];
 
 /** Enters an error that no failed attempt led to. */
 export function enterError(session: Session, errorCode: FailureCode, context: Context): Transition {
@@ -20,8 +19,8 @@ export function enterBlocked(session: Session, outage: Outage, context: Context)
   }
   const isRecovering = canRecover(outage, context);
   const isPaid = session.location.selectedSource === 'premium';
-  // Probes cannot show that logins, the operator API or a gateway with no probe port work again.
-  const needsRecheck = isRecovering && (outage.hasServerAnswered || isPaid);
+  // The operator API, and a gateway with no probe port, answer no probe.
+  const needsRecheck = isRecovering && (isPaid || !canProbeDetectEnd(outage));
   const recheckAtMs = needsRecheck
     ? context.elapsedMs + getRecheckDelayMs(outage.recheckCount)
     : null;
@@ -51,12 +50,25 @@ export function createOutage(
   return { errorCode, startedAtMs: elapsedMs, recheckCount: 0, hasServerAnswered };
 }
 
-export function isPermanentError(errorCode: FailureCode): boolean {
-  return PERMANENT_ERROR_CODES.includes(errorCode);
+export function addFailedRecheck(
+  outage: Outage,
+  errorCode: FailureCode,
+  hasServerAnswered: boolean,
+): Outage {
+  return { ...outage, errorCode, recheckCount: outage.recheckCount + 1, hasServerAnswered };
+}
+
+export function isNetworkIndependent(errorCode: FailureCode): boolean {
+  return NETWORK_INDEPENDENT_CODES.includes(errorCode);
 }
 
 export function canRecover({ errorCode }: Outage, { settings }: Context): boolean {
-  return settings.autoReconnect && !isPermanentError(errorCode);
+  return settings.autoReconnect && errorCode !== 'subscriptionExpired';
+}
+
+/** A probe cannot show that logins or the engine work again. */
+function canProbeDetectEnd({ errorCode, hasServerAnswered }: Outage): boolean {
+  return !hasServerAnswered && errorCode !== 'engineFailure';
 }
 
 /** The probes that find the end of an outage, or the verifies that find a renewal. */
@@ -66,7 +78,7 @@ export function listRecoveryTasks(
   { network }: Context,
 ): Task[] {
   if (isRecovering) {
-    return outage.hasServerAnswered ? [] : [createAwaitAnswerTask(session, probeStartAtMs)];
+    return canProbeDetectEnd(outage) ? [createAwaitAnswerTask(session, probeStartAtMs)] : [];
   }
   const needsVerify = session.location.selectedSource === 'premium' && network.status === 'online';
   return needsVerify ? [{ type: 'verifySubscription' }] : [];

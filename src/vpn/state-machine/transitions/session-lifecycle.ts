@@ -4,8 +4,8 @@ import { createAttempt, createSession, FIRST_CONNECT, IMMEDIATE_RECONNECT } from
 import { getWifiId, matchesAutoConnect } from '../auto-connect';
 import { enterState, type Context, type Transition } from '../transition';
 import type { SessionEndEvent } from '../tunnel-event';
-import type { Attempt, CheckingConsentState, IdleState, Session } from '../tunnel-state';
-import { enterError, enterFailed } from './errors';
+import type { Attempt, CheckingConsentState, IdleState, Purpose, Session } from '../tunnel-state';
+import { addFailedRecheck, enterBlocked, enterError, enterFailed } from './errors';
 
 export const INITIAL_IDLE_STATE: IdleState = {
   name: 'idle',
@@ -71,9 +71,19 @@ export function endSession(
       return stopAfterRevocation(context);
     case 'engineFailed':
       return event.isInterfaceOpen && attempt?.purpose.type !== 'firstConnect'
-        ? enterError(session, 'engineFailure', context)
+        ? blockAfterEngineFailure(session, attempt?.purpose, context)
         : enterFailed('engineFailure', 1, context);
   }
+}
+
+function blockAfterEngineFailure(
+  session: Session,
+  purpose: Purpose | undefined,
+  context: Context,
+): Transition {
+  return purpose?.type === 'recheck'
+    ? enterBlocked(session, addFailedRecheck(purpose.outage, 'engineFailure', false), context)
+    : enterError(session, 'engineFailure', context);
 }
 
 /** Unlike Disconnect, it leaves auto-connect on for the current Wi-Fi, which can match later. */
