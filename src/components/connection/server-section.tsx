@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeIp, getLocationName } from '@/connection-status/connection-presentation';
 import { useLanguage } from '@/hooks/use-language';
+import { useServerLatencyMs } from '@/hooks/use-server-latency';
 import { Icon } from '@/ui/icon';
 import { Row, RowGroup } from '@/ui/row';
 import { Section } from '@/ui/section';
@@ -17,7 +18,8 @@ import { LocationBadge } from '../common/location-badge';
 export function ServerSection({ state }: { state: ConnectionState }): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { serverSource, countryCode, latencyMs } = state;
+  const latencyMs = useServerLatencyMs(state);
+  const { serverSource, countryCode } = state;
   if (serverSource === null || countryCode === null) {
     return null;
   }

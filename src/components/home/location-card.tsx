@@ -9,6 +9,7 @@ import { useFreeCountries } from '@/hooks/use-free-countries';
 import { useIsSubscribed } from '@/hooks/use-is-subscribed';
 import { useLanguage } from '@/hooks/use-language';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useServerLatencyMs } from '@/hooks/use-server-latency';
 import { isCountryCode } from '@/i18n/countries';
 import { joinDetails } from '@/i18n/format';
 import { FASTEST } from '@/settings/settings-store';
@@ -58,7 +59,8 @@ function useLocationDescription(country: string, state: ConnectionState): string
   const { selectedSource } = useStore(useRuntime().settings);
   const isSubscribed = useIsSubscribed();
   const summary = useFreeCountries()?.find(({ countryCode }) => countryCode === country);
-  const { status, errorCode, latencyMs, requestedCountry, retryCount } = state;
+  const latencyMs = useServerLatencyMs(state);
+  const { status, errorCode, requestedCountry, retryCount } = state;
   const isPremium = (status === 'connected' ? state.serverSource : selectedSource) === 'premium';
   const sourceName = t(isPremium ? 'home.premiumTier' : 'home.volunteerServer');
 
