@@ -11,8 +11,7 @@ const SEGMENT_PAYLOAD_BYTES = 1_168;
 
 /** A busy machine causes retransmissions, which are part of a transfer's traffic. */
 async function countRetransmittedBytes(sender: Host) {
-  const json = await sender.runScript('nstat --ignore --noupdate --zeros --json TcpRetransSegs');
-  return JSON.parse(json).kernel.TcpRetransSegs * SEGMENT_PAYLOAD_BYTES;
+  return (await sender.readCounter('TcpRetransSegs')) * SEGMENT_PAYLOAD_BYTES;
 }
 
 describe.each(PROTOCOLS)('%s with the app in the background', (protocol) => {

@@ -95,6 +95,12 @@ export class Host {
     return JSON.parse(await this.runScript(`ip -json link show ${deviceName}`))[0].address;
   }
 
+  /** Reads one of the kernel's network counters, such as TcpRetransSegs. */
+  async readCounter(name: string): Promise<number> {
+    const json = await this.runScript(`nstat --ignore --noupdate --zeros --json ${name}`);
+    return JSON.parse(json).kernel[name];
+  }
+
   waitForListener(port: number, ip = ''): Promise<void> {
     const command = ['ss', '--no-header', '--listening', '--tcp', 'src', `${ip}:${port}`];
     return waitUntil(`${ip}:${port} listens`, async () => (await this.runCommand(command)) !== '');

@@ -2,6 +2,9 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 
 import type { Clock } from '@/time/clock';
 
+/** Periodic timers never run out, so a failing `advanceUntil` needs a limit. */
+const MAX_WAIT_MS = 24 * 3_600_000;
+
 interface Timer {
   dueTimeMs: number;
   callback: () => void;
@@ -54,8 +57,12 @@ export class ManualClock implements Clock {
   }
 
   async advanceUntil(predicate: () => boolean) {
+    const deadlineMs = this.elapsedMs + MAX_WAIT_MS;
     await flushMicrotasks();
     while (!predicate()) {
+      if (this.elapsedMs > deadlineMs) {
+        throw new Error(`The predicate did not hold within ${MAX_WAIT_MS} ms`);
+      }
       await this.runNextTimer();
     }
   }
